@@ -1,0 +1,11 @@
+import { writeFile } from 'node:fs/promises';
+
+import { buildOpenApiDocument } from '../http/openApi.ts';
+import { liveEventSchema } from '../live/schemas.ts';
+import { routes } from '../routes.ts';
+
+const document = buildOpenApiDocument(routes, [liveEventSchema]);
+await writeFile(
+  new URL('../../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

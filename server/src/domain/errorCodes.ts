@@ -1,0 +1,25 @@
+/** Every error code of the API, with its HTTP status. The app has user text for each code. */
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  VALIDATION_FAILED: 400,
+  FORBIDDEN: 403,
+  NOT_FOUND: 404,
+  REQUEST_TOO_LARGE: 413,
+  INTERNAL_ERROR: 500,
+  SERVICE_UNAVAILABLE: 503,
+
+  // Accounts
+  INVALID_CREDENTIALS: 401,
+  INVALID_TOKEN: 401,
+  INVALID_LINK: 401,
+  NO_BUSINESS_ACCOUNT: 403,
+  TOO_MANY_ATTEMPTS: 429,
+
+  // Clock
+  INVALID_CODE: 422,
+  WRONG_ORG: 403,
+  CODE_EXPIRED: 422,
+  DOUBLE_SCAN: 409,
+  STORE_ARCHIVED: 409,
+} as const;
+
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -1,0 +1,41 @@
+import { DateTime, type DurationLike } from 'luxon';
+
+function requireValidDateTime(dateTime: DateTime<true> | DateTime<false>): DateTime<true> {
+  if (!dateTime.isValid)
+    throw new RangeError(`Invalid date or zone: ${dateTime.invalidExplanation}`);
+  return dateTime;
+}
+
+function convertToZone(instant: Date, timezone: string): DateTime<true> {
+  return requireValidDateTime(DateTime.fromJSDate(instant, { zone: timezone }));
+}
+
+/** Returns ISO 8601 with the offset of `timezone`, such as `2026-07-01T09:02:00+01:00`. */
+export function formatInstant(instant: Date, timezone: string): string {
+  return convertToZone(instant, timezone).toISO({ suppressMilliseconds: true });
+}
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timezone`. */
+export function getLocalDate(instant: Date, timezone: string): string {
+  return convertToZone(instant, timezone).toISODate();
+}
+
+export function getStartOfLocalDay(instant: Date, timezone: string): Date {
+  return convertToZone(instant, timezone).startOf('day').toJSDate();
+}
+
+export function getUtcOffsetMinutes(instant: Date, timezone: string): number {
+  return convertToZone(instant, timezone).offset;
+}
+
+/** Adds a calendar duration, which may be negative, to a `YYYY-MM-DD` date. */
+export function addToDate(date: string, duration: DurationLike): string {
+  return requireValidDateTime(DateTime.fromISO(date, { zone: 'utc' }))
+    .plus(duration)
+    .toISODate();
+}
+
+/** Adds an elapsed duration, which may be negative, to an instant. */
+export function addToInstant(instant: Date, duration: DurationLike): Date {
+  return convertToZone(instant, 'utc').plus(duration).toJSDate();
+}

@@ -1,0 +1,34 @@
+import { createTransport } from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 20_000;
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ ...message, from });
+    },
+  };
+}
+
+/** A 5xx reply to RCPT TO means that the address does not exist, so a retry cannot succeed. */
+export function isRecipientRejected(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}

@@ -1,0 +1,46 @@
+import { jwtVerify, SignJWT } from 'jose';
+import { z } from 'zod';
+
+import { ALL_ROLES } from '../../domain/access.ts';
+import { ApiError } from '../../domain/apiError.ts';
+import { addToInstant } from '../../domain/storeTime.ts';
+
+const ALGORITHM = 'HS256';
+const ACCESS_TOKEN_LIFETIME = { minutes: 15 };
+
+/** `sub` is the member id and `sid` the auth session id. */
+const claimsSchema = z.object({
+  sub: z.uuid(),
+  orgId: z.uuid(),
+  role: z.enum(ALL_ROLES),
+  sid: z.uuid(),
+});
+type AccessTokenClaims = z.infer<typeof claimsSchema>;
+
+export function signAccessToken(
+  claims: AccessTokenClaims,
+  secret: string,
+  now: Date,
+): Promise<string> {
+  return new SignJWT(claims)
+    .setProtectedHeader({ alg: ALGORITHM })
+    .setIssuedAt(now)
+    .setExpirationTime(addToInstant(now, ACCESS_TOKEN_LIFETIME))
+    .sign(Buffer.from(secret));
+}
+
+export async function verifyAccessToken(
+  accessToken: string,
+  secret: string,
+  now: Date,
+): Promise<AccessTokenClaims> {
+  try {
+    const { payload } = await jwtVerify(accessToken, Buffer.from(secret), {
+      algorithms: [ALGORITHM],
+      currentDate: now,
+    });
+    return claimsSchema.parse(payload);
+  } catch {
+    throw new ApiError('INVALID_TOKEN', 'accessToken is invalid or expired');
+  }
+}

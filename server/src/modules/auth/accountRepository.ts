@@ -1,0 +1,38 @@
+import type { Database } from '../../db/database.ts';
+import { generateId } from '../../db/ids.ts';
+
+export interface Account {
+  id: string;
+  email: string;
+  passwordHash: string | null;
+}
+
+export function findAccountByEmail(db: Database, email: string): Promise<Account | undefined> {
+  return db.queryFirstRow(
+    'SELECT id, email, password_hash AS passwordHash FROM accounts WHERE email = :email',
+    { email },
+  );
+}
+
+/** Returns the account of `email`, which is created without a password if it does not exist. */
+export async function upsertAccount(db: Database, email: string, now: Date): Promise<Account> {
+  await db.executeWrite(
+    `INSERT INTO accounts (id, email, created_at) VALUES (:id, :email, :now)
+     ON DUPLICATE KEY UPDATE id = id`,
+    { id: generateId(), email, now },
+  );
+  const account = await findAccountByEmail(db, email);
+  if (!account) throw new Error('The upserted account row is missing');
+  return account;
+}
+
+export async function updatePasswordHash(
+  db: Database,
+  accountId: string,
+  passwordHash: string,
+): Promise<void> {
+  await db.executeWrite('UPDATE accounts SET password_hash = :passwordHash WHERE id = :accountId', {
+    accountId,
+    passwordHash,
+  });
+}

@@ -1,0 +1,121 @@
+import { findLastMemberScan, findScanById, insertScan } from './scanRepository.ts';
+import type { ScanBody, ScanResult } from './schemas.ts';
+import { findActiveClockSessions } from './sessionRepository.ts';
+import { ApiError } from '../../domain/apiError.ts';
+import { assertNotDoubleScan } from '../../domain/clockScan.ts';
+import { parseClockToken, verifyClockToken } from '../../domain/clockToken.ts';
+import { calculateDurationMinutes, isShiftStale } from '../../domain/shiftTimes.ts';
+import { getLocalDate } from '../../domain/storeTime.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { getHourlyRate } from '../members/payRateRepository.ts';
+import { lockMember } from '../members/repository.ts';
+import {
+  findOpenShift,
+  getShift,
+  insertShift,
+  updateShift,
+  type ShiftRow,
+} from '../shifts/repository.ts';
+import { serializeShift } from '../shifts/serializer.ts';
+import { publishShiftChange } from '../shifts/service.ts';
+import { findStore, type StoreRow } from '../stores/repository.ts';
+
+interface VerifiedScan {
+  store: StoreRow;
+  tokenWindow: number;
+  ownStation: boolean;
+}
+
+async function verifyScannedText(
+  { db, caller, now }: CallerContext,
+  text: string,
+): Promise<VerifiedScan> {
+  const token = parseClockToken(text);
+  if (!token) throw new ApiError('INVALID_CODE', 'token must have the form storeId.window.hmac');
+
+  const store = await findStore(db, token.storeId);
+  if (!store) {
+    throw new ApiError('WRONG_ORG', `Store (${token.storeId}) is not in the caller's organisation`);
+  }
+
+  const sessions = await findActiveClockSessions(db, store.id, now);
+  const session = sessions.find(({ secret }) => verifyClockToken(token, secret, now));
+  if (!session) {
+    throw new ApiError(
+      'CODE_EXPIRED',
+      `token (window ${token.window}) is expired or has a wrong HMAC`,
+    );
+  }
+  return { store, tokenWindow: token.window, ownStation: session.managerId === caller.memberId };
+}
+
+async function startShift(
+  { db, caller, now }: CallerContext,
+  { store, ownStation }: VerifiedScan,
+): Promise<ShiftRow> {
+  if (store.archived) throw new ApiError('STORE_ARCHIVED', `Store (${store.id}) is archived`);
+
+  const workDate = getLocalDate(now, store.timezone);
+  return insertShift(db, {
+    memberId: caller.memberId,
+    storeId: store.id,
+    clockIn: now,
+    workDate,
+    hourlyRate: await getHourlyRate(db, caller.memberId, workDate),
+    source: 'qr',
+    status: 'open',
+    ownStation,
+  });
+}
+
+function closeShift(
+  { db, now }: CallerContext,
+  shift: ShiftRow,
+  { store, ownStation }: VerifiedScan,
+): Promise<ShiftRow> {
+  return updateShift(db, shift, {
+    status: 'closed',
+    clockOut: now,
+    clockOutStoreId: store.id === shift.storeId ? null : store.id,
+    durationMinutes: calculateDurationMinutes(shift.clockIn, now),
+    closedStale: isShiftStale(shift.clockIn, now),
+    ownStation: shift.ownStation || ownStation,
+  });
+}
+
+export async function submitScan(
+  context: CallerContext,
+  { token, scanId }: ScanBody,
+): Promise<ScanResult> {
+  const { db, now } = context;
+  const { memberId } = context.caller;
+  await lockMember(db, memberId);
+
+  // A repeat is answered before its token is verified, because the token may have expired since.
+  const storedScan = scanId && (await findScanById(db, memberId, scanId));
+  if (storedScan) {
+    const shift = await getShift(db, storedScan.shiftId);
+    return { action: storedScan.action, shift: serializeShift(shift, now) };
+  }
+
+  const scan = await verifyScannedText(context, token);
+  assertNotDoubleScan(await findLastMemberScan(db, memberId), now, scan.store.timezone);
+
+  const openShift = await findOpenShift(db, memberId);
+  const action = openShift ? 'clock_out' : 'clock_in';
+  const shift = openShift
+    ? await closeShift(context, openShift, scan)
+    : await startShift(context, scan);
+
+  await insertScan(db, {
+    memberId,
+    tokenWindow: scan.tokenWindow,
+    scanId: scanId ?? null,
+    storeId: scan.store.id,
+    shiftId: shift.id,
+    action,
+    scannedAt: now,
+  });
+  await publishShiftChange(context, shift);
+  return { action, shift: serializeShift(shift, now) };
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { checkHealth } from './service.ts';
+import { definePublicRoute } from '../../http/defineRoute.ts';
+
+export const healthRoutes = [
+  definePublicRoute({
+    operationId: 'getHealth',
+    summary: 'Succeeds while the database answers',
+    method: 'get',
+    path: '/health',
+    reply: z.object({ status: z.literal('ok') }),
+    handleRequest: checkHealth,
+  }),
+];

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { idSchema } from '../../http/fieldSchemas.ts';
+
+export const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'must be an ISO 4217 code');
+
+export const organisationSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    currency: z.string(),
+    weekStartsOn: z
+      .literal([0, 1, 2, 3, 4, 5, 6])
+      .meta({ id: 'Weekday', description: '0 is Sunday' }),
+  })
+  .meta({ id: 'Organisation' });
+export type Organisation = z.infer<typeof organisationSchema>;

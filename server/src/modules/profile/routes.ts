@@ -1,0 +1,17 @@
+import { profileSchema } from './schemas.ts';
+import { getProfile } from './service.ts';
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+
+export const profileRoutes = [
+  defineRoute({
+    operationId: 'getProfile',
+    summary: "Returns the caller's membership, organisation and open shift",
+    method: 'get',
+    path: '/me',
+    tags: ['Member', 'Shift'],
+    roles: ALL_ROLES,
+    reply: profileSchema,
+    handleRequest: getProfile,
+  }),
+];

@@ -1,0 +1,17 @@
+import type { Profile } from './schemas.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { getMember } from '../members/repository.ts';
+import { getOrganisation } from '../organisations/repository.ts';
+import { findOpenShift } from '../shifts/repository.ts';
+import { serializeShift } from '../shifts/serializer.ts';
+
+export async function getProfile({ db, caller, now }: CallerContext): Promise<Profile> {
+  const { id, email, displayName, role } = await getMember(db, caller.memberId);
+  const openShift = await findOpenShift(db, id);
+  return {
+    member: { id, email, displayName, role, storeIds: caller.storeIds },
+    organisation: await getOrganisation(db),
+    openShift: openShift ? serializeShift(openShift, now) : null,
+    serverTime: now.toISOString(),
+  };
+}

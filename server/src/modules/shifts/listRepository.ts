@@ -1,0 +1,95 @@
+import { buildShiftSelect, type ShiftRow } from './repository.ts';
+import type { ShiftQuery, WorkDay, WorkDayQuery } from './schemas.ts';
+import { joinConditions } from '../../db/conditions.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import type { Caller } from '../../domain/access.ts';
+
+const NEWEST_FIRST = 'ORDER BY shift.work_date DESC, shift.clock_in DESC, shift.id DESC';
+
+/** The SQL form of `canReadRecord`. An owner needs no condition. */
+function buildVisibilityCondition({ role, storeIds }: Caller): string | undefined {
+  if (role === 'owner') return undefined;
+  return role === 'manager' && storeIds.length > 0
+    ? `(shift.member_id = :callerId OR shift.store_id IN (:callerStoreIds)
+        OR shift.clock_out_store_id IN (:callerStoreIds))`
+    : 'shift.member_id = :callerId';
+}
+
+/** Selects the shifts whose ids any of `idQueries` returns. Each query can use its own index. */
+function buildUnionSelect(idQueries: string[]): string {
+  const union = idQueries.map((idQuery) => `(${idQuery})`).join(' UNION ');
+  return buildShiftSelect(`(${union}) matches JOIN shifts shift ON shift.id = matches.id`);
+}
+
+/** Returns up to `limit + 1` of the shifts that `caller` may read, newest first. */
+export function findShiftPage(
+  db: OrgDatabase,
+  caller: Caller,
+  query: ShiftQuery,
+): Promise<ShiftRow[]> {
+  const { store, member, status, from, to, cursor, limit } = query;
+  const conditions = [
+    'shift.org_id = :orgId',
+    buildVisibilityCondition(caller),
+    status ? 'shift.status = :status' : "shift.status <> 'void'",
+    status === 'open' && 'shift.open_marker = 1',
+    member && 'shift.member_id = :member',
+    from && 'shift.work_date >= :from',
+    to && 'shift.work_date <= :to',
+    // MySQL derives no index range from a row comparison, so the first column is also bounded alone.
+    cursor && 'shift.work_date <= :workDate',
+    cursor && '(shift.work_date, shift.clock_in, shift.id) < (:workDate, :clockIn, :id)',
+  ];
+  const storeConditions = store
+    ? ['shift.store_id = :store', 'shift.clock_out_store_id = :store']
+    : [undefined];
+  const idQueries = storeConditions.map(
+    (storeCondition) =>
+      `SELECT shift.id FROM shifts shift WHERE ${joinConditions([...conditions, storeCondition])}
+       ${NEWEST_FIRST} LIMIT :rowCount`,
+  );
+
+  return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST} LIMIT :rowCount`, {
+    ...query,
+    ...cursor,
+    callerId: caller.memberId,
+    callerStoreIds: caller.storeIds,
+    rowCount: limit + 1,
+  });
+}
+
+/** Returns the store's shifts that are open, or that ended there or elsewhere since `dayStart`. */
+export function findAttendanceShifts(
+  db: OrgDatabase,
+  storeId: string,
+  dayStart: Date,
+): Promise<ShiftRow[]> {
+  const idQueries = [
+    'SELECT id FROM shifts WHERE org_id = :orgId AND open_marker = 1 AND store_id = :storeId',
+    `SELECT id FROM shifts
+     WHERE org_id = :orgId AND clock_out >= :dayStart AND status <> 'void'
+       AND :storeId IN (store_id, clock_out_store_id)`,
+  ];
+  return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST}`, { storeId, dayStart });
+}
+
+export function findWorkDays(
+  db: OrgDatabase,
+  memberId: string,
+  range: WorkDayQuery,
+): Promise<WorkDay[]> {
+  const conditions = [
+    "org_id = :orgId AND member_id = :memberId AND status <> 'void'",
+    range.from && 'work_date >= :from',
+    range.to && 'work_date <= :to',
+  ];
+  return db.queryRows(
+    `SELECT work_date AS workDate, COUNT(*) AS shiftCount, COUNT(confirmed_at) AS confirmedCount,
+            CAST(COALESCE(SUM(duration_minutes), 0) AS UNSIGNED) AS durationMinutes
+     FROM shifts
+     WHERE ${joinConditions(conditions)}
+     GROUP BY work_date
+     ORDER BY work_date DESC`,
+    { ...range, memberId },
+  );
+}

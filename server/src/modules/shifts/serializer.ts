@@ -1,0 +1,29 @@
+import type { ShiftRow } from './repository.ts';
+import type { Shift } from './schemas.ts';
+import { isShiftStale } from '../../domain/shiftTimes.ts';
+import { formatInstant } from '../../domain/storeTime.ts';
+
+/** Lists each field, because the row also holds the hourly rate, which only owners may read. */
+export function serializeShift(shift: ShiftRow, now: Date): Shift {
+  const { timezone } = shift;
+  return {
+    id: shift.id,
+    memberId: shift.memberId,
+    memberName: shift.memberName,
+    storeId: shift.storeId,
+    storeName: shift.storeName,
+    clockOutStoreId: shift.clockOutStoreId,
+    clockOutStoreName: shift.clockOutStoreName,
+    clockIn: formatInstant(shift.clockIn, timezone),
+    clockOut: shift.clockOut && formatInstant(shift.clockOut, timezone),
+    workDate: shift.workDate,
+    durationMinutes: shift.durationMinutes,
+    source: shift.source,
+    status: shift.status,
+    needsAttention: shift.status === 'open' ? isShiftStale(shift.clockIn, now) : shift.closedStale,
+    ownStation: shift.ownStation,
+    edited: shift.edited,
+    confirmedByName: shift.confirmedByName,
+    confirmedAt: shift.confirmedAt && formatInstant(shift.confirmedAt, timezone),
+  };
+}

@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Store, StoreQuery } from './schemas.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import { generateId } from '../../db/ids.ts';
+import { createNotFoundError } from '../../domain/apiError.ts';
+
+export type StoreRow = Omit<Store, 'utcOffsetMinutes'>;
+
+const STORE_CODE_BYTE_COUNT = 8;
+
+const SELECT_STORES = `
+  SELECT id, name, address, timezone, archived, store_code AS storeCode
+  FROM stores
+  WHERE org_id = :orgId`;
+
+export function findStore(db: OrgDatabase, storeId: string): Promise<StoreRow | undefined> {
+  return db.queryFirstRow(`${SELECT_STORES} AND id = :storeId`, { storeId });
+}
+
+export async function getStore(db: OrgDatabase, storeId: string): Promise<StoreRow> {
+  const store = await findStore(db, storeId);
+  if (!store) throw createNotFoundError('Store', storeId);
+  return store;
+}
+
+/** Returns up to `limit + 1` rows in name order. */
+export function findStorePage(db: OrgDatabase, { cursor, limit }: StoreQuery): Promise<StoreRow[]> {
+  return db.queryRows(
+    `${SELECT_STORES} ${cursor ? 'AND (name, id) > (:name, :id)' : ''}
+     ORDER BY name, id
+     LIMIT :rowCount`,
+    { ...cursor, rowCount: limit + 1 },
+  );
+}
+
+export async function insertStore(
+  db: OrgDatabase,
+  store: Pick<StoreRow, 'name' | 'address' | 'timezone'>,
+  now: Date,
+): Promise<string> {
+  const id = generateId();
+  const storeCode = randomBytes(STORE_CODE_BYTE_COUNT).toString('hex').toUpperCase();
+  await db.executeWrite(
+    `INSERT INTO stores (org_id, id, name, address, timezone, store_code, created_at)
+     VALUES (:orgId, :id, :name, :address, :timezone, :storeCode, :now)`,
+    { ...store, id, storeCode, now },
+  );
+  return id;
+}

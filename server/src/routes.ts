@@ -1,0 +1,17 @@
+import type { Route } from './http/defineRoute.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { clockRoutes } from './modules/clock/routes.ts';
+import { healthRoutes } from './modules/health/routes.ts';
+import { profileRoutes } from './modules/profile/routes.ts';
+import { shiftRoutes } from './modules/shifts/routes.ts';
+import { storeRoutes } from './modules/stores/routes.ts';
+
+/** Every operation of the API. The Express app and openapi.json are both built from this list. */
+export const routes: Route[] = [
+  ...authRoutes,
+  ...clockRoutes,
+  ...healthRoutes,
+  ...profileRoutes,
+  ...shiftRoutes,
+  ...storeRoutes,
+];

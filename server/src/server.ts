@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { createApp } from './app.ts';
+import type { Dependencies } from './dependencies.ts';
+import { startLiveServer } from './live/liveServer.ts';
+import { startMailWorker } from './mail/worker.ts';
+
+export interface RunningServer {
+  port: number;
+  /** Resolves when requests in progress and background tasks have finished. */
+  stop(): Promise<void>;
+}
+
+/** Starts the HTTP API, the `/live` WebSocket endpoint and the background tasks. */
+export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
+  const { PORT, HOST } = dependencies.config;
+  const httpServer = createServer(createApp(dependencies));
+  await once(httpServer.listen(PORT, HOST), 'listening');
+
+  const backgroundTasks = [
+    startLiveServer(httpServer, dependencies),
+    startMailWorker(dependencies),
+  ];
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([
+        once(httpServer.close(), 'close'),
+        ...backgroundTasks.map((task) => task.stop()),
+      ]);
+    },
+  };
+}

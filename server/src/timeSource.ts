@@ -1,0 +1,5 @@
+export interface TimeSource {
+  getCurrentTime(): Date;
+}
+
+export const systemTimeSource: TimeSource = { getCurrentTime: () => new Date() };
