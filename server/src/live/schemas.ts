@@ -5,7 +5,12 @@ import { idSchema } from '../http/fieldSchemas.ts';
 /** Sent to each socket whose member may read the changed record. */
 export const liveEventSchema = z
   .object({
-    type: z.enum(['shift.changed', 'delivery.changed', 'member.changed']),
+    type: z.enum([
+      'shift.changed',
+      'delivery.changed',
+      'member.changed',
+      'correctionRequest.changed',
+    ]),
     id: idSchema,
     storeId: idSchema.nullable(),
   })

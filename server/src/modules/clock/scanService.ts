@@ -95,7 +95,7 @@ export async function submitScan(
   const storedScan = scanId && (await findScanById(db, memberId, scanId));
   if (storedScan) {
     const shift = await getShift(db, storedScan.shiftId);
-    return { action: storedScan.action, shift: serializeShift(shift, now) };
+    return { action: storedScan.action, shift: serializeShift(shift, context) };
   }
 
   const scan = await verifyScannedText(context, token);
@@ -117,5 +117,5 @@ export async function submitScan(
     scannedAt: now,
   });
   await publishShiftChange(context, shift);
-  return { action, shift: serializeShift(shift, now) };
+  return { action, shift: serializeShift(shift, context) };
 }

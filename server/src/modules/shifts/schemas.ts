@@ -23,6 +23,7 @@ export const shiftSchema = z
     source: z.enum(['qr', 'manual']),
     status: shiftStatusSchema,
     needsAttention: z.boolean(),
+    canConfirm: z.boolean().describe('The caller may confirm the shift now'),
     ownStation: z.boolean().describe('The member used a code from their own clock station'),
     edited: z.boolean(),
     confirmedByName: z.string().nullable(),

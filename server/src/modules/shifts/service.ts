@@ -8,15 +8,12 @@ import { insertLiveEvent } from '../../live/repository.ts';
 import type { CallerContext, OrgContext } from '../auth/callerService.ts';
 import { getManagedStore } from '../stores/service.ts';
 
-export async function listShifts(
-  { db, caller, now }: CallerContext,
-  query: ShiftQuery,
-): Promise<Page<Shift>> {
+export async function listShifts(context: CallerContext, query: ShiftQuery): Promise<Page<Shift>> {
   return buildPage(
-    await findShiftPage(db, caller, query),
+    await findShiftPage(context.db, context.caller, query),
     query.limit,
     ({ workDate, clockIn, id }) => ({ workDate, clockIn, id }),
-    (shift) => serializeShift(shift, now),
+    (shift) => serializeShift(shift, context),
   );
 }
 
@@ -26,7 +23,7 @@ export async function getAttendance(context: CallerContext, storeId: string): Pr
   const shifts = await findAttendanceShifts(db, storeId, getStartOfLocalDay(now, timezone));
   return {
     date: getLocalDate(now, timezone),
-    shifts: shifts.map((shift) => serializeShift(shift, now)),
+    shifts: shifts.map((shift) => serializeShift(shift, context)),
   };
 }
 
