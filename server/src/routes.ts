@@ -1,16 +1,20 @@
 import type { Route } from './http/defineRoute.ts';
+import { accountRoutes } from './modules/account/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { clockRoutes } from './modules/clock/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
+import { organisationRoutes } from './modules/organisations/routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
 import { shiftRoutes } from './modules/shifts/routes.ts';
 import { storeRoutes } from './modules/stores/routes.ts';
 
 /** Every operation of the API. The Express app and openapi.json are both built from this list. */
 export const routes: Route[] = [
+  ...accountRoutes,
   ...authRoutes,
   ...clockRoutes,
   ...healthRoutes,
+  ...organisationRoutes,
   ...profileRoutes,
   ...shiftRoutes,
   ...storeRoutes,

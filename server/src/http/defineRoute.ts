@@ -3,9 +3,13 @@ import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies.ts';
 import { parseInput } from './problem.ts';
-import type { Role } from '../domain/access.ts';
+import { ALL_ROLES, type Role } from '../domain/access.ts';
 import { ApiError } from '../domain/apiError.ts';
-import { runAsCaller, type CallerContext } from '../modules/auth/callerService.ts';
+import {
+  runAsCaller,
+  type AccountContext,
+  type CallerContext,
+} from '../modules/auth/callerService.ts';
 
 /** What openapi.json says about an operation. */
 interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> {
@@ -94,6 +98,23 @@ export function defineRoute<Params, Query, Body, Reply = void>(
         }
         return definition.handleRequest(context, parseRequest(definition, request));
       });
+      sendReply(response, definition, reply);
+    },
+  };
+}
+
+/** Defines a route on the account of any signed-in member. Its handler opens its own transactions. */
+export function defineAccountRoute<Params, Query, Body, Reply = void>(
+  definition: RouteDefinition<AccountContext, Params, Query, Body, Reply>,
+): Route {
+  return {
+    ...definition,
+    roles: ALL_ROLES,
+    createHandler: (dependencies) => async (request, response) => {
+      const context = await runAsCaller(dependencies, readBearerToken(request), ({ caller }) =>
+        Promise.resolve({ caller, dependencies }),
+      );
+      const reply = await definition.handleRequest(context, parseRequest(definition, request));
       sendReply(response, definition, reply);
     },
   };

@@ -1,5 +1,5 @@
 import type { Database } from '../db/database.ts';
-import type { LinkSubject } from '../modules/auth/emailTokenRepository.ts';
+import { deleteEmailTokens, type LinkSubject } from '../modules/auth/emailTokenRepository.ts';
 
 interface MailAttemptState {
   id: number;
@@ -17,6 +17,15 @@ export async function enqueueMail(db: Database, subject: LinkSubject, now: Date)
      VALUES (:kind, :accountId, :orgId, :now, :now)`,
     { ...subject, now },
   );
+}
+
+/** Invalidates the subject's link, and removes its mail so that the worker creates no new one. */
+export async function cancelLinkMail(db: Database, subject: LinkSubject): Promise<void> {
+  await db.executeWrite(
+    'DELETE FROM mail_queue WHERE account_id = :accountId AND org_id <=> :subjectOrgId',
+    { accountId: subject.accountId, subjectOrgId: subject.orgId },
+  );
+  await deleteEmailTokens(db, subject);
 }
 
 /** Locks the mail that has been due longest, skipping those that other processes have locked. */

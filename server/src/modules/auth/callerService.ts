@@ -18,6 +18,9 @@ export interface CallerContext extends OrgContext {
   dependencies: Dependencies;
 }
 
+/** A signed-in member outside any transaction, for work on their account across organisations. */
+export type AccountContext = Pick<CallerContext, 'caller' | 'dependencies'>;
+
 /**
  * Authenticates `accessToken` and runs `callback` in the caller's organisation. The role and stores
  * come from the database, not from the token, so that a revocation applies to the next request.

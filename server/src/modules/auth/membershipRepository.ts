@@ -11,6 +11,7 @@ export interface Membership {
   displayName: string;
   role: Role;
   acceptedAt: Date | null;
+  sessionsRevokedAt: Date | null;
 }
 
 /** Returns the account's memberships that are not deactivated, most recently used first. */
@@ -19,7 +20,8 @@ export function findActiveMemberships(db: Database, accountId: string): Promise<
     `SELECT membership.account_id AS accountId, membership.org_id AS orgId,
             organisation.name AS organisationName, membership.id AS memberId,
             membership.display_name AS displayName, membership.role,
-            membership.accepted_at AS acceptedAt
+            membership.accepted_at AS acceptedAt,
+            membership.sessions_revoked_at AS sessionsRevokedAt
      FROM base_members membership
      JOIN base_organisations organisation ON organisation.org_id = membership.org_id
      WHERE membership.account_id = :accountId AND membership.active

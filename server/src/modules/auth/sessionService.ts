@@ -48,16 +48,18 @@ async function issueTokens(
   return { accessToken: await signAccessToken(claims, config.JWT_SECRET, now), refreshToken };
 }
 
+/** `authenticatedAt` is when the person entered their password, if not in this request. */
 export async function startAuthSession(
   dependencies: Dependencies,
   db: Database,
   membership: Membership,
+  authenticatedAt?: Date,
 ): Promise<AuthTokens> {
   const now = dependencies.timeSource.getCurrentTime();
   const authSessionId = generateId();
   const expiresAt = addToInstant(now, AUTH_SESSION_IDLE_TIMEOUT);
   await recordSignIn(db, membership, now);
-  await insertAuthSession(db, { ...membership, authSessionId, expiresAt }, now);
+  await insertAuthSession(db, { ...membership, authSessionId, expiresAt }, authenticatedAt ?? now);
   return issueTokens(dependencies, db, { membership, authSessionId, parentTokenHash: null });
 }
 

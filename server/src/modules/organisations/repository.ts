@@ -1,4 +1,4 @@
-import type { Organisation } from './schemas.ts';
+import type { Organisation, OrganisationChanges } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 
@@ -21,4 +21,21 @@ export async function getOrganisation(db: OrgDatabase): Promise<Organisation> {
   );
   if (!organisation) throw createNotFoundError('Organisation', db.orgId);
   return organisation;
+}
+
+/** Serializes writes whose rules span the organisation. Take this before any member lock. */
+export async function lockOrganisation(db: OrgDatabase): Promise<void> {
+  await db.queryFirstRow('SELECT org_id FROM organisations WHERE org_id = :orgId FOR UPDATE');
+}
+
+export async function updateOrganisation(
+  db: OrgDatabase,
+  changes: OrganisationChanges,
+): Promise<void> {
+  await db.executeWrite(
+    `UPDATE organisations
+     SET name = COALESCE(:name, name), week_starts_on = COALESCE(:weekStartsOn, week_starts_on)
+     WHERE org_id = :orgId`,
+    changes,
+  );
 }

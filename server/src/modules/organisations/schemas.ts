@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../http/fieldSchemas.ts';
+import { idSchema, nameSchema } from '../../http/fieldSchemas.ts';
 
 export const currencySchema = z
   .string()
@@ -19,3 +19,9 @@ export const organisationSchema = z
   })
   .meta({ id: 'Organisation' });
 export type Organisation = z.infer<typeof organisationSchema>;
+
+export const organisationChangesSchema = z
+  .object({ name: nameSchema, weekStartsOn: organisationSchema.shape.weekStartsOn })
+  .partial()
+  .meta({ id: 'OrganisationChanges' });
+export type OrganisationChanges = z.infer<typeof organisationChangesSchema>;

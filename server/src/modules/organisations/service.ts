@@ -1,8 +1,10 @@
 import type { Pool } from 'mysql2/promise';
 
-import { insertOrganisation } from './repository.ts';
+import { getOrganisation, insertOrganisation, updateOrganisation } from './repository.ts';
+import type { Organisation, OrganisationChanges } from './schemas.ts';
 import { generateId } from '../../db/ids.ts';
 import { runInOrgTransaction } from '../../db/transaction.ts';
+import type { CallerContext } from '../auth/callerService.ts';
 import { inviteMember } from '../members/invitationService.ts';
 
 export interface NewOrganisation {
@@ -32,4 +34,12 @@ export function createOrganisation(
     );
     return { orgId: db.orgId, ownerId };
   });
+}
+
+export async function editOrganisation(
+  { db }: CallerContext,
+  changes: OrganisationChanges,
+): Promise<Organisation> {
+  await updateOrganisation(db, changes);
+  return getOrganisation(db);
 }
