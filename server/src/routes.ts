@@ -2,8 +2,10 @@ import type { Route } from './http/defineRoute.ts';
 import { accountRoutes } from './modules/account/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { clockRoutes } from './modules/clock/routes.ts';
+import { deliveryRoutes } from './modules/deliveries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
+import { productRoutes } from './modules/products/routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
 import { shiftRoutes } from './modules/shifts/routes.ts';
 import { storeRoutes } from './modules/stores/routes.ts';
@@ -13,8 +15,10 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...clockRoutes,
+  ...deliveryRoutes,
   ...healthRoutes,
   ...organisationRoutes,
+  ...productRoutes,
   ...profileRoutes,
   ...shiftRoutes,
   ...storeRoutes,

@@ -1,0 +1,72 @@
+import { buildDeliverySelect, type DeliveryRow } from './repository.ts';
+import type { DeliveryQuery, StorePendingCount } from './schemas.ts';
+import { joinConditions } from '../../db/conditions.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import type { Caller } from '../../domain/access.ts';
+
+const NEWEST_FIRST = 'ORDER BY delivery.delivery_date DESC, delivery.number DESC';
+
+/** The SQL form of `canReadRecord`. An owner needs no condition. */
+function buildVisibilityCondition({ role, storeIds }: Caller): string | undefined {
+  if (role === 'owner') return undefined;
+  return role === 'manager' && storeIds.length > 0
+    ? '(delivery.created_by = :callerId OR delivery.store_id IN (:callerStoreIds))'
+    : 'delivery.created_by = :callerId';
+}
+
+/** Restricts the alias `delivery` to the deliveries that match `filter` and that `caller` may read. */
+export function buildDeliveryFilter(
+  caller: Caller,
+  filter: Omit<DeliveryQuery, 'cursor' | 'limit'>,
+): { condition: string; parameters: object } {
+  return {
+    condition: joinConditions([
+      'delivery.org_id = :orgId',
+      buildVisibilityCondition(caller),
+      filter.store && 'delivery.store_id = :store',
+      filter.member && 'delivery.created_by = :member',
+      filter.status && 'delivery.status = :status',
+      filter.from && 'delivery.delivery_date >= :from',
+      filter.to && 'delivery.delivery_date <= :to',
+    ]),
+    parameters: { ...filter, callerId: caller.memberId, callerStoreIds: caller.storeIds },
+  };
+}
+
+/** Returns up to `limit + 1` of the deliveries that `caller` may read, newest first. */
+export function findDeliveryPage(
+  db: OrgDatabase,
+  caller: Caller,
+  { cursor, limit, ...filter }: DeliveryQuery,
+): Promise<DeliveryRow[]> {
+  const { condition, parameters } = buildDeliveryFilter(caller, filter);
+  const conditions = [
+    condition,
+    cursor && 'delivery.delivery_date <= :deliveryDate',
+    cursor && '(delivery.delivery_date, delivery.number) < (:deliveryDate, :number)',
+  ];
+  const deliverySource = `(
+    SELECT delivery.id FROM deliveries delivery WHERE ${joinConditions(conditions)}
+    ${NEWEST_FIRST} LIMIT :rowCount
+  ) matches JOIN deliveries delivery ON delivery.id = matches.id`;
+  return db.queryRows(`${buildDeliverySelect(deliverySource)} ${NEWEST_FIRST}`, {
+    ...parameters,
+    ...cursor,
+    rowCount: limit + 1,
+  });
+}
+
+/** Counts the submitted deliveries that `caller` may read, for each store and creator. */
+export function countSubmittedDeliveries(
+  db: OrgDatabase,
+  caller: Caller,
+): Promise<(StorePendingCount & { createdBy: string })[]> {
+  const { condition, parameters } = buildDeliveryFilter(caller, { status: 'submitted' });
+  return db.queryRows(
+    `SELECT store_id AS storeId, created_by AS createdBy, COUNT(*) AS deliveryCount
+     FROM deliveries delivery
+     WHERE ${condition}
+     GROUP BY store_id, created_by`,
+    parameters,
+  );
+}
