@@ -30,7 +30,7 @@ CREATE TABLE base_shifts (
   status ENUM('open', 'closed', 'confirmed', 'void') NOT NULL,
   -- The member scanned a code from their own clock session.
   own_station BOOLEAN NOT NULL DEFAULT FALSE,
-  -- A scan closed the shift when it was already stale, and no owner has reviewed it since.
+  -- The shift was stale when it closed at the current time, and no owner has reviewed it since.
   closed_stale BOOLEAN NOT NULL DEFAULT FALSE,
   edited BOOLEAN NOT NULL DEFAULT FALSE,
   confirmed_by CHAR(36) COLLATE ascii_bin NULL,
@@ -43,7 +43,10 @@ CREATE TABLE base_shifts (
   KEY shifts_by_member (org_id, member_id, work_date, clock_in, id),
   KEY shifts_by_store (org_id, store_id, work_date, clock_in, id),
   KEY shifts_by_clock_out_store (org_id, clock_out_store_id, work_date, clock_in, id),
+  KEY shifts_by_status (org_id, status, work_date, clock_in, id),
+  KEY shifts_by_closed_stale (org_id, closed_stale, work_date, clock_in, id),
   KEY shifts_by_clock_out (org_id, clock_out),
+  KEY shifts_by_member_clock_out (org_id, member_id, clock_out),
   FOREIGN KEY (org_id, member_id) REFERENCES base_members (org_id, id),
   FOREIGN KEY (org_id, store_id) REFERENCES base_stores (org_id, id),
   FOREIGN KEY (org_id, clock_out_store_id) REFERENCES base_stores (org_id, id),
@@ -62,6 +65,7 @@ CREATE TABLE base_shift_audits (
   after_state JSON NOT NULL,
   created_at DATETIME(3) NOT NULL,
   PRIMARY KEY (org_id, id),
+  KEY shift_audits_by_shift (org_id, shift_id, id),
   FOREIGN KEY (org_id, shift_id) REFERENCES base_shifts (org_id, id),
   FOREIGN KEY (org_id, actor_id) REFERENCES base_members (org_id, id)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;

@@ -19,3 +19,7 @@ export function findConfirmationErrorCode(
   if (shift.memberId === caller.memberId) return 'OWN_SHIFT';
   return shift.closedStale ? 'SHIFT_NEEDS_ATTENTION' : undefined;
 }
+
+export function canConfirmShift(caller: Caller, shift: ConfirmableShift): boolean {
+  return findConfirmationErrorCode(caller, shift) === undefined;
+}

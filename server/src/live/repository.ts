@@ -15,22 +15,37 @@ export interface LiveEventRow extends ScopedLiveEvent {
  * The organisation's version row stays locked until the commit, so versions become visible in
  * order and a poller misses none. Call this last in a transaction, to hold that lock briefly.
  */
-export async function insertLiveEvent(
+export async function insertLiveEvents(
   db: OrgDatabase,
-  event: ScopedLiveEvent,
+  events: ScopedLiveEvent[],
   now: Date,
 ): Promise<void> {
   await db.executeWrite(
-    'UPDATE live_event_versions SET version = version + 1 WHERE org_id = :orgId',
+    'UPDATE live_event_versions SET version = version + :eventCount WHERE org_id = :orgId',
+    { eventCount: events.length },
   );
+  const firstVersion = (await getLiveEventVersion(db)) - events.length + 1;
   await db.executeWrite(
     `INSERT INTO live_events
        (org_id, version, type, record_id, member_id, store_id, second_store_id, created_at)
-     SELECT org_id, version, :type, :id, :memberId, :storeId, :secondStoreId, :now
-     FROM live_event_versions
-     WHERE org_id = :orgId`,
-    { ...event, now },
+     VALUES :rows`,
+    {
+      rows: events.map(({ type, id, memberId, storeId, secondStoreId }, index) => [
+        db.orgId,
+        firstVersion + index,
+        type,
+        id,
+        memberId,
+        storeId,
+        secondStoreId,
+        now,
+      ]),
+    },
   );
+}
+
+export function insertLiveEvent(db: OrgDatabase, event: ScopedLiveEvent, now: Date): Promise<void> {
+  return insertLiveEvents(db, [event], now);
 }
 
 export async function getLiveEventVersion(db: OrgDatabase): Promise<number> {

@@ -11,13 +11,14 @@ import { getHourlyRate } from '../members/payRateRepository.ts';
 import { lockMember } from '../members/repository.ts';
 import {
   findOpenShift,
+  getLatestShiftTime,
   getShift,
   insertShift,
   updateShift,
   type ShiftRow,
 } from '../shifts/repository.ts';
 import { serializeShift } from '../shifts/serializer.ts';
-import { publishShiftChange } from '../shifts/service.ts';
+import { publishShiftChanges } from '../shifts/service.ts';
 import { findStore, type StoreRow } from '../stores/repository.ts';
 
 interface VerifiedScan {
@@ -101,11 +102,13 @@ export async function submitScan(
   const scan = await verifyScannedText(context, token);
   assertNotDoubleScan(await findLastMemberScan(db, memberId), now, scan.store.timezone);
 
+  // An edit that arrived after this scan may have taken the lock first and stored a later time.
+  const shiftContext = { ...context, now: await getLatestShiftTime(db, memberId, now) };
   const openShift = await findOpenShift(db, memberId);
   const action = openShift ? 'clock_out' : 'clock_in';
   const shift = openShift
-    ? await closeShift(context, openShift, scan)
-    : await startShift(context, scan);
+    ? await closeShift(shiftContext, openShift, scan)
+    : await startShift(shiftContext, scan);
 
   await insertScan(db, {
     memberId,
@@ -116,6 +119,6 @@ export async function submitScan(
     action,
     scannedAt: now,
   });
-  await publishShiftChange(context, shift);
+  await publishShiftChanges(context, [shift]);
   return { action, shift: serializeShift(shift, context) };
 }

@@ -3,8 +3,15 @@ import type { ShiftQuery, WorkDay, WorkDayQuery } from './schemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
+import { STALE_SHIFT_AGE_MS } from '../../domain/shiftTimes.ts';
 
 const NEWEST_FIRST = 'ORDER BY shift.work_date DESC, shift.clock_in DESC, shift.id DESC';
+
+/** The SQL form of `needsAttention`: a shift needs attention if it meets either condition. */
+const ATTENTION_CONDITIONS = [
+  'shift.closed_stale = TRUE',
+  "shift.status = 'open' AND shift.clock_in < :staleBefore",
+];
 
 /** The SQL form of `canReadRecord`. An owner needs no condition. */
 function buildVisibilityCondition({ role, storeIds }: Caller): string | undefined {
@@ -26,13 +33,14 @@ export function findShiftPage(
   db: OrgDatabase,
   caller: Caller,
   query: ShiftQuery,
+  now: Date,
 ): Promise<ShiftRow[]> {
-  const { store, member, status, from, to, cursor, limit } = query;
+  const { store, member, status, needsAttention, from, to, cursor, limit } = query;
   const conditions = [
     'shift.org_id = :orgId',
     buildVisibilityCondition(caller),
     status ? 'shift.status = :status' : "shift.status <> 'void'",
-    status === 'open' && 'shift.open_marker = 1',
+    needsAttention === false && `NOT (${ATTENTION_CONDITIONS.join(' OR ')})`,
     member && 'shift.member_id = :member',
     from && 'shift.work_date >= :from',
     to && 'shift.work_date <= :to',
@@ -43,10 +51,14 @@ export function findShiftPage(
   const storeConditions = store
     ? ['shift.store_id = :store', 'shift.clock_out_store_id = :store']
     : [undefined];
-  const idQueries = storeConditions.map(
-    (storeCondition) =>
-      `SELECT shift.id FROM shifts shift WHERE ${joinConditions([...conditions, storeCondition])}
-       ${NEWEST_FIRST} LIMIT :rowCount`,
+  const attentionConditions = needsAttention ? ATTENTION_CONDITIONS : [undefined];
+  const idQueries = storeConditions.flatMap((storeCondition) =>
+    attentionConditions.map(
+      (attentionCondition) =>
+        `SELECT shift.id FROM shifts shift
+         WHERE ${joinConditions([...conditions, storeCondition, attentionCondition])}
+         ${NEWEST_FIRST} LIMIT :rowCount`,
+    ),
   );
 
   return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST} LIMIT :rowCount`, {
@@ -54,6 +66,7 @@ export function findShiftPage(
     ...cursor,
     callerId: caller.memberId,
     callerStoreIds: caller.storeIds,
+    staleBefore: new Date(now.getTime() - STALE_SHIFT_AGE_MS),
     rowCount: limit + 1,
   });
 }

@@ -45,6 +45,8 @@ const NEW_SHIFT_DEFAULTS = {
 
 export type NewShift = Omit<ShiftFields, keyof typeof NEW_SHIFT_DEFAULTS> & Partial<ShiftFields>;
 
+export type ShiftChanges = Partial<Omit<ShiftFields, 'memberId' | 'source'>>;
+
 /**
  * Selects ShiftRow from `shiftSource`, a table expression that defines the alias `shift`.
  * STRAIGHT_JOIN keeps the optimizer from starting at the smaller tables and sorting all shifts.
@@ -85,6 +87,42 @@ export function findOpenShift(db: OrgDatabase, memberId: string): Promise<ShiftR
   );
 }
 
+/**
+ * Returns the member's first shift, other than `excludedId`, that ends after `instant` or is open.
+ * A member's shifts never overlap, so no other shift that ends after `instant` starts earlier.
+ */
+export async function findNextShift(
+  db: OrgDatabase,
+  memberId: string,
+  instant: Date,
+  excludedId = '',
+): Promise<ShiftRow | undefined> {
+  const endedShift = await db.queryFirstRow<ShiftRow>(
+    `${buildShiftSelect()} AND shift.member_id = :memberId AND shift.clock_out > :instant
+       AND shift.status <> 'void' AND shift.id <> :excludedId
+     ORDER BY shift.clock_out
+     LIMIT 1`,
+    { memberId, instant, excludedId },
+  );
+  const nextShift = endedShift ?? (await findOpenShift(db, memberId));
+  return nextShift?.id === excludedId ? undefined : nextShift;
+}
+
+/** Returns the latest of `instant` and the times of the member's shifts. */
+export async function getLatestShiftTime(
+  db: OrgDatabase,
+  memberId: string,
+  instant: Date,
+): Promise<Date> {
+  const rows = await db.queryRows<{ shiftTime: Date }>(
+    `SELECT COALESCE(clock_out, clock_in) AS shiftTime FROM shifts
+     WHERE org_id = :orgId AND member_id = :memberId AND status <> 'void'
+       AND (clock_out IS NULL OR clock_out > :instant)`,
+    { memberId, instant },
+  );
+  return new Date(Math.max(instant.getTime(), ...rows.map(({ shiftTime }) => shiftTime.getTime())));
+}
+
 /** Requires the member lock. */
 export async function insertShift(db: OrgDatabase, shift: NewShift): Promise<ShiftRow> {
   const id = generateId();
@@ -107,7 +145,7 @@ export async function insertShift(db: OrgDatabase, shift: NewShift): Promise<Shi
 export async function updateShift(
   db: OrgDatabase,
   shift: ShiftRow,
-  changes: Partial<Omit<ShiftFields, 'memberId' | 'source'>>,
+  changes: ShiftChanges,
 ): Promise<ShiftRow> {
   await db.executeWrite(
     `UPDATE shifts

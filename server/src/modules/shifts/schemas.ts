@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema, instantSchema, validateDateRange } from '../../http/fieldSchemas.ts';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  noteSchema,
+  validateDateRange,
+} from '../../http/fieldSchemas.ts';
 import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.ts';
 
 export const shiftStatusSchema = z
@@ -32,6 +38,36 @@ export const shiftSchema = z
   .meta({ id: 'Shift' });
 export type Shift = z.infer<typeof shiftSchema>;
 
+export const shiftStateSchema = shiftSchema
+  .pick({
+    storeId: true,
+    storeName: true,
+    clockIn: true,
+    clockOut: true,
+    durationMinutes: true,
+    status: true,
+  })
+  .meta({ id: 'ShiftState' });
+export type ShiftState = z.infer<typeof shiftStateSchema>;
+
+const shiftAuditSchema = z
+  .object({
+    id: idSchema,
+    action: z.enum(['create', 'edit', 'force_out', 'void']),
+    reason: z.string(),
+    actorName: z.string(),
+    before: shiftStateSchema.nullable(),
+    after: shiftStateSchema,
+    at: instantSchema,
+  })
+  .meta({ id: 'ShiftAudit' });
+export type ShiftAudit = z.infer<typeof shiftAuditSchema>;
+
+export const shiftDetailSchema = shiftSchema
+  .extend({ audits: z.array(shiftAuditSchema).describe('Oldest first') })
+  .meta({ id: 'ShiftDetail' });
+export type ShiftDetail = z.infer<typeof shiftDetailSchema>;
+
 export const shiftPageSchema = createPageSchema(shiftSchema).meta({ id: 'ShiftPage' });
 
 const shiftSortKeySchema = z.object({
@@ -45,6 +81,7 @@ export const shiftQuerySchema = z
     store: idSchema.optional().describe('Matches the clock-in store or the clock-out store'),
     member: idSchema.optional(),
     status: shiftStatusSchema.optional(),
+    needsAttention: z.stringbool().meta({ type: 'boolean' }).optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),
     cursor: createCursorSchema(shiftSortKeySchema),
@@ -74,3 +111,73 @@ const workDaySchema = z
 export type WorkDay = z.infer<typeof workDaySchema>;
 
 export const workDayListSchema = z.object({ days: z.array(workDaySchema) });
+
+export const requestTimeSchema = z
+  .union(
+    [
+      z.iso.datetime({ offset: true, local: true, abort: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute, abort: true }),
+    ],
+    'must be an ISO 8601 date and time',
+  )
+  .refine(
+    (time) => dateSchema.safeParse(time.split('T')[0]).success,
+    'must be in the years 1970 to 2999',
+  )
+  .meta({
+    type: 'string',
+    description: 'ISO 8601. Without an offset, the local time at the store',
+  });
+
+export const reasonSchema = noteSchema.min(1);
+
+export const reasonBodySchema = z.object({ reason: reasonSchema }).meta({ id: 'ReasonBody' });
+
+const shiftInputSchema = z.object({
+  memberId: idSchema,
+  storeId: idSchema,
+  clockIn: requestTimeSchema,
+  clockOut: requestTimeSchema,
+});
+
+/** An editor shows the result of a dry run before the user has entered a reason. */
+export const auditedWriteSchema = z
+  .object({
+    reason: noteSchema.default('').describe('Required unless dryRun is true'),
+    dryRun: z.boolean().optional().describe('Returns the result or the error, and stores nothing'),
+  })
+  .refine(({ reason, dryRun }) => dryRun || reason !== '', {
+    path: ['reason'],
+    message: 'must not be empty unless dryRun is true',
+  });
+
+export const newShiftBodySchema = auditedWriteSchema
+  .safeExtend(shiftInputSchema.shape)
+  .meta({ id: 'NewShiftBody' });
+export type NewShiftBody = z.infer<typeof newShiftBodySchema>;
+
+export const shiftEditBodySchema = auditedWriteSchema
+  .safeExtend(shiftInputSchema.partial().shape)
+  .meta({
+    id: 'ShiftEditBody',
+    description: 'Omitted fields keep their values. memberId is fixed.',
+  });
+export type ShiftEditBody = z.infer<typeof shiftEditBodySchema>;
+
+export const forceOutBodySchema = auditedWriteSchema
+  .safeExtend({ clockOut: requestTimeSchema.optional() })
+  .meta({ id: 'ForceOutBody' });
+export type ForceOutBody = z.infer<typeof forceOutBodySchema>;
+
+export const dayConfirmationBodySchema = z
+  .object({
+    date: dateSchema,
+    storeId: idSchema.optional().describe('Omitted for all stores that the caller manages'),
+  })
+  .meta({ id: 'DayConfirmationBody' });
+export type DayConfirmationBody = z.infer<typeof dayConfirmationBodySchema>;
+
+export const confirmationResultSchema = z
+  .object({ confirmedCount: z.int() })
+  .meta({ id: 'ConfirmationResult' });
+export type ConfirmationResult = z.infer<typeof confirmationResultSchema>;

@@ -1,20 +1,48 @@
+import { findShiftAudits } from './auditRepository.ts';
 import { findAttendanceShifts, findShiftPage, findWorkDays } from './listRepository.ts';
-import type { ShiftRow } from './repository.ts';
-import type { Attendance, Shift, ShiftQuery, WorkDay, WorkDayQuery } from './schemas.ts';
+import { getShift, type ShiftRow } from './repository.ts';
+import type {
+  Attendance,
+  Shift,
+  ShiftDetail,
+  ShiftQuery,
+  WorkDay,
+  WorkDayQuery,
+} from './schemas.ts';
 import { serializeShift } from './serializer.ts';
-import { getLocalDate, getStartOfLocalDay } from '../../domain/storeTime.ts';
+import { canReadRecord } from '../../domain/access.ts';
+import { createNotFoundError } from '../../domain/apiError.ts';
+import { formatInstant, getLocalDate, getStartOfLocalDay } from '../../domain/storeTime.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
-import { insertLiveEvent } from '../../live/repository.ts';
+import { insertLiveEvents } from '../../live/repository.ts';
 import type { CallerContext, OrgContext } from '../auth/callerService.ts';
 import { getManagedStore } from '../stores/service.ts';
 
 export async function listShifts(context: CallerContext, query: ShiftQuery): Promise<Page<Shift>> {
   return buildPage(
-    await findShiftPage(context.db, context.caller, query),
+    await findShiftPage(context.db, context.caller, query, context.now),
     query.limit,
     ({ workDate, clockIn, id }) => ({ workDate, clockIn, id }),
     (shift) => serializeShift(shift, context),
   );
+}
+
+export async function getShiftDetail(
+  context: CallerContext,
+  shiftId: string,
+): Promise<ShiftDetail> {
+  const { db, caller } = context;
+  const shift = await getShift(db, shiftId);
+  const { memberId, storeId, clockOutStoreId, timezone } = shift;
+  if (!canReadRecord(caller, { memberId, storeIds: [storeId, clockOutStoreId] })) {
+    throw createNotFoundError('Shift', shiftId);
+  }
+
+  const audits = await findShiftAudits(db, shiftId);
+  return {
+    ...serializeShift(shift, context),
+    audits: audits.map((audit) => ({ ...audit, at: formatInstant(audit.at, timezone) })),
+  };
 }
 
 export async function getAttendance(context: CallerContext, storeId: string): Promise<Attendance> {
@@ -34,12 +62,20 @@ export async function listOwnWorkDays(
   return { days: await findWorkDays(db, caller.memberId, range) };
 }
 
-/** Must be the last write of its transaction; see `insertLiveEvent`. */
-export function publishShiftChange({ db, now }: OrgContext, shift: ShiftRow): Promise<void> {
-  const { id, memberId, storeId, clockOutStoreId } = shift;
-  return insertLiveEvent(
+/** Must be the last write of its transaction; see `insertLiveEvents`. */
+export function publishShiftChanges(
+  { db, now }: OrgContext,
+  shifts: Pick<ShiftRow, 'id' | 'memberId' | 'storeId' | 'clockOutStoreId'>[],
+): Promise<void> {
+  return insertLiveEvents(
     db,
-    { type: 'shift.changed', id, memberId, storeId, secondStoreId: clockOutStoreId },
+    shifts.map(({ id, memberId, storeId, clockOutStoreId }) => ({
+      type: 'shift.changed',
+      id,
+      memberId,
+      storeId,
+      secondStoreId: clockOutStoreId,
+    })),
     now,
   );
 }
