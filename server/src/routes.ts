@@ -4,6 +4,7 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { clockRoutes } from './modules/clock/routes.ts';
 import { deliveryRoutes } from './modules/deliveries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
+import { kioskRoutes } from './modules/kiosks/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { productRoutes } from './modules/products/routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
@@ -17,6 +18,7 @@ export const routes: Route[] = [
   ...clockRoutes,
   ...deliveryRoutes,
   ...healthRoutes,
+  ...kioskRoutes,
   ...organisationRoutes,
   ...productRoutes,
   ...profileRoutes,

@@ -10,6 +10,7 @@ import {
   type AccountContext,
   type CallerContext,
 } from '../modules/auth/callerService.ts';
+import { runAsKiosk, type KioskContext } from '../modules/kiosks/credentialService.ts';
 
 /** What openapi.json says about an operation. */
 interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> {
@@ -33,6 +34,7 @@ interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Reply
 export interface Route extends RouteContract {
   /** Omitted for a route that needs no access token. */
   roles?: readonly Role[];
+  requiresKioskCredential?: true;
   createHandler(dependencies: Dependencies): RequestHandler;
 }
 
@@ -115,6 +117,22 @@ export function defineAccountRoute<Params, Query, Body, Reply = void>(
         Promise.resolve({ caller, dependencies }),
       );
       const reply = await definition.handleRequest(context, parseRequest(definition, request));
+      sendReply(response, definition, reply);
+    },
+  };
+}
+
+/** Defines a route for a kiosk credential. Its handler runs in one transaction, as in `defineRoute`. */
+export function defineKioskRoute<Params, Query, Body, Reply = void>(
+  definition: RouteDefinition<KioskContext, Params, Query, Body, Reply>,
+): Route {
+  return {
+    ...definition,
+    requiresKioskCredential: true,
+    createHandler: (dependencies) => async (request, response) => {
+      const reply = await runAsKiosk(dependencies, readBearerToken(request), (context) =>
+        definition.handleRequest(context, parseRequest(definition, request)),
+      );
       sendReply(response, definition, reply);
     },
   };

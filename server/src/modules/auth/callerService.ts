@@ -21,6 +21,15 @@ export interface CallerContext extends OrgContext {
 /** A signed-in member outside any transaction, for work on their account across organisations. */
 export type AccountContext = Pick<CallerContext, 'caller' | 'dependencies'>;
 
+export async function getActiveCaller(db: OrgDatabase, authSessionId: string): Promise<Caller> {
+  const [caller] = await findCallers(db, [authSessionId]);
+  if (!caller) throw new ApiError('INVALID_TOKEN', `Auth session (${authSessionId}) has ended`);
+  if (!caller.active) {
+    throw new ApiError('NO_BUSINESS_ACCOUNT', `Member (${caller.memberId}) is deactivated`);
+  }
+  return caller;
+}
+
 /**
  * Authenticates `accessToken` and runs `callback` in the caller's organisation. The role and stores
  * come from the database, not from the token, so that a revocation applies to the next request.
@@ -35,11 +44,7 @@ export async function runAsCaller<Result>(
   const claims = await verifyAccessToken(accessToken, config.JWT_SECRET, now);
 
   return runInOrgTransaction(pool, claims.orgId, async (db) => {
-    const [caller] = await findCallers(db, [claims.sid]);
-    if (!caller) throw new ApiError('INVALID_TOKEN', `Auth session (${claims.sid}) has ended`);
-    if (!caller.active) {
-      throw new ApiError('NO_BUSINESS_ACCOUNT', `Member (${caller.memberId}) is deactivated`);
-    }
+    const caller = await getActiveCaller(db, claims.sid);
     return callback({ db, now, caller, dependencies });
   });
 }

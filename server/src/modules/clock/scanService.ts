@@ -20,6 +20,7 @@ import {
 import { serializeShift } from '../shifts/serializer.ts';
 import { publishShiftChanges } from '../shifts/service.ts';
 import { findStore, type StoreRow } from '../stores/repository.ts';
+import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 
 interface VerifiedScan {
   store: StoreRow;
@@ -47,14 +48,15 @@ async function verifyScannedText(
       `token (window ${token.window}) is expired or has a wrong HMAC`,
     );
   }
-  return { store, tokenWindow: token.window, ownStation: session.managerId === caller.memberId };
+  const ownStation = session.managerId === caller.memberId && session.kioskId === null;
+  return { store, tokenWindow: token.window, ownStation };
 }
 
 async function startShift(
   { db, caller, now }: CallerContext,
   { store, ownStation }: VerifiedScan,
 ): Promise<ShiftRow> {
-  if (store.archived) throw new ApiError('STORE_ARCHIVED', `Store (${store.id}) is archived`);
+  assertStoreNotArchived(store);
 
   const workDate = getLocalDate(now, store.timezone);
   return insertShift(db, {

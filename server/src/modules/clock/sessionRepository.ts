@@ -3,7 +3,9 @@ import { generateId } from '../../db/ids.ts';
 
 export interface ClockSession {
   id: string;
+  /** The member who shows the station, or who created the kiosk. */
   managerId: string;
+  kioskId: string | null;
   secret: Buffer;
 }
 
@@ -20,7 +22,8 @@ export function findActiveClockSessions(
   now: Date,
 ): Promise<ClockSession[]> {
   return db.queryRows(
-    `SELECT STRAIGHT_JOIN session.id, session.manager_id AS managerId, session.secret
+    `SELECT STRAIGHT_JOIN session.id, session.manager_id AS managerId,
+            session.kiosk_id AS kioskId, session.secret
      FROM clock_sessions session
      JOIN members manager ON manager.org_id = session.org_id AND manager.id = session.manager_id
      LEFT JOIN store_assignments assignment
@@ -35,8 +38,9 @@ export function findActiveClockSessions(
 
 export async function insertClockSession(db: OrgDatabase, session: NewClockSession): Promise<void> {
   await db.executeWrite(
-    `INSERT INTO clock_sessions (org_id, id, store_id, manager_id, secret, started_at, ended_at)
-     VALUES (:orgId, :id, :storeId, :managerId, :secret, :startedAt, :endedAt)`,
+    `INSERT INTO clock_sessions
+       (org_id, id, store_id, manager_id, kiosk_id, secret, started_at, ended_at)
+     VALUES (:orgId, :id, :storeId, :managerId, :kioskId, :secret, :startedAt, :endedAt)`,
     { ...session, id: generateId() },
   );
 }

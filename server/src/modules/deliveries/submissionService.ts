@@ -10,6 +10,7 @@ import { getLocalDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { saveProducts } from '../products/service.ts';
 import { getStore } from '../stores/repository.ts';
+import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 
 async function assertCanCorrectDelivery(context: CallerContext, deliveryId: string): Promise<void> {
   if (await findReadableDelivery(context, deliveryId)) return;
@@ -41,7 +42,7 @@ export async function submitDelivery(
   }
 
   const store = await getStore(db, storeId);
-  if (store.archived) throw new ApiError('STORE_ARCHIVED', `Store (${store.id}) is archived`);
+  assertStoreNotArchived(store);
   if (correctsDeliveryId) await assertCanCorrectDelivery(context, correctsDeliveryId);
 
   const delivery = await insertDelivery(db, {
