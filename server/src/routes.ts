@@ -5,6 +5,7 @@ import { clockRoutes } from './modules/clock/routes.ts';
 import { deliveryRoutes } from './modules/deliveries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { kioskRoutes } from './modules/kiosks/routes.ts';
+import { memberRoutes } from './modules/members/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { productRoutes } from './modules/products/routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...deliveryRoutes,
   ...healthRoutes,
   ...kioskRoutes,
+  ...memberRoutes,
   ...organisationRoutes,
   ...productRoutes,
   ...profileRoutes,

@@ -1,20 +1,36 @@
 import type { OrgDatabase } from '../../db/database.ts';
+import type { PayRate } from '../../domain/payRates.ts';
 
 /** The `effectiveFrom` of a member's first pay rate, which covers all earlier work dates. */
 export const FIRST_RATE_DATE = '1000-01-01';
 
-export interface PayRate {
+export interface PayRateRow extends PayRate {
   memberId: string;
-  effectiveFrom: string;
-  hourlyRate: string;
 }
 
-export async function insertPayRate(db: OrgDatabase, payRate: PayRate): Promise<void> {
+/** Returns the pay rates of `memberIds`, oldest first. */
+export function findPayRates(db: OrgDatabase, memberIds: string[]): Promise<PayRateRow[]> {
+  return db.queryRows(
+    `SELECT member_id AS memberId, effective_from AS effectiveFrom, hourly_rate AS hourlyRate
+     FROM pay_rates
+     WHERE org_id = :orgId AND member_id IN (:memberIds)
+     ORDER BY effective_from`,
+    { memberIds },
+  );
+}
+
+export async function insertPayRate(db: OrgDatabase, payRate: PayRateRow): Promise<void> {
   await db.executeWrite(
     `INSERT INTO pay_rates (org_id, member_id, effective_from, hourly_rate)
      VALUES (:orgId, :memberId, :effectiveFrom, :hourlyRate)`,
     payRate,
   );
+}
+
+export async function deletePayRates(db: OrgDatabase, memberId: string): Promise<void> {
+  await db.executeWrite('DELETE FROM pay_rates WHERE org_id = :orgId AND member_id = :memberId', {
+    memberId,
+  });
 }
 
 export async function getHourlyRate(
@@ -31,4 +47,20 @@ export async function getHourlyRate(
   );
   if (!payRate) throw new Error(`Member (${memberId}) has no pay rate on workDate (${workDate})`);
   return payRate.hourlyRate;
+}
+
+/** Stores on each of the member's shifts the pay rate of its work date. Requires the member lock. */
+export async function updateShiftRates(db: OrgDatabase, memberId: string): Promise<void> {
+  await db.executeWrite(
+    `UPDATE shifts
+     SET hourly_rate = (
+       SELECT rate.hourly_rate FROM pay_rates rate
+       WHERE rate.org_id = :orgId AND rate.member_id = :memberId
+         AND rate.effective_from <= shifts.work_date
+       ORDER BY rate.effective_from DESC
+       LIMIT 1
+     )
+     WHERE org_id = :orgId AND member_id = :memberId`,
+    { memberId },
+  );
 }

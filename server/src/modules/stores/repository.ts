@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Store, StoreQuery } from './schemas.ts';
+import type { Store, StoreChanges, StoreQuery } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
@@ -22,6 +22,16 @@ export async function getStore(db: OrgDatabase, storeId: string): Promise<StoreR
   const store = await findStore(db, storeId);
   if (!store) throw createNotFoundError('Store', storeId);
   return store;
+}
+
+/** Returns the first of `storeIds` that is not a store of the organisation. */
+export async function findUnknownStoreId(
+  db: OrgDatabase,
+  storeIds: string[],
+): Promise<string | undefined> {
+  const stores = await db.queryRows<{ id: string }>('SELECT id FROM stores WHERE org_id = :orgId');
+  const knownIds = new Set(stores.map(({ id }) => id));
+  return storeIds.find((storeId) => !knownIds.has(storeId));
 }
 
 /** Returns up to `limit + 1` rows in name order. */
@@ -47,4 +57,18 @@ export async function insertStore(
     { ...store, id, storeCode, now },
   );
   return id;
+}
+
+export async function updateStore(
+  db: OrgDatabase,
+  storeId: string,
+  changes: StoreChanges,
+): Promise<void> {
+  await db.executeWrite(
+    `UPDATE stores
+     SET name = COALESCE(:name, name), address = COALESCE(:address, address),
+         timezone = COALESCE(:timezone, timezone), archived = COALESCE(:archived, archived)
+     WHERE org_id = :orgId AND id = :storeId`,
+    { ...changes, storeId },
+  );
 }

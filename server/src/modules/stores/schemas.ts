@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, nameSchema } from '../../http/fieldSchemas.ts';
+import { idSchema, nameSchema, noteSchema } from '../../http/fieldSchemas.ts';
 import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.ts';
 
 export const storeSchema = z
@@ -23,3 +23,32 @@ export const storeQuerySchema = z.object({
   limit: limitSchema,
 });
 export type StoreQuery = z.infer<typeof storeQuerySchema>;
+
+const storeFieldsSchema = z.object({
+  name: nameSchema,
+  address: noteSchema,
+  timezone: nameSchema.describe('A name or an alias from GET /time-zones'),
+});
+
+export const newStoreSchema = storeFieldsSchema.partial({ address: true }).meta({ id: 'NewStore' });
+export type NewStore = z.infer<typeof newStoreSchema>;
+
+export const storeChangesSchema = storeFieldsSchema
+  .extend({ archived: z.boolean() })
+  .partial()
+  .meta({ id: 'StoreChanges' });
+export type StoreChanges = z.infer<typeof storeChangesSchema>;
+
+const timezoneSchema = z
+  .object({
+    name: z.string().describe('The IANA name, such as Europe/London'),
+    displayName: z.string().describe('Such as Central European Time'),
+    country: z.string().describe('Empty for UTC'),
+    cities: z.array(z.string()).describe('The largest cities, largest first'),
+    aliases: z.array(z.string()).describe('Other IANA names that a phone may report for the zone'),
+    utcOffsetMinutes: storeSchema.shape.utcOffsetMinutes,
+  })
+  .meta({ id: 'Timezone' });
+
+export const timezoneListSchema = z.object({ timezones: z.array(timezoneSchema) });
+export type TimezoneList = z.infer<typeof timezoneListSchema>;

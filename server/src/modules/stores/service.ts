@@ -1,5 +1,6 @@
-import { findStorePage, getStore, type StoreRow } from './repository.ts';
-import type { Store, StoreQuery } from './schemas.ts';
+import { findStorePage, getStore, insertStore, updateStore, type StoreRow } from './repository.ts';
+import type { NewStore, Store, StoreChanges, StoreQuery } from './schemas.ts';
+import { resolveTimezone } from './timezoneService.ts';
 import { assertCanManageStore } from '../../domain/access.ts';
 import { getUtcOffsetMinutes } from '../../domain/storeTime.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
@@ -20,6 +21,28 @@ export async function listStores(
     ({ name, id }) => ({ name, id }),
     (store) => serializeStore(store, now),
   );
+}
+
+export async function getStoreDetail({ db, now }: CallerContext, storeId: string): Promise<Store> {
+  return serializeStore(await getStore(db, storeId), now);
+}
+
+export async function createStore(
+  context: CallerContext,
+  { name, address = '', timezone }: NewStore,
+): Promise<Store> {
+  const store = { name, address, timezone: resolveTimezone(timezone) };
+  return getStoreDetail(context, await insertStore(context.db, store, context.now));
+}
+
+export async function editStore(
+  context: CallerContext,
+  storeId: string,
+  changes: StoreChanges,
+): Promise<Store> {
+  const timezone = changes.timezone && resolveTimezone(changes.timezone);
+  await updateStore(context.db, storeId, { ...changes, timezone });
+  return getStoreDetail(context, storeId);
 }
 
 /** Throws NOT_FOUND for a store outside the organisation, and FORBIDDEN for an unmanaged one. */

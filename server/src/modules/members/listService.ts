@@ -1,0 +1,41 @@
+import {
+  countMembers,
+  findAssignedStores,
+  findMemberPage,
+  findOpenShifts,
+  getMemberDetailRow,
+} from './listRepository.ts';
+import { findPayRates } from './payRateRepository.ts';
+import type { Member, MemberPage, MemberQuery } from './schemas.ts';
+import { serializeMember, type MemberRelations } from './serializer.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import { buildPage } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+
+async function loadRelations(db: OrgDatabase, memberIds: string[]): Promise<MemberRelations> {
+  if (memberIds.length === 0) return { stores: [], payRates: [], openShifts: [] };
+  return {
+    stores: await findAssignedStores(db, memberIds),
+    payRates: await findPayRates(db, memberIds),
+    openShifts: await findOpenShifts(db, memberIds),
+  };
+}
+
+export async function listMembers(context: CallerContext, query: MemberQuery): Promise<MemberPage> {
+  const { db } = context;
+  const members = await findMemberPage(db, query);
+  const memberIds = members.map(({ id }) => id);
+  const relations = await loadRelations(db, memberIds);
+  const page = buildPage(
+    members,
+    query.limit,
+    ({ displayName, id }) => ({ displayName, id }),
+    (member) => serializeMember(member, relations, context),
+  );
+  return { ...page, totalCount: await countMembers(db, query) };
+}
+
+export async function getMemberDetail(context: CallerContext, memberId: string): Promise<Member> {
+  const member = await getMemberDetailRow(context.db, memberId);
+  return serializeMember(member, await loadRelations(context.db, [memberId]), context);
+}
