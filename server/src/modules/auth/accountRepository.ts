@@ -26,6 +26,15 @@ export async function upsertAccount(db: Database, email: string, now: Date): Pro
   return account;
 }
 
+/** Locks the account, so that its password cannot change before the transaction ends. */
+export async function lockPasswordHash(db: Database, accountId: string): Promise<string | null> {
+  const account = await db.queryFirstRow<Pick<Account, 'passwordHash'>>(
+    'SELECT password_hash AS passwordHash FROM accounts WHERE id = :accountId FOR UPDATE',
+    { accountId },
+  );
+  return account?.passwordHash ?? null;
+}
+
 export async function updatePasswordHash(
   db: Database,
   accountId: string,

@@ -78,12 +78,14 @@ async function consumeEmailToken(
   dependencies: Dependencies,
   { token, password }: SetPasswordBody,
 ): Promise<AuthTokens> {
-  const { accountId, tokens } = await runInTransaction(dependencies.pool, async (db) => {
+  const { account, tokens } = await runInTransaction(dependencies.pool, async (db) => {
     const emailToken = await resolveEmailToken(dependencies, db, token);
-    const { kind, accountId, passwordHash, membership } = emailToken;
+    const { kind, accountId, membership } = emailToken;
+    let { passwordHash } = emailToken;
 
     if (kind === 'reset' || passwordHash === null) {
-      await updatePasswordHash(db, accountId, await hashPassword(password));
+      passwordHash = await hashPassword(password);
+      await updatePasswordHash(db, accountId, passwordHash);
       await deleteAccountAuthSessions(db, accountId);
     } else if (!(await verifyPassword(password, passwordHash))) {
       const message = "password must be the invited account's current password";
@@ -91,13 +93,13 @@ async function consumeEmailToken(
     }
     await deleteEmailTokens(db, emailToken);
     return {
-      accountId,
+      account: { id: accountId, passwordHash },
       tokens: membership && (await startAuthSession(dependencies, db, membership)),
     };
   });
 
   // A reset commits before the sign-in, so it also holds for an account that cannot sign in now.
-  return tokens ?? signInToLastMembership(dependencies, accountId);
+  return tokens ?? signInToLastMembership(dependencies, account);
 }
 
 export async function setPassword(

@@ -1,5 +1,5 @@
 import { signAccessToken } from './accessToken.ts';
-import { findAccountByEmail } from './accountRepository.ts';
+import { findAccountByEmail, lockPasswordHash, type Account } from './accountRepository.ts';
 import { limitPasswordAttempts } from './attemptLimits.ts';
 import {
   findActiveMembership,
@@ -63,12 +63,21 @@ export async function startAuthSession(
   return issueTokens(dependencies, db, { membership, authSessionId, parentTokenHash: null });
 }
 
-/** Starts an auth session for the accepted membership that the account used last. */
+function createCredentialsError(): ApiError {
+  return new ApiError('INVALID_CREDENTIALS', 'email or password is incorrect');
+}
+
+/**
+ * Starts an auth session for the accepted membership that the account used last. `passwordHash` is
+ * the hash that the caller verified; a sign-in that overlaps a password change fails on it.
+ */
 export function signInToLastMembership(
   dependencies: Dependencies,
-  accountId: string,
+  { id: accountId, passwordHash }: Pick<Account, 'id' | 'passwordHash'>,
 ): Promise<AuthTokens> {
   return runInTransaction(dependencies.pool, async (db) => {
+    if ((await lockPasswordHash(db, accountId)) !== passwordHash) throw createCredentialsError();
+
     const memberships = await findActiveMemberships(db, accountId);
     const membership = memberships.find(({ acceptedAt }) => acceptedAt !== null);
     if (!membership) {
@@ -83,15 +92,17 @@ export async function signIn(
   { email, password }: Credentials,
   clientIp: string,
 ): Promise<AuthTokens> {
-  const accountId = await limitPasswordAttempts(dependencies, { email, clientIp }, async () => {
-    const account = await findAccountByEmail(createDatabase(dependencies.pool), email);
-    const isPasswordCorrect = await verifyPassword(password, account?.passwordHash);
-    if (!account || !isPasswordCorrect) {
-      throw new ApiError('INVALID_CREDENTIALS', 'email or password is incorrect');
-    }
-    return account.id;
-  });
-  return signInToLastMembership(dependencies, accountId);
+  const verifiedAccount = await limitPasswordAttempts(
+    dependencies,
+    { email, clientIp },
+    async () => {
+      const account = await findAccountByEmail(createDatabase(dependencies.pool), email);
+      const isPasswordCorrect = await verifyPassword(password, account?.passwordHash);
+      if (!account || !isPasswordCorrect) throw createCredentialsError();
+      return account;
+    },
+  );
+  return signInToLastMembership(dependencies, verifiedAccount);
 }
 
 /** A token stays valid after its use, in case the reply was lost, until a successor is used. */
