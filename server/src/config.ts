@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  DATABASE_URL: z
+    .url({ protocol: /^mysql$/, abort: true })
+    .refine((url) => new URL(url).pathname.length > 1, 'must end with a database name'),
   JWT_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
@@ -20,7 +22,9 @@ export type Config = z.infer<typeof environmentSchema>;
 type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
-  const result = schema.safeParse(environment);
+  // An empty variable counts as unset: `HOST=` must not mean all interfaces, nor `PORT=` port 0.
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }
