@@ -27,6 +27,8 @@ export function createApp(dependencies: Dependencies): Express {
   for (const route of routes) {
     app[route.method](route.path, route.createHandler(dependencies));
   }
+  // Webmail clients load the logo from their own origin.
+  app.use('/logo.png', helmet.crossOriginResourcePolicy({ policy: 'cross-origin' }));
   app.use(express.static(PUBLIC_DIRECTORY, { extensions: ['html'] }));
 
   app.use(rejectUnknownRoute);
