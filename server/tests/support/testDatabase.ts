@@ -16,11 +16,16 @@ async function executeOnServer(sql) {
   await connection.end();
 }
 
-/** Creates a migrated database with a unique name on the MySQL server of DATABASE_URL. */
-export async function createTestDatabase() {
+/** Creates a database with a unique name on the MySQL server of DATABASE_URL. */
+export async function createEmptyDatabase() {
   const name = `awning_test_${randomBytes(6).toString('hex')}`;
   const url = new URL(`/${name}`, CONFIGURED_DATABASE_URL).href;
   await executeOnServer(`CREATE DATABASE ${name}`);
-  await migrateDatabase(url);
   return { url, drop: () => executeOnServer(`DROP DATABASE ${name}`) };
+}
+
+export async function createTestDatabase() {
+  const database = await createEmptyDatabase();
+  await migrateDatabase(database.url);
+  return database;
 }
