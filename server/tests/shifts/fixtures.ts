@@ -1,3 +1,4 @@
+import { findLiveEventsAfter } from '../../src/live/repository.ts';
 import { test as apiTest } from '../support/apiTest.ts';
 import { createTestShift } from '../support/builders.ts';
 
@@ -46,4 +47,8 @@ export function updateTestStore(organisation, store, columns) {
       { id: store.id, archived, timezone },
     ),
   );
+}
+
+export function listLiveEvents(organisation) {
+  return organisation.runInScope((db) => findLiveEventsAfter(db, 0));
 }

@@ -1,11 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
-import { findLiveEventsAfter } from '../../src/live/repository.ts';
-
-function listLiveEvents(organisation) {
-  return organisation.runInScope((db) => findLiveEventsAfter(db, 0));
-}
+import { listLiveEvents, test } from './fixtures.ts';
 
 describe('shift.changed', () => {
   test('is published for both stores of a moved shift', async ({ business, insertShift }) => {

@@ -9,6 +9,7 @@ import { getLocalDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { getHourlyRate } from '../members/payRateRepository.ts';
 import { lockMember } from '../members/repository.ts';
+import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
 import {
   findOpenShift,
   getLatestShiftTime,
@@ -59,6 +60,7 @@ async function startShift(
   assertStoreNotArchived(store);
 
   const workDate = getLocalDate(now, store.timezone);
+  await assertPayPeriodOpen(db, workDate);
   return insertShift(db, {
     memberId: caller.memberId,
     storeId: store.id,

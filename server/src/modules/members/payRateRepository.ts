@@ -49,17 +49,38 @@ export async function getHourlyRate(
   return payRate.hourlyRate;
 }
 
+const RATE_ON_WORK_DATE = `(
+  SELECT rate.hourly_rate FROM pay_rates rate
+  WHERE rate.org_id = :orgId AND rate.member_id = :memberId
+    AND rate.effective_from <= shifts.work_date
+  ORDER BY rate.effective_from DESC
+  LIMIT 1
+)`;
+
+/** Returns the latest shift of a closed pay period whose wages `updateShiftRates` would change. */
+export function findAffectedClosedPeriodShift(
+  db: OrgDatabase,
+  memberId: string,
+): Promise<{ workDate: string } | undefined> {
+  return db.queryFirstRow(
+    `SELECT work_date AS workDate FROM shifts
+     WHERE org_id = :orgId AND member_id = :memberId AND status <> 'void'
+       AND hourly_rate <> ${RATE_ON_WORK_DATE}
+       AND EXISTS (
+         SELECT 1 FROM pay_periods
+         WHERE pay_periods.org_id = :orgId AND pay_periods.status = 'closed'
+           AND shifts.work_date BETWEEN from_date AND to_date
+       )
+     ORDER BY work_date DESC
+     LIMIT 1`,
+    { memberId },
+  );
+}
+
 /** Stores on each of the member's shifts the pay rate of its work date. Requires the member lock. */
 export async function updateShiftRates(db: OrgDatabase, memberId: string): Promise<void> {
   await db.executeWrite(
-    `UPDATE shifts
-     SET hourly_rate = (
-       SELECT rate.hourly_rate FROM pay_rates rate
-       WHERE rate.org_id = :orgId AND rate.member_id = :memberId
-         AND rate.effective_from <= shifts.work_date
-       ORDER BY rate.effective_from DESC
-       LIMIT 1
-     )
+    `UPDATE shifts SET hourly_rate = ${RATE_ON_WORK_DATE}
      WHERE org_id = :orgId AND member_id = :memberId`,
     { memberId },
   );

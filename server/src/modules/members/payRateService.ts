@@ -1,6 +1,7 @@
 import { getMemberDetailRow } from './listRepository.ts';
 import {
   deletePayRates,
+  findAffectedClosedPeriodShift,
   findPayRates,
   FIRST_RATE_DATE,
   insertPayRate,
@@ -10,6 +11,7 @@ import type { OrgDatabase } from '../../db/database.ts';
 import { normalizePayRates, type PayRate } from '../../domain/payRates.ts';
 import { getLocalDate } from '../../domain/storeTime.ts';
 import type { OrgContext } from '../auth/callerService.ts';
+import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
 
 /** The only write that changes a member's rate history, and with it the rates of their shifts. */
 async function savePayRates(db: OrgDatabase, memberId: string, payRates: PayRate[]): Promise<void> {
@@ -17,6 +19,8 @@ async function savePayRates(db: OrgDatabase, memberId: string, payRates: PayRate
   for (const payRate of normalizePayRates(payRates)) {
     await insertPayRate(db, { ...payRate, memberId });
   }
+  const affectedShift = await findAffectedClosedPeriodShift(db, memberId);
+  if (affectedShift) await assertPayPeriodOpen(db, affectedShift.workDate, 'rateEffectiveFrom');
   await updateShiftRates(db, memberId);
 }
 

@@ -54,8 +54,14 @@ export async function hasOtherActiveOwner(db: OrgDatabase, memberId: string): Pr
   return owner !== undefined;
 }
 
-/** Every write to a member's shifts or pay rates takes this lock first, so that they serialize. */
+/**
+ * Every write to a member's shifts or pay rates takes this lock first, so that they serialize.
+ * Its shared lock on the organisation keeps a pay period from closing during the write.
+ */
 export async function lockMember(db: OrgDatabase, memberId: string): Promise<void> {
+  await db.queryFirstRow(
+    'SELECT org_id FROM organisations WHERE org_id = :orgId LOCK IN SHARE MODE',
+  );
   const member = await db.queryFirstRow(
     'SELECT id FROM members WHERE org_id = :orgId AND id = :memberId FOR UPDATE',
     { memberId },

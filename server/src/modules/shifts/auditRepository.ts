@@ -11,7 +11,7 @@ type UnparsedAuditRow = Omit<ShiftAuditRow, 'before' | 'after'> & {
   afterJson: string;
 };
 
-function parseShiftState(json: string): ShiftState {
+export function parseShiftState(json: string): ShiftState {
   return shiftStateSchema.parse(JSON.parse(json));
 }
 

@@ -9,7 +9,7 @@ import {
 import type { ForceOutBody, NewShiftBody, Shift, ShiftAudit, ShiftEditBody } from './schemas.ts';
 import { serializeShift, serializeShiftState } from './serializer.ts';
 import { publishShiftChanges } from './service.ts';
-import { validateShift } from './validationService.ts';
+import { assertShiftEditable, validateShift } from './validationService.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { runAndRollBack } from '../../db/savepoint.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
@@ -70,11 +70,11 @@ function saveShiftChanges(
 }
 
 /** Takes the member lock and returns the shift as the previous lock holder left it. */
-export async function lockEditableShift(db: OrgDatabase, shiftId: string): Promise<ShiftRow> {
+async function lockEditableShift(db: OrgDatabase, shiftId: string): Promise<ShiftRow> {
   const { memberId } = await getShift(db, shiftId);
   await lockMember(db, memberId);
   const shift = await getShift(db, shiftId);
-  if (shift.status === 'void') throw new ApiError('SHIFT_VOID', `Shift (${shiftId}) is void`);
+  await assertShiftEditable(db, shift);
   return shift;
 }
 

@@ -1,5 +1,6 @@
 import { findNextShift, type ShiftFields, type ShiftRow } from './repository.ts';
-import { createFieldError, type ApiError } from '../../domain/apiError.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import { ApiError, createFieldError } from '../../domain/apiError.ts';
 import { parseRequestTime } from '../../domain/requestTime.ts';
 import {
   assertValidShiftTimes,
@@ -10,6 +11,7 @@ import {
 import { formatInstant, getLocalDate } from '../../domain/storeTime.ts';
 import type { OrgContext } from '../auth/callerService.ts';
 import { getHourlyRate } from '../members/payRateRepository.ts';
+import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
 import { getStore } from '../stores/repository.ts';
 
 /** A time is the text of a request field, or a stored instant that the request leaves unchanged. */
@@ -41,6 +43,12 @@ function createOverlapError(times: ShiftTimes, otherShift: ShiftRow): ApiError {
     clockIn: formatInstant(clockIn, timezone),
     ...(clockOut && { clockOut: formatInstant(clockOut, timezone) }),
   });
+}
+
+/** Requires the member lock, and a `shift` that was read after the lock was taken. */
+export async function assertShiftEditable(db: OrgDatabase, shift: ShiftRow): Promise<void> {
+  if (shift.status === 'void') throw new ApiError('SHIFT_VOID', `Shift (${shift.id}) is void`);
+  await assertPayPeriodOpen(db, shift.workDate);
 }
 
 /**
@@ -76,6 +84,7 @@ export async function validateShift(
   // The store's zone may have changed since the stored work date was calculated.
   const isSameStart = isSameStore && clockIn.getTime() === storedShift.clockIn.getTime();
   const workDate = isSameStart ? storedShift.workDate : getLocalDate(clockIn, timezone);
+  await assertPayPeriodOpen(db, workDate, 'clockIn');
   return {
     ...times,
     storeId,

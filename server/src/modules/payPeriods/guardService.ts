@@ -1,0 +1,28 @@
+import { findPayPeriodPage } from './repository.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import { ApiError, createFieldError } from '../../domain/apiError.ts';
+
+/**
+ * Throws PAY_PERIOD_CLOSED, for the request field `path` if one is at fault, when `workDate` is in
+ * a closed pay period. Requires a member lock, which keeps a closing waiting until the commit.
+ */
+export async function assertPayPeriodOpen(
+  db: OrgDatabase,
+  workDate: string,
+  path?: string,
+): Promise<void> {
+  const [period] = await findPayPeriodPage(db, {
+    status: 'closed',
+    from: workDate,
+    to: workDate,
+    limit: 1,
+  });
+  if (!period) return;
+
+  const { id, from, to } = period;
+  const message = `workDate (${workDate}) is in a closed pay period (${from} to ${to})`;
+  const details = { payPeriodId: id, from, to };
+  throw path
+    ? createFieldError('PAY_PERIOD_CLOSED', path, message, details)
+    : new ApiError('PAY_PERIOD_CLOSED', message, { details });
+}

@@ -1,0 +1,108 @@
+import type { PayPeriod, PayPeriodQuery, PayPeriodRange, ZeroRateMember } from './schemas.ts';
+import { joinConditions } from '../../db/conditions.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import { generateId } from '../../db/ids.ts';
+import { createNotFoundError } from '../../domain/apiError.ts';
+
+export interface PayPeriodRow extends Omit<PayPeriod, 'closedAt' | 'reopenedAt'> {
+  closedAt: Date;
+  reopenedAt: Date | null;
+}
+
+const SELECT_PAY_PERIODS = `
+  SELECT STRAIGHT_JOIN
+    pay_period.id, pay_period.from_date AS 'from', pay_period.to_date AS 'to', pay_period.status,
+    closer.display_name AS closedByName, pay_period.closed_at AS closedAt,
+    reopener.display_name AS reopenedByName, pay_period.reopened_at AS reopenedAt,
+    pay_period.reopen_reason AS reopenReason
+  FROM pay_periods pay_period
+  JOIN members closer ON closer.org_id = pay_period.org_id AND closer.id = pay_period.closed_by
+  LEFT JOIN members reopener
+    ON reopener.org_id = pay_period.org_id AND reopener.id = pay_period.reopened_by
+  WHERE pay_period.org_id = :orgId`;
+
+export async function getPayPeriod(db: OrgDatabase, periodId: string): Promise<PayPeriodRow> {
+  const period = await db.queryFirstRow<PayPeriodRow>(
+    `${SELECT_PAY_PERIODS} AND pay_period.id = :periodId`,
+    { periodId },
+  );
+  if (!period) throw createNotFoundError('Pay period', periodId);
+  return period;
+}
+
+/** Returns up to `limit + 1` rows, latest range first. */
+export function findPayPeriodPage(db: OrgDatabase, query: PayPeriodQuery): Promise<PayPeriodRow[]> {
+  const { status, from, to, cursor, limit } = query;
+  const filteredSelect = joinConditions([
+    SELECT_PAY_PERIODS,
+    status && 'pay_period.status = :status',
+    from && 'pay_period.to_date >= :from',
+    to && 'pay_period.from_date <= :to',
+    cursor && '(pay_period.to_date, pay_period.id) < (:toDate, :id)',
+  ]);
+  return db.queryRows(
+    `${filteredSelect} ORDER BY pay_period.to_date DESC, pay_period.id DESC LIMIT :rowCount`,
+    { ...query, ...cursor, rowCount: limit + 1 },
+  );
+}
+
+/** Requires the organisation lock. */
+export async function insertPayPeriod(
+  db: OrgDatabase,
+  range: PayPeriodRange,
+  closedBy: string,
+  now: Date,
+): Promise<PayPeriodRow> {
+  const id = generateId();
+  await db.executeWrite(
+    `INSERT INTO pay_periods (org_id, id, from_date, to_date, closed_by, closed_at)
+     VALUES (:orgId, :id, :from, :to, :closedBy, :now)`,
+    { ...range, id, closedBy, now },
+  );
+  return getPayPeriod(db, id);
+}
+
+/** Returns false if no closed pay period has the id `periodId`. */
+export async function markPayPeriodReopened(
+  db: OrgDatabase,
+  periodId: string,
+  reopening: { reopenedBy: string; reopenedAt: Date; reason: string },
+): Promise<boolean> {
+  const rowCount = await db.executeWrite(
+    `UPDATE pay_periods
+     SET status = 'reopened', reopened_by = :reopenedBy, reopened_at = :reopenedAt,
+         reopen_reason = :reason
+     WHERE org_id = :orgId AND id = :periodId AND status = 'closed'`,
+    { ...reopening, periodId },
+  );
+  return rowCount > 0;
+}
+
+export function findZeroRateMembers(
+  db: OrgDatabase,
+  query: PayPeriodRange & { limit: number },
+): Promise<ZeroRateMember[]> {
+  return db.queryRows(
+    `SELECT STRAIGHT_JOIN
+       members.id AS memberId, members.display_name AS memberName,
+       MIN(shift.work_date) AS firstWorkDate,
+       CAST(SUM(shift.duration_minutes) AS UNSIGNED) AS durationMinutes
+     FROM shifts shift
+     JOIN members ON members.org_id = shift.org_id AND members.id = shift.member_id
+     WHERE shift.org_id = :orgId AND shift.work_date BETWEEN :from AND :to
+       AND shift.hourly_rate = 0 AND shift.status IN ('closed', 'confirmed')
+     GROUP BY members.id, members.display_name
+     ORDER BY members.display_name, members.id
+     LIMIT :limit`,
+    query,
+  );
+}
+
+/** Returns the zones of the active stores, oldest store first, or UTC if there is none. */
+export async function findActiveTimezones(db: OrgDatabase): Promise<[string, ...string[]]> {
+  const stores = await db.queryRows<{ timezone: string }>(
+    'SELECT timezone FROM stores WHERE org_id = :orgId AND NOT archived ORDER BY id',
+  );
+  const [firstZone = 'UTC', ...otherZones] = new Set(stores.map(({ timezone }) => timezone));
+  return [firstZone, ...otherZones];
+}

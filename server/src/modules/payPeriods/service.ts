@@ -1,0 +1,123 @@
+import {
+  findActiveTimezones,
+  findPayPeriodPage,
+  findZeroRateMembers,
+  getPayPeriod,
+  insertPayPeriod,
+  markPayPeriodReopened,
+  type PayPeriodRow,
+} from './repository.ts';
+import {
+  MAX_CHECKLIST_ITEM_COUNT,
+  type PayPeriod,
+  type PayPeriodChecklist,
+  type PayPeriodQuery,
+  type PayPeriodRange,
+} from './schemas.ts';
+import { ApiError, createFieldError } from '../../domain/apiError.ts';
+import { formatInstant, getLocalDate } from '../../domain/storeTime.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { listCorrectionRequests } from '../correctionRequests/service.ts';
+import { lockOrganisation } from '../organisations/repository.ts';
+import { listShifts } from '../shifts/service.ts';
+
+/** A pay period belongs to no store, so its instants use the zone of the oldest active store. */
+function serializePayPeriod(period: PayPeriodRow, [timezone]: [string, ...string[]]): PayPeriod {
+  return {
+    ...period,
+    closedAt: formatInstant(period.closedAt, timezone),
+    reopenedAt: period.reopenedAt && formatInstant(period.reopenedAt, timezone),
+  };
+}
+
+export async function listPayPeriods(
+  { db }: CallerContext,
+  query: PayPeriodQuery,
+): Promise<Page<PayPeriod>> {
+  const timezones = await findActiveTimezones(db);
+  return buildPage(
+    await findPayPeriodPage(db, query),
+    query.limit,
+    ({ to, id }) => ({ toDate: to, id }),
+    (period) => serializePayPeriod(period, timezones),
+  );
+}
+
+export async function getPayPeriodChecklist(
+  context: CallerContext,
+  range: PayPeriodRange,
+): Promise<PayPeriodChecklist> {
+  const { db, now } = context;
+  const query = { ...range, limit: MAX_CHECKLIST_ITEM_COUNT };
+  const timezones = await findActiveTimezones(db);
+  const closedPeriods = await listPayPeriods(context, { ...query, status: 'closed' });
+  const openShifts = await listShifts(context, { ...query, status: 'open' });
+  const attentionShifts = await listShifts(context, {
+    ...query,
+    status: 'closed',
+    needsAttention: true,
+  });
+  const pendingRequests = await listCorrectionRequests(context, { ...query, status: 'pending' });
+  return {
+    hasEnded: timezones.every((timezone) => range.to < getLocalDate(now, timezone)),
+    closedPeriods: closedPeriods.items,
+    openShifts: openShifts.items,
+    attentionShifts: attentionShifts.items,
+    pendingRequests: pendingRequests.items,
+    zeroRateMembers: await findZeroRateMembers(db, query),
+  };
+}
+
+function assertClosable({ from, to }: PayPeriodRange, checklist: PayPeriodChecklist): void {
+  const { hasEnded, closedPeriods, openShifts, attentionShifts, pendingRequests } = checklist;
+  if (!hasEnded) {
+    const message = `to (${to}) must be before today at every active store`;
+    throw createFieldError('PAY_PERIOD_NOT_ENDED', 'to', message);
+  }
+
+  const [period] = closedPeriods;
+  if (period) {
+    throw createFieldError(
+      'PAY_PERIOD_OVERLAP',
+      from < period.from ? 'to' : 'from',
+      `The range (${from} to ${to}) overlaps the closed pay period (${period.id})`,
+      { payPeriodId: period.id, from: period.from, to: period.to },
+    );
+  }
+
+  if (openShifts.length + attentionShifts.length + pendingRequests.length > 0) {
+    throw new ApiError(
+      'PAY_PERIOD_UNRESOLVED',
+      `The range (${from} to ${to}) has openShifts (${openShifts.length}), ` +
+        `attentionShifts (${attentionShifts.length}) or pendingRequests (${pendingRequests.length})`,
+    );
+  }
+}
+
+export async function closePayPeriod(
+  context: CallerContext,
+  range: PayPeriodRange,
+): Promise<PayPeriod> {
+  const { db, caller, now } = context;
+  // Excludes every member lock: a write either commits before the check or sees the closed period.
+  await lockOrganisation(db);
+  assertClosable(range, await getPayPeriodChecklist(context, range));
+
+  const period = await insertPayPeriod(db, range, caller.memberId, now);
+  return serializePayPeriod(period, await findActiveTimezones(db));
+}
+
+export async function reopenPayPeriod(
+  { db, caller, now }: CallerContext,
+  periodId: string,
+  reason: string,
+): Promise<PayPeriod> {
+  const reopening = { reopenedBy: caller.memberId, reopenedAt: now, reason };
+  const wasClosed = await markPayPeriodReopened(db, periodId, reopening);
+  const period = await getPayPeriod(db, periodId);
+  if (!wasClosed) {
+    throw new ApiError('PAY_PERIOD_NOT_CLOSED', `Pay period (${periodId}) is already reopened`);
+  }
+  return serializePayPeriod(period, await findActiveTimezones(db));
+}
