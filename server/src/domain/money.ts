@@ -6,7 +6,7 @@ export const MONEY_SCALE = 2;
 /** The default precision of 20 digits would round the product of two large amounts. */
 export const Money = Decimal.clone({ precision: 40, rounding: Decimal.ROUND_HALF_UP });
 
-const ZERO = new Money(0);
+export const ZERO = new Money(0);
 
 /** Returns 2 for GBP and 0 for JPY. A currency with three decimals is limited to two. */
 export function getMinorUnitDigits(currency: string): number {
@@ -52,4 +52,19 @@ export function allocateByLargestRemainder<Part>(
     division.unitCount = division.unitCount.plus(1);
   }
   return divisions.map(({ part, unitCount }) => [part, unitCount.times(minorUnit)]);
+}
+
+/** Splits `total` in proportion to the parts' weights, or evenly if all weights are zero. */
+export function allocateByWeight<Part>(
+  total: Decimal,
+  parts: Part[],
+  getWeight: (part: Part) => Decimal,
+  minorUnit: Decimal,
+): [Part, Decimal][] {
+  const weightSum = sumAmounts(parts.map(getWeight));
+  if (weightSum.isZero()) {
+    return allocateByLargestRemainder(parts, () => total, parts.length, minorUnit);
+  }
+  const getDividend = (part: Part): Decimal => total.times(getWeight(part));
+  return allocateByLargestRemainder(parts, getDividend, weightSum, minorUnit);
 }

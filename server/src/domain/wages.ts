@@ -45,3 +45,12 @@ export function allocateWagesToStores(
     minorUnit,
   ).map(([[storeId, storeTimes], amount]) => ({ storeId, workedTimes: storeTimes, amount }));
 }
+
+export function sumWages(wages: StoreWages[]): Decimal {
+  return sumAmounts(wages.map(({ amount }) => amount));
+}
+
+/** Returns decimal hours for display, such as "7.33". Wages are calculated from minutes. */
+export function formatHours(durationMinutes: number): string {
+  return (durationMinutes / MINUTES_PER_HOUR).toFixed(2);
+}

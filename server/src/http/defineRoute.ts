@@ -2,6 +2,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies.ts';
+import { CsvFile } from './csvFile.ts';
 import { parseInput } from './problem.ts';
 import { ALL_ROLES, type Role } from '../domain/access.ts';
 import { ApiError } from '../domain/apiError.ts';
@@ -27,6 +28,8 @@ interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Reply
   body?: z.ZodType<Body>;
   /** Omitted for a 204 reply. */
   reply?: z.ZodType<Reply>;
+  /** The handler returns a CsvFile in place of `reply` for the query `format=csv`. */
+  hasCsvFormat?: true;
   /** Replaces 200 for an operation that creates a record. */
   status?: 201;
 }
@@ -86,7 +89,7 @@ function sendReply(response: Response, contract: RouteContract, reply: unknown):
  * scoped to the caller's organisation, and the reply is sent after the commit.
  */
 export function defineRoute<Params, Query, Body, Reply = void>(
-  definition: RouteDefinition<CallerContext, Params, Query, Body, Reply> & {
+  definition: RouteDefinition<CallerContext, Params, Query, Body, Reply | CsvFile> & {
     roles: readonly Role[];
   },
 ): Route {
@@ -100,7 +103,8 @@ export function defineRoute<Params, Query, Body, Reply = void>(
         }
         return definition.handleRequest(context, parseRequest(definition, request));
       });
-      sendReply(response, definition, reply);
+      if (reply instanceof CsvFile) await reply.sendTo(response);
+      else sendReply(response, definition, reply);
     },
   };
 }

@@ -41,6 +41,18 @@ export const noteSchema = textSchema
   .max(MAX_NOTE_LENGTH)
   .refine((text) => !/[^\P{Cc}\t\r\n]/u.test(text), 'must not contain control characters');
 
+/** zod parses every element before it checks the length, so an oversized list is truncated first. */
+export function limitListLength<Item>(
+  listSchema: z.ZodArray<z.ZodType<Item>>,
+  maxLength: number,
+  pluralItemName: string,
+): z.ZodType<Item[]> {
+  return z.preprocess(
+    (items): unknown => (Array.isArray(items) ? items.slice(0, maxLength + 1) : items),
+    listSchema.max(maxLength, `must have at most ${maxLength} ${pluralItemName}`),
+  );
+}
+
 /** For `superRefine` on an object with inclusive `from` and `to` dates. */
 export function validateDateRange(
   { from, to }: { from?: string; to?: string },

@@ -1,15 +1,32 @@
 import {
   OpenApiGeneratorV31,
   OpenAPIRegistry,
+  type ResponseConfig,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
 
+import { ROW_COUNT_HEADER } from './csvFile.ts';
 import { getSuccessStatus, type Route } from './defineRoute.ts';
 import { problemSchema } from './problem.ts';
 
+function describeSuccess({ reply, hasCsvFormat }: Route): ResponseConfig {
+  const content = reply && { 'application/json': { schema: reply } };
+  if (!hasCsvFormat) return { description: 'Success', content };
+  return {
+    description: 'Success',
+    content: { ...content, 'text/csv': { schema: { type: 'string' } } },
+    headers: {
+      [ROW_COUNT_HEADER]: {
+        description: 'The data rows of a CSV reply. A complete file has exactly one more CRLF.',
+        schema: { type: 'integer' },
+      },
+    },
+  };
+}
+
 function describeRoute(route: Route): RouteConfig {
-  const { operationId, summary, method, tags, roles, params, query, body, reply } = route;
+  const { operationId, summary, method, tags, roles, params, query, body } = route;
   return {
     operationId,
     summary,
@@ -24,10 +41,7 @@ function describeRoute(route: Route): RouteConfig {
       body: body && { required: true, content: { 'application/json': { schema: body } } },
     },
     responses: {
-      [getSuccessStatus(route)]: {
-        description: 'Success',
-        content: reply && { 'application/json': { schema: reply } },
-      },
+      [getSuccessStatus(route)]: describeSuccess(route),
       '4XX': {
         description: 'Problem details',
         content: { 'application/problem+json': { schema: problemSchema } },

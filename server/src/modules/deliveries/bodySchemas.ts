@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatQuantity } from '../../domain/deliveryLines.ts';
 import { MAX_DELIVERY_LINE_COUNT, MAX_QUANTITY } from '../../domain/limits.ts';
 import { createDecimalSchema } from '../../http/decimalSchema.ts';
-import { idSchema, nameSchema, noteSchema } from '../../http/fieldSchemas.ts';
+import { idSchema, limitListLength, nameSchema, noteSchema } from '../../http/fieldSchemas.ts';
 import { barcodeSchema, unitSchema } from '../products/schemas.ts';
 
 const QUANTITY_LIMITS = { maxDecimalPlaces: 3, min: 0, max: MAX_QUANTITY };
@@ -13,13 +13,8 @@ const positiveQuantitySchema = createDecimalSchema({
   isMinExclusive: true,
 }).transform(formatQuantity);
 
-/** zod parses every element before it checks the length, so an oversized list is truncated first. */
 function limitLineCount<Line>(listSchema: z.ZodArray<z.ZodType<Line>>): z.ZodType<Line[]> {
-  return z.preprocess(
-    (lines): unknown =>
-      Array.isArray(lines) ? lines.slice(0, MAX_DELIVERY_LINE_COUNT + 1) : lines,
-    listSchema.max(MAX_DELIVERY_LINE_COUNT, `must have at most ${MAX_DELIVERY_LINE_COUNT} lines`),
-  );
+  return limitListLength(listSchema, MAX_DELIVERY_LINE_COUNT, 'lines');
 }
 
 const productFields = {

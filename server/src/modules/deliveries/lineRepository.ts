@@ -5,14 +5,29 @@ import type { SentLine } from '../../domain/deliveryLines.ts';
 
 export type DeliveryLineRow = Omit<DeliveryLine, 'qtyDifference' | 'hasDiscrepancy'>;
 
+const LINE_COLUMNS = `
+  id, barcode, product_name AS productName, unit, qty_sent AS qtySent, qty_received AS qtyReceived,
+  flagged, flag_note AS flagNote`;
+
 export function findDeliveryLines(db: OrgDatabase, deliveryId: string): Promise<DeliveryLineRow[]> {
   return db.queryRows(
-    `SELECT id, barcode, product_name AS productName, unit, qty_sent AS qtySent,
-            qty_received AS qtyReceived, flagged, flag_note AS flagNote
-     FROM delivery_lines
+    `SELECT ${LINE_COLUMNS} FROM delivery_lines
      WHERE org_id = :orgId AND delivery_id = :deliveryId
      ORDER BY line_index`,
     { deliveryId },
+  );
+}
+
+export async function findLinesOfDeliveries(
+  db: OrgDatabase,
+  deliveries: { id: string }[],
+): Promise<(DeliveryLineRow & { deliveryId: string })[]> {
+  if (deliveries.length === 0) return [];
+  return db.queryRows(
+    `SELECT delivery_id AS deliveryId, ${LINE_COLUMNS} FROM delivery_lines
+     WHERE org_id = :orgId AND delivery_id IN (:deliveryIds)
+     ORDER BY delivery_id, line_index`,
+    { deliveryIds: deliveries.map(({ id }) => id) },
   );
 }
 

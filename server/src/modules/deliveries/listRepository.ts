@@ -17,7 +17,7 @@ function buildVisibilityCondition({ role, storeIds }: Caller): string | undefine
 /** Restricts the alias `delivery` to the deliveries that match `filter` and that `caller` may read. */
 export function buildDeliveryFilter(
   caller: Caller,
-  filter: Omit<DeliveryQuery, 'cursor' | 'limit'>,
+  { cursor, ...filter }: Omit<DeliveryQuery, 'limit'>,
 ): { condition: string; parameters: object } {
   return {
     condition: joinConditions([
@@ -28,8 +28,15 @@ export function buildDeliveryFilter(
       filter.status && 'delivery.status = :status',
       filter.from && 'delivery.delivery_date >= :from',
       filter.to && 'delivery.delivery_date <= :to',
+      cursor && 'delivery.delivery_date <= :deliveryDate',
+      cursor && '(delivery.delivery_date, delivery.number) < (:deliveryDate, :number)',
     ]),
-    parameters: { ...filter, callerId: caller.memberId, callerStoreIds: caller.storeIds },
+    parameters: {
+      ...filter,
+      ...cursor,
+      callerId: caller.memberId,
+      callerStoreIds: caller.storeIds,
+    },
   };
 }
 
@@ -37,21 +44,15 @@ export function buildDeliveryFilter(
 export function findDeliveryPage(
   db: OrgDatabase,
   caller: Caller,
-  { cursor, limit, ...filter }: DeliveryQuery,
+  { limit, ...filter }: DeliveryQuery,
 ): Promise<DeliveryRow[]> {
   const { condition, parameters } = buildDeliveryFilter(caller, filter);
-  const conditions = [
-    condition,
-    cursor && 'delivery.delivery_date <= :deliveryDate',
-    cursor && '(delivery.delivery_date, delivery.number) < (:deliveryDate, :number)',
-  ];
   const deliverySource = `(
-    SELECT delivery.id FROM deliveries delivery WHERE ${joinConditions(conditions)}
+    SELECT delivery.id FROM deliveries delivery WHERE ${condition}
     ${NEWEST_FIRST} LIMIT :rowCount
   ) matches JOIN deliveries delivery ON delivery.id = matches.id`;
   return db.queryRows(`${buildDeliverySelect(deliverySource)} ${NEWEST_FIRST}`, {
     ...parameters,
-    ...cursor,
     rowCount: limit + 1,
   });
 }

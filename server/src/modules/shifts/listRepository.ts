@@ -28,6 +28,34 @@ function buildUnionSelect(idQueries: string[]): string {
   return buildShiftSelect(`(${union}) matches JOIN shifts shift ON shift.id = matches.id`);
 }
 
+/** Restricts the alias `shift` to the shifts that match `filter` and that `caller` may read. */
+export function buildShiftFilter(
+  caller: Caller,
+  filter: Pick<ShiftQuery, 'member' | 'status' | 'from' | 'to' | 'cursor'>,
+): { condition: string; parameters: object } {
+  const { member, status, from, to, cursor } = filter;
+  const conditions = [
+    'shift.org_id = :orgId',
+    buildVisibilityCondition(caller),
+    status ? 'shift.status = :status' : "shift.status <> 'void'",
+    member && 'shift.member_id = :member',
+    from && 'shift.work_date >= :from',
+    to && 'shift.work_date <= :to',
+    // MySQL derives no index range from a row comparison, so the first column is also bounded alone.
+    cursor && 'shift.work_date <= :workDate',
+    cursor && '(shift.work_date, shift.clock_in, shift.id) < (:workDate, :clockIn, :id)',
+  ];
+  return {
+    condition: joinConditions(conditions),
+    parameters: {
+      ...filter,
+      ...cursor,
+      callerId: caller.memberId,
+      callerStoreIds: caller.storeIds,
+    },
+  };
+}
+
 /** Returns up to `limit + 1` of the shifts that `caller` may read, newest first. */
 export function findShiftPage(
   db: OrgDatabase,
@@ -35,18 +63,11 @@ export function findShiftPage(
   query: ShiftQuery,
   now: Date,
 ): Promise<ShiftRow[]> {
-  const { store, member, status, needsAttention, from, to, cursor, limit } = query;
+  const { store, needsAttention, limit } = query;
+  const { condition, parameters } = buildShiftFilter(caller, query);
   const conditions = [
-    'shift.org_id = :orgId',
-    buildVisibilityCondition(caller),
-    status ? 'shift.status = :status' : "shift.status <> 'void'",
+    condition,
     needsAttention === false && `NOT (${ATTENTION_CONDITIONS.join(' OR ')})`,
-    member && 'shift.member_id = :member',
-    from && 'shift.work_date >= :from',
-    to && 'shift.work_date <= :to',
-    // MySQL derives no index range from a row comparison, so the first column is also bounded alone.
-    cursor && 'shift.work_date <= :workDate',
-    cursor && '(shift.work_date, shift.clock_in, shift.id) < (:workDate, :clockIn, :id)',
   ];
   const storeConditions = store
     ? ['shift.store_id = :store', 'shift.clock_out_store_id = :store']
@@ -62,10 +83,8 @@ export function findShiftPage(
   );
 
   return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST} LIMIT :rowCount`, {
-    ...query,
-    ...cursor,
-    callerId: caller.memberId,
-    callerStoreIds: caller.storeIds,
+    ...parameters,
+    store,
     staleBefore: new Date(now.getTime() - STALE_SHIFT_AGE_MS),
     rowCount: limit + 1,
   });

@@ -1,0 +1,16 @@
+import { dashboardSchema } from './schemas.ts';
+import { getDashboard } from './service.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+
+export const dashboardRoutes = [
+  defineRoute({
+    operationId: 'getDashboard',
+    summary: "Returns Owner Home: this week's figures, what needs attention, and who is in",
+    method: 'get',
+    path: '/dashboard',
+    tags: ['Delivery', 'FinanceEntry', 'Member', 'Shift', 'Store'],
+    roles: ['owner'],
+    reply: dashboardSchema,
+    handleRequest: getDashboard,
+  }),
+];

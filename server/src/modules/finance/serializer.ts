@@ -1,0 +1,37 @@
+import type { StoreFigures } from './figureService.ts';
+import type { StoreFinance, WageDetails } from './summarySchemas.ts';
+import { groupByKey, sumField } from '../../domain/collections.ts';
+import { calculateWageShare, mapFigures, type Figures } from '../../domain/finance.ts';
+import { formatMoney, Money } from '../../domain/money.ts';
+import { formatHours, sumWages, type StoreWages } from '../../domain/wages.ts';
+
+export function serializeFigures(figures: Figures): Figures<string> {
+  return mapFigures((name) => formatMoney(figures[name]));
+}
+
+export function serializeStoreFigures({ store, figures }: StoreFigures): StoreFinance {
+  return {
+    storeId: store.id,
+    storeName: store.name,
+    archived: store.archived,
+    ...serializeFigures(figures),
+    wageSharePercent: calculateWageShare(figures),
+  };
+}
+
+/** Sums the time and the amounts of `wages`. */
+export function serializeWages(wages: StoreWages[]): WageDetails {
+  const workedTimes = wages.flatMap((storeWages) => storeWages.workedTimes);
+  const durationMinutes = sumField(workedTimes, 'durationMinutes');
+  return {
+    durationMinutes,
+    hours: formatHours(durationMinutes),
+    rates: [...groupByKey(workedTimes, (time) => time.hourlyRate)]
+      .sort(([firstRate], [secondRate]) => new Money(firstRate).cmp(secondRate))
+      .map(([hourlyRate, times]) => ({
+        hourlyRate,
+        durationMinutes: sumField(times, 'durationMinutes'),
+      })),
+    amount: formatMoney(sumWages(wages)),
+  };
+}

@@ -1,0 +1,90 @@
+import type { Decimal } from 'decimal.js';
+
+import {
+  findDailyShiftTotals,
+  findMemberNames,
+  type DailyShiftTotals,
+  type MemberNameRow,
+} from './figureRepository.ts';
+import {
+  loadFigures,
+  loadFinanceScope,
+  type MemberStoreWages,
+  type RangeFigures,
+} from './figureService.ts';
+import { serializeFigures, serializeStoreFigures, serializeWages } from './serializer.ts';
+import type { ChartBucket, FinanceSummary, MemberWages, RangeQuery } from './summarySchemas.ts';
+import { groupByKey, sumField } from '../../domain/collections.ts';
+import {
+  chooseBucketSize,
+  getPreviousRange,
+  splitIntoBuckets,
+  type DateRange,
+} from '../../domain/dateRange.ts';
+import {
+  calculateFigures,
+  calculatePercent,
+  calculateWageShare,
+  mapFigures,
+} from '../../domain/finance.ts';
+import { allocateByWeight, formatMoney, sumAmounts } from '../../domain/money.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+
+/** Rounding each bucket's wages would not add up, so the rounded total is shared between them. */
+function buildChartSeries(
+  { totals, entries }: RangeFigures,
+  days: DailyShiftTotals[],
+  buckets: DateRange[],
+  minorUnit: Decimal,
+): ChartBucket[] {
+  const sumRateMinutes = ({ from, to }: DateRange): Decimal =>
+    sumAmounts(
+      days
+        .filter(({ workDate }) => workDate >= from && workDate <= to)
+        .map(({ rateMinutes }) => rateMinutes),
+    );
+  return allocateByWeight(totals.wages, buckets, sumRateMinutes, minorUnit).map(
+    ([bucket, wages]) => ({
+      ...bucket,
+      ...serializeFigures(calculateFigures(entries, wages, bucket, minorUnit)),
+    }),
+  );
+}
+
+function buildMemberWages(members: MemberNameRow[], wages: MemberStoreWages[]): MemberWages[] {
+  const wagesByMemberId = groupByKey(wages, ({ memberId }) => memberId);
+  return members.flatMap(({ memberId, memberName }) => {
+    const memberWages = wagesByMemberId.get(memberId);
+    return memberWages ? { memberId, memberName, ...serializeWages(memberWages) } : [];
+  });
+}
+
+export async function getSummary(
+  { db }: CallerContext,
+  query: RangeQuery,
+): Promise<FinanceSummary> {
+  const scope = await loadFinanceScope(db, query.store);
+  const buckets = splitIntoBuckets(query, scope.weekStartsOn);
+  const current = await loadFigures(db, scope, query, buckets);
+  const days = await findDailyShiftTotals(db, query);
+  const previousRange = getPreviousRange(query);
+  const previous = await loadFigures(db, scope, previousRange);
+
+  return {
+    totals: serializeFigures(current.totals),
+    wageSharePercent: calculateWageShare(current.totals),
+    previousPeriod: { ...previousRange, totals: serializeFigures(previous.totals) },
+    changes: mapFigures((name) => {
+      const amount = current.totals[name].minus(previous.totals[name]);
+      const percent = calculatePercent(amount, previous.totals[name]);
+      return { amount: formatMoney(amount), percent };
+    }),
+    stores: current.stores.map(serializeStoreFigures),
+    memberWages: buildMemberWages(await findMemberNames(db), current.wages),
+    chartBucketSize: chooseBucketSize(query),
+    chartSeries: buildChartSeries(current, days, buckets, scope.minorUnit),
+    excludedWeeklyEntryCount: current.excludedWeeklyEntryCount,
+    excludedOpenShiftCount: sumField(days, 'openCount'),
+    needsAttentionShiftCount: sumField(days, 'needsAttentionCount'),
+  };
+}
