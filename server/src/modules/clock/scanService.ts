@@ -5,6 +5,7 @@ import { ApiError } from '../../domain/apiError.ts';
 import { assertNotDoubleScan } from '../../domain/clockScan.ts';
 import { parseClockToken, verifyClockToken } from '../../domain/clockToken.ts';
 import { calculateDurationMinutes, isShiftStale } from '../../domain/shiftTimes.ts';
+import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 import { getLocalDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { getHourlyRate } from '../members/payRateRepository.ts';
@@ -21,7 +22,6 @@ import {
 import { serializeShift } from '../shifts/serializer.ts';
 import { publishShiftChanges } from '../shifts/service.ts';
 import { findStore, type StoreRow } from '../stores/repository.ts';
-import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 
 interface VerifiedScan {
   store: StoreRow;

@@ -6,11 +6,11 @@ import { findReadableDelivery, loadDeliveryDetail, publishDeliveryChange } from 
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
 import { hashContent } from '../../domain/contentHash.ts';
 import { mergeSentLines } from '../../domain/deliveryLines.ts';
+import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 import { getLocalDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { saveProducts } from '../products/service.ts';
 import { getStore } from '../stores/repository.ts';
-import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 
 async function assertCanCorrectDelivery(context: CallerContext, deliveryId: string): Promise<void> {
   if (await findReadableDelivery(context, deliveryId)) return;

@@ -11,13 +11,13 @@ import type { CreatedKiosk, Kiosk, KioskBody, KioskQuery, KioskStationState } fr
 import { assertCanManageStore, canManageStore, type Role } from '../../domain/access.ts';
 import { generateKioskCredential } from '../../domain/kioskCredential.ts';
 import { hashToken } from '../../domain/secretToken.ts';
+import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 import { formatInstant } from '../../domain/storeTime.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { getActiveCaller, type CallerContext, type OrgContext } from '../auth/callerService.ts';
 import { deleteAuthSession } from '../auth/sessionRepository.ts';
 import { CLOCK_SESSION_IDLE_TIMEOUT_MS, refreshStation } from '../clock/stationService.ts';
 import { lockMember } from '../members/repository.ts';
-import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 import { getManagedStore } from '../stores/service.ts';
 
 function serializeKiosk({ timezone, ...kiosk }: KioskRow, now: Date): Kiosk {

@@ -20,6 +20,7 @@ import type { OrgDatabase } from '../../db/database.ts';
 import { createFieldError } from '../../domain/apiError.ts';
 import { insertLiveEvent } from '../../live/repository.ts';
 import type { CallerContext } from '../auth/callerService.ts';
+import { revokeUnmanagedKiosks } from '../kiosks/service.ts';
 import { lockOrganisation } from '../organisations/repository.ts';
 
 /** Returns the changed member. Must be the last step of its transaction; see `insertLiveEvent`. */
@@ -88,6 +89,7 @@ export function editMember(
     }
 
     if (storeIds) await replaceStoreAssignments(db, memberId, storeIds);
+    await revokeUnmanagedKiosks(context, await getMemberDetail(context, memberId));
     if (hourlyRate) await changePayRate(context, memberId, hourlyRate, rateEffectiveFrom);
   });
 }

@@ -8,6 +8,7 @@ import {
   isWithinMinute,
   type ShiftTimes,
 } from '../../domain/shiftTimes.ts';
+import { assertStoreNotArchived } from '../../domain/storeStatus.ts';
 import { formatInstant, getLocalDate } from '../../domain/storeTime.ts';
 import type { OrgContext } from '../auth/callerService.ts';
 import { getHourlyRate } from '../members/payRateRepository.ts';
@@ -64,9 +65,7 @@ export async function validateShift(
   const { memberId, storeId } = input;
   const { archived, timezone } = await getStore(db, storeId);
   const isSameStore = storeId === storedShift?.storeId;
-  if (archived && !isSameStore) {
-    throw createFieldError('STORE_ARCHIVED', 'storeId', `Store (${storeId}) is archived`);
-  }
+  if (!isSameStore) assertStoreNotArchived({ id: storeId, archived });
 
   const times = parseShiftTimes(input, timezone);
   const { clockIn, clockOut } = times;
