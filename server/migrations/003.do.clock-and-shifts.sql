@@ -97,6 +97,16 @@ CREATE VIEW shifts AS SELECT * FROM base_shifts
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
 
+-- Without these hints, the optimizer reads from the newest shift back to a page's date range instead
+-- of starting there. A query cannot give an index hint through a view.
+CREATE VIEW shifts_by_date AS SELECT * FROM base_shifts FORCE INDEX (shifts_by_date)
+  WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
+  WITH CHECK OPTION;
+
+CREATE VIEW shifts_by_status AS SELECT * FROM base_shifts FORCE INDEX (shifts_by_status)
+  WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
+  WITH CHECK OPTION;
+
 CREATE VIEW shift_audits AS SELECT * FROM base_shift_audits
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;

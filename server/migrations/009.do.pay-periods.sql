@@ -20,3 +20,6 @@ CREATE TABLE base_pay_periods (
 CREATE VIEW pay_periods AS SELECT * FROM base_pay_periods
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
+
+-- Finds a range's shifts at a zero rate without reading the others.
+CREATE INDEX shifts_by_rate ON base_shifts (org_id, hourly_rate, work_date);

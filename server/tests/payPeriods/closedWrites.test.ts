@@ -123,6 +123,20 @@ describe('a backdated pay rate', () => {
     },
   );
 
+  test('cannot be removed once it has paid a closed period', async ({
+    owner,
+    employee,
+    insertShift,
+  }) => {
+    await insertShift();
+    await changeRate(owner, employee, '2026-11-01');
+    await owner.post('/pay-periods', { from: '2026-11-01', to: '2026-11-01' });
+
+    const response = await owner.delete(`/members/${employee.id}/pay-rates/2026-11-01`);
+
+    expect(response.body.code).toBe('PAY_PERIOD_CLOSED');
+  });
+
   test('is accepted when it changes no shift of a closed period', async ({
     owner,
     employee,

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { listShiftIds, test, updateTestStore } from './fixtures.ts';
+import { listShiftIds, test } from './fixtures.ts';
 
 describe('POST /shifts', () => {
   test('stores a closed manual shift', async ({ postShift }) => {
@@ -68,8 +68,8 @@ describe('POST /shifts', () => {
     expect(response.body).toMatchObject({ status: 400, errors: [{ path: 'reason' }] });
   });
 
-  test('refuses an archived store', async ({ postShift, organisation, store }) => {
-    await updateTestStore(organisation, store, { archived: true });
+  test('refuses an archived store', async ({ postShift, owner, store }) => {
+    await owner.patch(`/stores/${store.id}`, { archived: true });
 
     const response = await postShift();
 

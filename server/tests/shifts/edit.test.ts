@@ -1,11 +1,14 @@
 import { describe, expect } from 'vitest';
 
-import { buildDayTimes, listShiftIds, test, updateTestStore } from './fixtures.ts';
-import { insertPayRate } from '../../src/modules/members/payRateRepository.ts';
-import { getShift } from '../../src/modules/shifts/repository.ts';
+import { buildDayTimes, listShiftIds, test } from './fixtures.ts';
 import { scanCurrentCode } from '../support/clock.ts';
 
 const reason = 'Wrong time';
+
+async function fetchWages(owner, date) {
+  const response = await owner.get('/finance/summary', { from: date, to: date });
+  return response.body.totals.wages;
+}
 
 describe('PATCH /shifts/:id', () => {
   test('changes only the given fields', async ({ owner, insertShift }) => {
@@ -60,24 +63,25 @@ describe('PATCH /shifts/:id', () => {
   });
 
   test('applies the pay rate of the new work date', async ({ business, insertShift }) => {
-    const { organisation, owner, employee } = business;
-    const payRate = { memberId: employee.id, effectiveFrom: '2026-10-16', hourlyRate: '13.00' };
-    await organisation.runInScope((db) => insertPayRate(db, payRate));
+    const { owner, employee } = business;
     const { id } = await insertShift(buildDayTimes('2026-10-10'));
+    await owner.patch(`/members/${employee.id}`, {
+      hourlyRate: '13.00',
+      rateEffectiveFrom: '2026-10-16',
+    });
 
     await owner.patch(`/shifts/${id}`, { ...buildDayTimes('2026-10-20'), reason });
 
-    const shift = await organisation.runInScope((db) => getShift(db, id));
-    expect(shift.hourlyRate).toBe('13.00');
+    expect(await fetchWages(owner, '2026-10-20')).toBe('104.00');
   });
 
   test("keeps the work date after the store's zone has changed", async ({
     business,
     insertShift,
   }) => {
-    const { organisation, owner, store } = business;
+    const { owner, store } = business;
     const { id } = await insertShift();
-    await updateTestStore(organisation, store, { timezone: 'Pacific/Honolulu' });
+    await owner.patch(`/stores/${store.id}`, { timezone: 'Pacific/Honolulu' });
 
     const response = await owner.patch(`/shifts/${id}`, { clockOut: '2026-11-01T16:00Z', reason });
 
@@ -177,6 +181,14 @@ describe('POST /shifts/:id/void', () => {
     await owner.post(`/shifts/${id}/void`, { reason });
 
     expect(await listShiftIds(owner)).toEqual([]);
+  });
+
+  test('removes the shift from the wages', async ({ owner, insertShift }) => {
+    const { id } = await insertShift();
+
+    await owner.post(`/shifts/${id}/void`, { reason });
+
+    expect(await fetchWages(owner, '2026-11-01')).toBe('0.00');
   });
 
   test('lets the member of a voided open shift clock in', async ({ business, insertShift }) => {

@@ -39,16 +39,6 @@ export async function listShiftIds(member, query?) {
   return response.body.items.map(({ id }) => id);
 }
 
-export function updateTestStore(organisation, store, columns) {
-  const { archived, timezone } = { ...store, ...columns };
-  return organisation.runInScope((db) =>
-    db.executeWrite(
-      'UPDATE stores SET archived = :archived, timezone = :timezone WHERE org_id = :orgId AND id = :id',
-      { id: store.id, archived, timezone },
-    ),
-  );
-}
-
 export function listLiveEvents(organisation) {
   return organisation.runInScope((db) => findLiveEventsAfter(db, 0));
 }

@@ -17,11 +17,12 @@ import { serializeCorrectionRequest } from './serializer.ts';
 import { getCorrectionRequestDetail, getReadableRequest } from './service.ts';
 import { runAndRollBack } from '../../db/savepoint.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
+import { isWithinMinute } from '../../domain/shiftTimes.ts';
 import { insertLiveEvent } from '../../live/repository.ts';
 import type { CallerContext, OrgContext } from '../auth/callerService.ts';
 import { lockMember } from '../members/repository.ts';
 import { createShift, editShift } from '../shifts/editService.ts';
-import { getShift, type ShiftRow } from '../shifts/repository.ts';
+import { getShift } from '../shifts/repository.ts';
 import type { Shift } from '../shifts/schemas.ts';
 import { serializeShiftState } from '../shifts/serializer.ts';
 import {
@@ -29,7 +30,6 @@ import {
   validateShift,
   type ValidatedShift,
 } from '../shifts/validationService.ts';
-import { isWithinMinute } from '../../domain/shiftTimes.ts';
 
 /** The event names no store, so it reaches only the owners and the requester. */
 function publishRequestChange(

@@ -1,8 +1,9 @@
-import type { PayPeriod, PayPeriodQuery, PayPeriodRange, ZeroRateMember } from './schemas.ts';
+import type { PayPeriod, PayPeriodQuery, ZeroRateMember } from './schemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+import type { DateRange } from '../../domain/dateRange.ts';
 
 export interface PayPeriodRow extends Omit<PayPeriod, 'closedAt' | 'reopenedAt'> {
   closedAt: Date;
@@ -49,7 +50,7 @@ export function findPayPeriodPage(db: OrgDatabase, query: PayPeriodQuery): Promi
 /** Requires the organisation lock. */
 export async function insertPayPeriod(
   db: OrgDatabase,
-  range: PayPeriodRange,
+  range: DateRange,
   closedBy: string,
   now: Date,
 ): Promise<PayPeriodRow> {
@@ -80,7 +81,7 @@ export async function markPayPeriodReopened(
 
 export function findZeroRateMembers(
   db: OrgDatabase,
-  query: PayPeriodRange & { limit: number },
+  query: DateRange & { limit: number },
 ): Promise<ZeroRateMember[]> {
   return db.queryRows(
     `SELECT STRAIGHT_JOIN

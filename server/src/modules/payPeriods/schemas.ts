@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, validateDateRange } from '../../http/fieldSchemas.ts';
 import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.ts';
 import { correctionRequestSchema } from '../correctionRequests/schemas.ts';
+import { dateRangeSchema } from '../finance/summarySchemas.ts';
 import { shiftSchema } from '../shifts/schemas.ts';
 
 export const MAX_CHECKLIST_ITEM_COUNT = 200;
@@ -37,10 +38,7 @@ export const payPeriodQuerySchema = z
   .superRefine(validateDateRange);
 export type PayPeriodQuery = z.infer<typeof payPeriodQuerySchema>;
 
-export const payPeriodRangeSchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .superRefine(validateDateRange);
-export type PayPeriodRange = z.infer<typeof payPeriodRangeSchema>;
+export const payPeriodRangeSchema = dateRangeSchema.superRefine(validateDateRange);
 
 const zeroRateMemberSchema = z
   .object({

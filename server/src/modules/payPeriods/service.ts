@@ -12,9 +12,9 @@ import {
   type PayPeriod,
   type PayPeriodChecklist,
   type PayPeriodQuery,
-  type PayPeriodRange,
 } from './schemas.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
+import type { DateRange } from '../../domain/dateRange.ts';
 import { formatInstant, getLocalDate } from '../../domain/storeTime.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import type { CallerContext } from '../auth/callerService.ts';
@@ -46,7 +46,7 @@ export async function listPayPeriods(
 
 export async function getPayPeriodChecklist(
   context: CallerContext,
-  range: PayPeriodRange,
+  range: DateRange,
 ): Promise<PayPeriodChecklist> {
   const { db, now } = context;
   const query = { ...range, limit: MAX_CHECKLIST_ITEM_COUNT };
@@ -69,7 +69,7 @@ export async function getPayPeriodChecklist(
   };
 }
 
-function assertClosable({ from, to }: PayPeriodRange, checklist: PayPeriodChecklist): void {
+function assertClosable({ from, to }: DateRange, checklist: PayPeriodChecklist): void {
   const { hasEnded, closedPeriods, openShifts, attentionShifts, pendingRequests } = checklist;
   if (!hasEnded) {
     const message = `to (${to}) must be before today at every active store`;
@@ -95,10 +95,7 @@ function assertClosable({ from, to }: PayPeriodRange, checklist: PayPeriodCheckl
   }
 }
 
-export async function closePayPeriod(
-  context: CallerContext,
-  range: PayPeriodRange,
-): Promise<PayPeriod> {
+export async function closePayPeriod(context: CallerContext, range: DateRange): Promise<PayPeriod> {
   const { db, caller, now } = context;
   // Excludes every member lock: a write either commits before the check or sees the closed period.
   await lockOrganisation(db);

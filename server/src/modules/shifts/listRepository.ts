@@ -56,6 +56,34 @@ export function buildShiftFilter(
   };
 }
 
+/**
+ * Returns conditions that together match every shift of `query`, each with an index of its own.
+ * Joined with OR, they would make MySQL scan all shifts when the stores have few.
+ */
+function buildIndexedAlternatives(
+  { role, storeIds }: Caller,
+  { store, member }: ShiftQuery,
+): { conditions: (string | undefined)[]; parameters: object } {
+  const isManagerList = role === 'manager' && !store && !member;
+  if (!store && !isManagerList) return { conditions: [undefined], parameters: {} };
+
+  const parameters = Object.fromEntries(
+    (store ? [store] : storeIds).map((storeId, index) => [`storeId${index}`, storeId]),
+  );
+  const conditions = Object.keys(parameters).flatMap((name) => [
+    `shift.store_id = :${name}`,
+    `shift.clock_out_store_id = :${name}`,
+  ]);
+  if (isManagerList) conditions.push('shift.member_id = :callerId');
+  return { conditions, parameters };
+}
+
+/** A query that spans all members and stores needs a view with an index hint. */
+function selectShiftView({ role }: Caller, query: ShiftQuery): string {
+  if (role !== 'owner' || query.store || query.member || query.needsAttention) return 'shifts';
+  return query.status ? 'shifts_by_status' : 'shifts_by_date';
+}
+
 /** Returns up to `limit + 1` of the shifts that `caller` may read, newest first. */
 export function findShiftPage(
   db: OrgDatabase,
@@ -63,28 +91,26 @@ export function findShiftPage(
   query: ShiftQuery,
   now: Date,
 ): Promise<ShiftRow[]> {
-  const { store, needsAttention, limit } = query;
+  const { needsAttention, limit } = query;
   const { condition, parameters } = buildShiftFilter(caller, query);
   const conditions = [
     condition,
     needsAttention === false && `NOT (${ATTENTION_CONDITIONS.join(' OR ')})`,
   ];
-  const storeConditions = store
-    ? ['shift.store_id = :store', 'shift.clock_out_store_id = :store']
-    : [undefined];
+  const alternatives = buildIndexedAlternatives(caller, query);
   const attentionConditions = needsAttention ? ATTENTION_CONDITIONS : [undefined];
-  const idQueries = storeConditions.flatMap((storeCondition) =>
+  const idQueries = alternatives.conditions.flatMap((alternative) =>
     attentionConditions.map(
       (attentionCondition) =>
-        `SELECT shift.id FROM shifts shift
-         WHERE ${joinConditions([...conditions, storeCondition, attentionCondition])}
+        `SELECT shift.id FROM ${selectShiftView(caller, query)} shift
+         WHERE ${joinConditions([...conditions, alternative, attentionCondition])}
          ${NEWEST_FIRST} LIMIT :rowCount`,
     ),
   );
 
   return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST} LIMIT :rowCount`, {
     ...parameters,
-    store,
+    ...alternatives.parameters,
     staleBefore: new Date(now.getTime() - STALE_SHIFT_AGE_MS),
     rowCount: limit + 1,
   });
