@@ -91,6 +91,12 @@ describe('POST /deliveries/:id/verify', () => {
     expect(response.body).toMatchObject({ status: 'discrepancy', shortageCount: 0, lines });
   });
 
+  test('flags a line that has a note when flagged is omitted', async ({ manager, delivery }) => {
+    const response = await verifyDelivery(manager, delivery, { lines: [{ flagNote: 'Dented' }] });
+
+    expect(response.body.lines).toMatchObject([{ flagged: true }, { flagged: false }]);
+  });
+
   test('appends an unlisted item with a sent quantity of 0', async ({ manager, delivery }) => {
     const response = await verifyDelivery(manager, delivery, { unlistedLines: [UNLISTED_LINE] });
 

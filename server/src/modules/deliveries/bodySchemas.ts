@@ -29,9 +29,16 @@ const productFields = {
 };
 
 const flagFields = {
-  flagged: z.boolean().default(false),
+  flagged: z.boolean().optional().describe('Defaults to true if there is a flagNote'),
   flagNote: noteSchema.default(''),
 };
+
+function applyFlagDefault<Line extends { flagged?: boolean; flagNote: string }>({
+  flagged,
+  ...line
+}: Line): Omit<Line, 'flagged'> & { flagged: boolean } {
+  return { ...line, flagged: flagged ?? line.flagNote !== '' };
+}
 
 const sentLineSchema = z
   .object({ ...productFields, qtySent: positiveQuantitySchema })
@@ -50,11 +57,13 @@ export type SubmissionBody = z.infer<typeof submissionBodySchema>;
 
 const receivedLineSchema = z
   .object({ id: idSchema, qtyReceived: quantitySchema, ...flagFields })
-  .meta({ id: 'ReceivedLine' });
+  .meta({ id: 'ReceivedLine' })
+  .transform(applyFlagDefault);
 
 const unlistedLineSchema = z
   .object({ ...productFields, qtyReceived: positiveQuantitySchema, ...flagFields })
-  .meta({ id: 'UnlistedLine' });
+  .meta({ id: 'UnlistedLine' })
+  .transform(applyFlagDefault);
 
 export const verificationBodySchema = z
   .object({
