@@ -5,14 +5,13 @@ import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { buildShiftSelect, type ShiftRow } from '../shifts/repository.ts';
 
-export interface MemberDetailRow extends MemberRow {
+export interface MemberListRow extends MemberRow {
   status: Member['status'];
   /** The state of the latest invitation mail. */
   mailStatus: 'queued' | 'delayed' | 'undeliverable' | 'sent' | null;
   linkExpiresAt: Date | null;
   /** The zone of the member's oldest store or, without one, of the organisation's oldest store. */
   timezone: string;
-  hasShifts: 0 | 1;
 }
 
 export interface AssignedStore {
@@ -33,7 +32,7 @@ const FROM_ASSIGNED_STORES = `
 
 const OLDEST_STORE = 'ORDER BY stores.archived, stores.id LIMIT 1';
 
-const SELECT_MEMBER_DETAILS = `
+const SELECT_LIST_ROWS = `
   SELECT STRAIGHT_JOIN ${MEMBER_COLUMNS}, ${MEMBER_STATUS} AS status,
     (SELECT CASE WHEN mail.status = 'sent' THEN 'sent'
                  WHEN mail.status = 'failed' THEN 'undeliverable'
@@ -48,18 +47,12 @@ const SELECT_MEMBER_DETAILS = `
       (SELECT timezone ${FROM_ASSIGNED_STORES} AND assignment.member_id = members.id ${OLDEST_STORE}),
       (SELECT timezone FROM stores WHERE stores.org_id = :orgId ${OLDEST_STORE}),
       'UTC'
-    ) AS timezone,
-    EXISTS (SELECT 1 FROM shifts
-            WHERE shifts.org_id = :orgId AND shifts.member_id = members.id
-              AND shifts.status <> 'void') AS hasShifts
+    ) AS timezone
   ${FROM_MEMBERS}`;
 
-export async function getMemberDetailRow(
-  db: OrgDatabase,
-  memberId: string,
-): Promise<MemberDetailRow> {
-  const member = await db.queryFirstRow<MemberDetailRow>(
-    `${SELECT_MEMBER_DETAILS} AND members.id = :memberId`,
+export async function getMemberListRow(db: OrgDatabase, memberId: string): Promise<MemberListRow> {
+  const member = await db.queryFirstRow<MemberListRow>(
+    `${SELECT_LIST_ROWS} AND members.id = :memberId`,
     { memberId },
   );
   if (!member) throw createNotFoundError('Member', memberId);
@@ -91,10 +84,10 @@ function buildMemberFilter(query: MemberQuery): { condition: string; parameters:
 }
 
 /** Returns up to `limit + 1` rows in name order. */
-export function findMemberPage(db: OrgDatabase, query: MemberQuery): Promise<MemberDetailRow[]> {
+export function findMemberPage(db: OrgDatabase, query: MemberQuery): Promise<MemberListRow[]> {
   const { condition, parameters } = buildMemberFilter(query);
   return db.queryRows(
-    `${SELECT_MEMBER_DETAILS} AND ${condition}
+    `${SELECT_LIST_ROWS} AND ${condition}
      ${query.cursor ? 'AND (members.display_name, members.id) > (:displayName, :id)' : ''}
      ORDER BY members.display_name, members.id
      LIMIT :rowCount`,

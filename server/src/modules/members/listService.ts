@@ -3,10 +3,10 @@ import {
   findAssignedStores,
   findMemberPage,
   findOpenShifts,
-  getMemberDetailRow,
+  getMemberListRow,
 } from './listRepository.ts';
-import { findPayRates } from './payRateRepository.ts';
-import type { Member, MemberPage, MemberQuery } from './schemas.ts';
+import { findPayRates, hasShifts } from './payRateRepository.ts';
+import type { MemberDetail, MemberPage, MemberQuery } from './schemas.ts';
 import { serializeMember, type MemberRelations } from './serializer.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { buildPage } from '../../http/pagination.ts';
@@ -35,7 +35,14 @@ export async function listMembers(context: CallerContext, query: MemberQuery): P
   return { ...page, totalCount: await countMembers(db, query) };
 }
 
-export async function getMemberDetail(context: CallerContext, memberId: string): Promise<Member> {
-  const member = await getMemberDetailRow(context.db, memberId);
-  return serializeMember(member, await loadRelations(context.db, [memberId]), context);
+export async function getMemberDetail(
+  context: CallerContext,
+  memberId: string,
+): Promise<MemberDetail> {
+  const { db } = context;
+  const member = await getMemberListRow(db, memberId);
+  return {
+    ...serializeMember(member, await loadRelations(db, [memberId]), context),
+    hasShifts: await hasShifts(db, memberId),
+  };
 }

@@ -77,6 +77,17 @@ export function findAffectedClosedPeriodShift(
   );
 }
 
+/** Void shifts do not count, because they earn no wages. */
+export async function hasShifts(db: OrgDatabase, memberId: string): Promise<boolean> {
+  const shift = await db.queryFirstRow(
+    `SELECT id FROM shifts
+     WHERE org_id = :orgId AND member_id = :memberId AND status <> 'void'
+     LIMIT 1`,
+    { memberId },
+  );
+  return shift !== undefined;
+}
+
 /** Stores on each of the member's shifts the pay rate of its work date. Requires the member lock. */
 export async function updateShiftRates(db: OrgDatabase, memberId: string): Promise<void> {
   await db.executeWrite(

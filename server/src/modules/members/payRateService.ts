@@ -1,9 +1,10 @@
-import { getMemberDetailRow } from './listRepository.ts';
+import { getMemberListRow } from './listRepository.ts';
 import {
   deletePayRates,
   findAffectedClosedPeriodShift,
   findPayRates,
   FIRST_RATE_DATE,
+  hasShifts,
   insertPayRate,
   updateShiftRates,
 } from './payRateRepository.ts';
@@ -31,10 +32,10 @@ export async function changePayRate(
   hourlyRate: string,
   requestedDate?: string,
 ): Promise<void> {
-  const { timezone, hasShifts } = await getMemberDetailRow(db, memberId);
+  const { timezone } = await getMemberListRow(db, memberId);
   const today = getLocalDate(now, timezone);
   const date = requestedDate ?? today;
-  const replacesFirstRate = !hasShifts && date <= today;
+  const replacesFirstRate = date <= today && !(await hasShifts(db, memberId));
 
   const keptRates = (await findPayRates(db, [memberId])).filter(({ effectiveFrom }) =>
     replacesFirstRate ? effectiveFrom > today : effectiveFrom !== date,

@@ -2,9 +2,9 @@ import { getMemberDetail, listMembers } from './listService.ts';
 import {
   invitationSchema,
   memberChangesSchema,
+  memberDetailSchema,
   memberPageSchema,
   memberQuerySchema,
-  memberSchema,
   payRateParamsSchema,
 } from './schemas.ts';
 import {
@@ -37,7 +37,7 @@ export const memberRoutes = [
     tags: ['Member'],
     roles: ['owner'],
     body: invitationSchema,
-    reply: memberSchema,
+    reply: memberDetailSchema,
     status: 201,
     handleRequest: (context, { body }) => createMember(context, body),
   }),
@@ -49,7 +49,7 @@ export const memberRoutes = [
     tags: ['Member', 'Shift'],
     roles: ['owner'],
     params: idParamsSchema,
-    reply: memberSchema,
+    reply: memberDetailSchema,
     handleRequest: (context, { params }) => getMemberDetail(context, params.id),
   }),
   defineRoute({
@@ -61,7 +61,7 @@ export const memberRoutes = [
     roles: ['owner'],
     params: idParamsSchema,
     body: memberChangesSchema,
-    reply: memberSchema,
+    reply: memberDetailSchema,
     handleRequest: (context, { params, body }) => editMember(context, params.id, body),
   }),
   defineRoute({
@@ -73,7 +73,7 @@ export const memberRoutes = [
     tags: ['Member', 'Shift'],
     roles: ['owner'],
     params: payRateParamsSchema,
-    reply: memberSchema,
+    reply: memberDetailSchema,
     handleRequest: (context, { params }) => deletePayRate(context, params.id, params.effectiveFrom),
   }),
   defineRoute({
@@ -84,7 +84,7 @@ export const memberRoutes = [
     tags: ['Member'],
     roles: ['owner'],
     params: idParamsSchema,
-    reply: memberSchema,
+    reply: memberDetailSchema,
     handleRequest: (context, { params }) => resendInvitation(context, params.id),
   }),
   defineRoute({
@@ -95,7 +95,7 @@ export const memberRoutes = [
     tags: ['Member'],
     roles: ['owner'],
     params: idParamsSchema,
-    reply: memberSchema,
+    reply: memberDetailSchema,
     handleRequest: (context, { params }) => signOutMember(context, params.id),
   }),
 ];

@@ -29,7 +29,7 @@ const payRateSchema = z
   })
   .meta({ id: 'PayRate' });
 
-export const memberSchema = z
+const memberSchema = z
   .object({
     id: idSchema,
     email: z.string(),
@@ -47,13 +47,19 @@ export const memberSchema = z
     today: dateSchema.describe("The date at the member's store, and the default of a rate change"),
     hourlyRate: z.string().describe("Today's pay rate"),
     payRates: z.array(payRateSchema).describe('Newest first, including future rates'),
-    hasShifts: z
-      .boolean()
-      .describe('While false, a rate change up to today replaces the first rate'),
     openShift: shiftSchema.nullable(),
   })
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
+
+export const memberDetailSchema = memberSchema
+  .extend({
+    hasShifts: z
+      .boolean()
+      .describe('While false, a rate change up to today replaces the first rate'),
+  })
+  .meta({ id: 'MemberDetail' });
+export type MemberDetail = z.infer<typeof memberDetailSchema>;
 
 export const memberPageSchema = createPageSchema(memberSchema)
   .extend({ totalCount: z.int().describe('The number of members that match the filters') })

@@ -1,4 +1,4 @@
-import type { AssignedStore, MemberDetailRow } from './listRepository.ts';
+import type { AssignedStore, MemberListRow } from './listRepository.ts';
 import { FIRST_RATE_DATE, type PayRateRow } from './payRateRepository.ts';
 import type { Member } from './schemas.ts';
 import { getPayRateOnDate } from '../../domain/payRates.ts';
@@ -15,7 +15,7 @@ export interface MemberRelations {
 }
 
 function serializeInvitation(
-  { acceptedAt, active, mailStatus, linkExpiresAt }: MemberDetailRow,
+  { acceptedAt, active, mailStatus, linkExpiresAt }: MemberListRow,
   now: Date,
 ): Pick<Member, 'inviteStatus' | 'mailProblem'> {
   if (acceptedAt) return { inviteStatus: 'accepted', mailProblem: null };
@@ -44,7 +44,7 @@ function serializePayRates(
 
 /** Omits the account id, whose creation time would reveal an account that existed already. */
 export function serializeMember(
-  member: MemberDetailRow,
+  member: MemberListRow,
   relations: MemberRelations,
   context: CallerContext,
 ): Member {
@@ -64,7 +64,6 @@ export function serializeMember(
     status,
     ...serializeInvitation(member, context.now),
     ...serializePayRates(relations.payRates.filter(belongsToMember), today),
-    hasShifts: Boolean(member.hasShifts),
     openShift: openShift ? serializeShift(openShift, context) : null,
   };
 }

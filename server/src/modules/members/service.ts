@@ -15,7 +15,7 @@ import {
   updateMember,
   type MemberRow,
 } from './repository.ts';
-import type { Invitation, Member, MemberChanges } from './schemas.ts';
+import type { Invitation, MemberChanges, MemberDetail } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createFieldError } from '../../domain/apiError.ts';
 import { insertLiveEvent } from '../../live/repository.ts';
@@ -24,7 +24,10 @@ import { revokeUnmanagedKiosks } from '../kiosks/service.ts';
 import { lockOrganisation } from '../organisations/repository.ts';
 
 /** Returns the changed member. Must be the last step of its transaction; see `insertLiveEvent`. */
-async function publishMemberChange(context: CallerContext, memberId: string): Promise<Member> {
+async function publishMemberChange(
+  context: CallerContext,
+  memberId: string,
+): Promise<MemberDetail> {
   const member = await getMemberDetail(context, memberId);
   await insertLiveEvent(
     context.db,
@@ -42,7 +45,7 @@ async function changeMember(
   context: CallerContext,
   memberId: string,
   applyChange: (member: MemberRow) => Promise<void>,
-): Promise<Member> {
+): Promise<MemberDetail> {
   const { db } = context;
   await lockOrganisation(db);
   await lockMember(db, memberId);
@@ -65,7 +68,7 @@ async function assertOwnerRemains(
 export async function createMember(
   context: CallerContext,
   invitation: Invitation,
-): Promise<Member> {
+): Promise<MemberDetail> {
   return publishMemberChange(context, await inviteMember(context, invitation));
 }
 
@@ -73,7 +76,7 @@ export function editMember(
   context: CallerContext,
   memberId: string,
   { email, storeIds, hourlyRate, rateEffectiveFrom, ...fields }: MemberChanges,
-): Promise<Member> {
+): Promise<MemberDetail> {
   const { db } = context;
   return changeMember(context, memberId, async (member) => {
     await assertOwnerRemains(db, member, fields);
@@ -98,11 +101,11 @@ export function deletePayRate(
   context: CallerContext,
   memberId: string,
   effectiveFrom: string,
-): Promise<Member> {
+): Promise<MemberDetail> {
   return changeMember(context, memberId, () => removePayRate(context.db, memberId, effectiveFrom));
 }
 
-export function resendInvitation(context: CallerContext, memberId: string): Promise<Member> {
+export function resendInvitation(context: CallerContext, memberId: string): Promise<MemberDetail> {
   return changeMember(context, memberId, async (member) => {
     assertNotAccepted(member);
     if (!member.active) {
@@ -112,7 +115,7 @@ export function resendInvitation(context: CallerContext, memberId: string): Prom
   });
 }
 
-export function signOutMember(context: CallerContext, memberId: string): Promise<Member> {
+export function signOutMember(context: CallerContext, memberId: string): Promise<MemberDetail> {
   const { db, now } = context;
   return changeMember(context, memberId, () => revokeAuthSessions(db, memberId, now));
 }
