@@ -2,7 +2,8 @@ import { describe, expect } from 'vitest';
 
 import { acceptInvitation, editMember, inviteTestMember } from '../members/support.ts';
 import { test as apiTest } from '../support/apiTest.ts';
-import { createApiClient, createTestMember, TEST_PASSWORD } from '../support/builders.ts';
+import { signIn } from '../support/auth.ts';
+import { createApiClient, createTestMember } from '../support/builders.ts';
 
 /** `bakeryManager` is the membership of `employee`'s account in the other business. */
 const test = apiTest.extend({
@@ -19,14 +20,6 @@ function switchOrganisation(client, orgId) {
 
 function createSessionClient(server, tokenResponse) {
   return createApiClient(server, () => tokenResponse.body.accessToken);
-}
-
-async function signIn(server, { email }) {
-  const credentials = { email, password: TEST_PASSWORD };
-  return createSessionClient(
-    server,
-    await createApiClient(server).post('/auth/login', credentials),
-  );
 }
 
 async function fetchOrganisationNames(member) {
@@ -58,14 +51,14 @@ describe('GET /me/memberships', () => {
   });
 
   test('lists an invitation only once it is accepted', async ({
+    server,
     employee,
     otherBusiness,
-    anonymousClient,
   }) => {
     const invitedMember = await inviteTestMember(otherBusiness, { email: employee.email });
     expect(await fetchOrganisationNames(employee)).toEqual(['Corner & Co']);
 
-    await acceptInvitation(anonymousClient, invitedMember);
+    await acceptInvitation(server, invitedMember);
 
     expect(await fetchOrganisationNames(employee)).toEqual(['Bloom Bakery', 'Corner & Co']);
   });
@@ -97,7 +90,7 @@ describe('POST /me/switch-organisation', () => {
 
     await switchOrganisation(bakeryManager, organisation.id);
 
-    const client = await signIn(server, bakeryManager);
+    const client = createSessionClient(server, await signIn(server, bakeryManager.email));
     expect((await client.get('/me')).body.organisation.name).toBe('Corner & Co');
   });
 
@@ -163,7 +156,7 @@ describe('switching to a membership that was signed out everywhere', () => {
   test('succeeds after a new sign-in', async ({ server, business, bakeryManager }) => {
     await signOutEmployee(business);
 
-    const client = await signIn(server, bakeryManager);
+    const client = createSessionClient(server, await signIn(server, bakeryManager.email));
 
     expect((await switchOrganisation(client, business.organisation.id)).status).toBe(200);
   });

@@ -1,9 +1,8 @@
 import { describe, expect } from 'vitest';
 
-import { receiveMail, test } from '../support/apiTest.ts';
+import { test } from '../support/apiTest.ts';
+import { inspectLink, NEW_PASSWORD, requestLinkMail, signIn } from '../support/auth.ts';
 import { createTestMember, TEST_PASSWORD } from '../support/builders.ts';
-
-const NEW_PASSWORD = 'replacement-password';
 
 function changePassword(client, overrides = {}) {
   return client.post('/me/password', {
@@ -19,13 +18,10 @@ describe('POST /me/password', () => {
     [TEST_PASSWORD, 401],
   ])(
     'makes a sign-in with %s return %i',
-    async ([password, expectedStatus], { employee, anonymousClient }) => {
+    async ([password, expectedStatus], { server, employee }) => {
       await changePassword(employee);
 
-      const response = await anonymousClient.post('/auth/login', {
-        email: employee.email,
-        password,
-      });
+      const response = await signIn(server, employee.email, password);
 
       expect(response.status).toBe(expectedStatus);
     },
@@ -47,13 +43,12 @@ describe('POST /me/password', () => {
     expect((await otherMember.get('/me')).body.code).toBe('INVALID_TOKEN');
   });
 
-  test('cancels an unused reset link', async ({ server, employee, anonymousClient }) => {
-    await anonymousClient.post('/auth/forgot', { email: employee.email });
-    const { token } = await receiveMail(server, employee.email);
+  test('cancels an unused reset link', async ({ server, employee }) => {
+    const { token } = await requestLinkMail(server, employee.email);
 
     await changePassword(employee);
 
-    const response = await anonymousClient.post('/auth/inspect-link', { token });
+    const response = await inspectLink(server, token);
     expect(response.body.code).toBe('INVALID_LINK');
   });
 

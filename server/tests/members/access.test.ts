@@ -2,7 +2,8 @@ import { describe, expect } from 'vitest';
 
 import { acceptInvitation, editMember, fetchMember, inviteTestMember } from './support.ts';
 import { receiveMail, test } from '../support/apiTest.ts';
-import { createTestMember, TEST_PASSWORD } from '../support/builders.ts';
+import { refreshTokens, signIn } from '../support/auth.ts';
+import { createTestMember } from '../support/builders.ts';
 import { fetchClockToken, scanCurrentCode } from '../support/clock.ts';
 
 const MEMBER_ROUTES = [
@@ -12,10 +13,6 @@ const MEMBER_ROUTES = [
   ['post', '/members/:id/resend-invitation'],
   ['post', '/members/:id/sign-out'],
 ];
-
-function signIn(anonymousClient, { email }) {
-  return anonymousClient.post('/auth/login', { email, password: TEST_PASSWORD });
-}
 
 describe.for(['manager', 'employee'])('role %s', (role) => {
   test.for([['get', '/members'], ['post', '/members'], ...MEMBER_ROUTES])(
@@ -92,18 +89,18 @@ describe.for([
 });
 
 describe('deactivation', () => {
-  test('blocks sign-in', async ({ owner, employee, anonymousClient }) => {
+  test('blocks sign-in', async ({ server, owner, employee }) => {
     await editMember(owner, employee, { active: false });
 
-    expect((await signIn(anonymousClient, employee)).body.code).toBe('NO_BUSINESS_ACCOUNT');
+    expect((await signIn(server, employee.email)).body.code).toBe('NO_BUSINESS_ACCOUNT');
   });
 
-  test('blocks the invitation link', async ({ business, owner, anonymousClient }) => {
+  test('blocks the invitation link', async ({ server, business, owner }) => {
     const member = await inviteTestMember(business);
 
     await editMember(owner, member, { active: false });
 
-    expect((await acceptInvitation(anonymousClient, member)).body.code).toBe('NO_BUSINESS_ACCOUNT');
+    expect((await acceptInvitation(server, member)).body.code).toBe('NO_BUSINESS_ACCOUNT');
   });
 
   test('leaves an open shift for the owner to close', async ({ owner, employee, store }) => {
@@ -116,26 +113,22 @@ describe('deactivation', () => {
 });
 
 describe('reactivation', () => {
-  test('allows sign-in again', async ({ owner, employee, anonymousClient }) => {
+  test('allows sign-in again', async ({ server, owner, employee }) => {
     await editMember(owner, employee, { active: false });
 
     await editMember(owner, employee, { active: true });
 
-    expect((await signIn(anonymousClient, employee)).status).toBe(200);
+    expect((await signIn(server, employee.email)).status).toBe(200);
   });
 
-  test('sends a new link to a member who has not accepted', async ({
-    server,
-    business,
-    anonymousClient,
-  }) => {
+  test('sends a new link to a member who has not accepted', async ({ server, business }) => {
     const member = await inviteTestMember(business);
     await editMember(business.owner, member, { active: false });
 
     await editMember(business.owner, member, { active: true });
 
     const mail = await receiveMail(server, member.email);
-    expect((await acceptInvitation(anonymousClient, mail)).status).toBe(200);
+    expect((await acceptInvitation(server, mail)).status).toBe(200);
   });
 });
 
@@ -184,12 +177,10 @@ describe('POST /members/:id/sign-out', () => {
     expect((await employee.get('/me')).body.code).toBe('INVALID_TOKEN');
   });
 
-  test("invalidates the member's refresh token", async ({ owner, employee, anonymousClient }) => {
+  test("invalidates the member's refresh token", async ({ server, owner, employee }) => {
     await owner.post(`/members/${employee.id}/sign-out`);
 
-    const response = await anonymousClient.post('/auth/refresh', {
-      refreshToken: employee.refreshToken,
-    });
+    const response = await refreshTokens(server, employee.refreshToken);
 
     expect(response.body.code).toBe('INVALID_TOKEN');
   });
@@ -206,9 +197,9 @@ describe('POST /members/:id/sign-out', () => {
     expect((await otherMember.get('/me')).status).toBe(200);
   });
 
-  test('lets the member sign in again', async ({ owner, employee, anonymousClient }) => {
+  test('lets the member sign in again', async ({ server, owner, employee }) => {
     await owner.post(`/members/${employee.id}/sign-out`);
 
-    expect((await signIn(anonymousClient, employee)).status).toBe(200);
+    expect((await signIn(server, employee.email)).status).toBe(200);
   });
 });

@@ -8,7 +8,7 @@ import {
   inviteTestMember,
 } from './support.ts';
 import { receiveMail, test } from '../support/apiTest.ts';
-import { createApiClient } from '../support/builders.ts';
+import { fetchProfile, generateEmail } from '../support/auth.ts';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 const RECIPIENT_REJECTION = { command: 'RCPT TO', responseCode: 550 };
@@ -47,12 +47,12 @@ describe('POST /members', () => {
     });
   });
 
-  test('emails a link that signs the member in', async ({ server, business, anonymousClient }) => {
+  test('emails a link that signs the member in', async ({ server, business }) => {
     const member = await inviteTestMember(business);
 
-    const { body: tokens } = await acceptInvitation(anonymousClient, member);
+    const { body: tokens } = await acceptInvitation(server, member);
 
-    const response = await createApiClient(server, () => tokens.accessToken).get('/me');
+    const response = await fetchProfile(server, tokens.accessToken);
     expect(response.body.member).toMatchObject({ id: member.id, role: 'employee' });
   });
 
@@ -120,14 +120,10 @@ describe('POST /members', () => {
 });
 
 describe('invitation status', () => {
-  test('is accepted once the member has used the link', async ({
-    business,
-    owner,
-    anonymousClient,
-  }) => {
+  test('is accepted once the member has used the link', async ({ server, business, owner }) => {
     const member = await inviteTestMember(business);
 
-    await acceptInvitation(anonymousClient, member);
+    await acceptInvitation(server, member);
 
     expect(await fetchMember(owner, member)).toMatchObject({
       status: 'active',
@@ -168,26 +164,22 @@ describe('invitation status', () => {
 });
 
 describe('POST /members/:id/resend-invitation', () => {
-  test('replaces an expired link with a valid one', async ({
-    server,
-    business,
-    anonymousClient,
-  }) => {
+  test('replaces an expired link with a valid one', async ({ server, business }) => {
     const member = await inviteTestMember(business);
     server.timeSource.advanceClock(WEEK_MS);
 
     await business.owner.post(`/members/${member.id}/resend-invitation`);
 
     const mail = await receiveMail(server, member.email);
-    expect((await acceptInvitation(anonymousClient, mail)).status).toBe(200);
+    expect((await acceptInvitation(server, mail)).status).toBe(200);
   });
 
-  test('cancels the previous link', async ({ business, anonymousClient }) => {
+  test('cancels the previous link', async ({ server, business }) => {
     const member = await inviteTestMember(business);
 
     await business.owner.post(`/members/${member.id}/resend-invitation`);
 
-    expect((await acceptInvitation(anonymousClient, member)).body.code).toBe('INVALID_LINK');
+    expect((await acceptInvitation(server, member)).body.code).toBe('INVALID_LINK');
   });
 
   test('refuses a member who has accepted', async ({ owner, employee }) => {
@@ -207,31 +199,31 @@ describe('POST /members/:id/resend-invitation', () => {
 });
 
 describe('PATCH /members/:id with email', () => {
-  test('invites the corrected address', async ({ server, business, owner, anonymousClient }) => {
+  test('invites the corrected address', async ({ server, business, owner }) => {
     const member = await inviteTestMember(business);
 
     await editMember(owner, member, { email: 'corrected@example.com' });
 
-    await acceptInvitation(anonymousClient, await receiveMail(server, 'corrected@example.com'));
+    await acceptInvitation(server, await receiveMail(server, 'corrected@example.com'));
     expect(await fetchMember(owner, member)).toMatchObject({
       email: 'corrected@example.com',
       status: 'active',
     });
   });
 
-  test("cancels the mistyped address's link", async ({ business, owner, anonymousClient }) => {
+  test("cancels the mistyped address's link", async ({ server, business, owner }) => {
     const member = await inviteTestMember(business);
 
-    await editMember(owner, member, { email: buildInvitation().email });
+    await editMember(owner, member, { email: generateEmail() });
 
-    expect((await acceptInvitation(anonymousClient, member)).body.code).toBe('INVALID_LINK');
+    expect((await acceptInvitation(server, member)).body.code).toBe('INVALID_LINK');
   });
 
   test("leaves the mistyped address's account unchanged", async ({ business, otherBusiness }) => {
     const { email } = otherBusiness.owner;
     const member = await inviteTestMember(business, { email });
 
-    await editMember(business.owner, member, { email: buildInvitation().email });
+    await editMember(business.owner, member, { email: generateEmail() });
 
     expect((await otherBusiness.owner.get('/me')).body.member.email).toBe(email);
   });

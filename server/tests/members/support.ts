@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { receiveMail } from '../support/apiTest.ts';
+import { generateEmail, setPassword } from '../support/auth.ts';
 import { TEST_PASSWORD } from '../support/builders.ts';
 
 export function buildInvitation(overrides = {}) {
   return {
-    email: `${randomUUID()}@example.com`,
+    email: generateEmail(),
     displayName: 'Tom Okafor',
     role: 'employee',
     hourlyRate: '12.00',
@@ -20,8 +19,8 @@ export async function inviteTestMember({ organisation, owner }, overrides = {}) 
   return { ...member, token };
 }
 
-export function acceptInvitation(anonymousClient, { token }) {
-  return anonymousClient.post('/auth/set-password', { token, password: TEST_PASSWORD });
+export function acceptInvitation(server, { token }) {
+  return setPassword(server, token, TEST_PASSWORD);
 }
 
 export function editMember(caller, member, changes) {
