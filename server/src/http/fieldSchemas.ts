@@ -13,16 +13,16 @@ export const dateSchema = z.iso
 /** An instant in a reply: ISO 8601 with the store's offset. */
 export const instantSchema = z.iso.datetime({ offset: true });
 
+const EMAIL_PATTERN = /^[^\s\p{C}@,;:<>()[\]"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .normalize()
   .max(254)
-  .regex(
-    /^[^\s\p{C}@,;:<>()[\]"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u,
-    'must be an email address',
-  );
+  // `regex` would publish the pattern in openapi.json with its flag appended, matching nothing.
+  .refine((email) => EMAIL_PATTERN.test(email), 'must be an email address');
 
 const textSchema = z
   .string()
