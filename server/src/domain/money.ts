@@ -9,7 +9,7 @@ export const Money = Decimal.clone({ precision: 40, rounding: Decimal.ROUND_HALF
 export const ZERO = new Money(0);
 
 /** Returns 2 for GBP and 0 for JPY. A currency with three decimals is limited to two. */
-export function getMinorUnitDigits(currency: string): number {
+function getMinorUnitDigits(currency: string): number {
   const format = new Intl.NumberFormat('en', { style: 'currency', currency });
   return Math.min(format.resolvedOptions().maximumFractionDigits ?? MONEY_SCALE, MONEY_SCALE);
 }

@@ -14,7 +14,7 @@ export const csvOptionsSchema = z.object({
   delimiter: z.enum(['comma', 'semicolon']).default('comma'),
   decimalSeparator: z.enum(['point', 'comma']).default('point'),
 });
-export type CsvOptions = z.infer<typeof csvOptionsSchema>;
+type CsvOptions = z.infer<typeof csvOptionsSchema>;
 
 export interface CsvColumn<Row> {
   header: string;
