@@ -1,10 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 
 import { buildOpenApiDocument } from '../http/openApi.ts';
-import { liveEventSchema } from '../live/schemas.ts';
 import { routes } from '../routes.ts';
 
-const document = buildOpenApiDocument(routes, [liveEventSchema]);
+const document = buildOpenApiDocument(routes);
 await writeFile(
   new URL('../../openapi.json', import.meta.url),
   `${JSON.stringify(document, null, 2)}\n`,

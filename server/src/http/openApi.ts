@@ -4,8 +4,8 @@ import {
   type ResponseConfig,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import type { z } from 'zod';
 
+import { liveEventSchema } from '../live/schemas.ts';
 import { ROW_COUNT_HEADER } from './csvFile.ts';
 import { getSuccessStatus, type Route } from './defineRoute.ts';
 import { problemSchema } from './problem.ts';
@@ -50,8 +50,24 @@ function describeRoute(route: Route): RouteConfig {
   };
 }
 
-/** `messageSchemas` are published as components, although no HTTP operation uses them. */
-export function buildOpenApiDocument(routes: Route[], messageSchemas: z.ZodType[]): object {
+const LIVE_OPERATION: RouteConfig = {
+  operationId: 'openLiveSocket',
+  summary: 'Upgrades to a WebSocket that streams live events',
+  description:
+    'Send {"type":"authenticate","accessToken":"..."} first; the server answers {"type":"ready"}. ' +
+    'It answers {"type":"ping"} with {"type":"pong"}.',
+  method: 'get',
+  path: '/live',
+  security: [],
+  responses: {
+    101: {
+      description: 'Each event message',
+      content: { 'application/json': { schema: liveEventSchema } },
+    },
+  },
+};
+
+export function buildOpenApiDocument(routes: Route[]): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'accessToken', {
     type: 'http',
@@ -59,8 +75,9 @@ export function buildOpenApiDocument(routes: Route[], messageSchemas: z.ZodType[
     bearerFormat: 'JWT',
   });
   for (const route of routes) registry.registerPath(describeRoute(route));
+  registry.registerPath(LIVE_OPERATION);
 
-  return new OpenApiGeneratorV31([...registry.definitions, ...messageSchemas]).generateDocument({
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Awning API', version: '1.0.0' },
   });

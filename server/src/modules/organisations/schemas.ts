@@ -14,7 +14,7 @@ export const organisationSchema = z
     name: z.string(),
     currency: z.string(),
     weekStartsOn: z
-      .literal([0, 1, 2, 3, 4, 5, 6])
+      .enum({ sunday: 0, monday: 1, tuesday: 2, wednesday: 3, thursday: 4, friday: 5, saturday: 6 })
       .meta({ id: 'Weekday', description: '0 is Sunday' }),
   })
   .meta({ id: 'Organisation' });
