@@ -1,0 +1,38 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TabBar } from '@/components/layout/TabBar';
+import { TAB_ICONS, TABS_BY_ROLE, type TabName } from '@/constants/tabs';
+import { useRole } from '@/hooks/useProfile';
+
+export default function TabsLayout(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const ownTabNames = TABS_BY_ROLE[useRole()];
+  const hasTabBar = ownTabNames.length > 1;
+  // The navigator starts on its first screen, so the role's own tabs are declared first.
+  const screenNames = new Set([...ownTabNames, ...(Object.keys(TAB_ICONS) as TabName[])]);
+  screenNames.delete('station');
+
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) =>
+        hasTabBar && (
+          <TabBar tabNames={ownTabNames} activeRouteName={state.routes[state.index]?.name} />
+        )
+      }
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={hasTabBar ? { ...insets, bottom: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
+      )}
+    >
+      {Array.from(screenNames, (name) => (
+        <Tabs.Protected key={name} guard={ownTabNames.includes(name)}>
+          <Tabs.Screen name={name} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

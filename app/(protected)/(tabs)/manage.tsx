@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/icons/IconTile';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ListRow } from '@/components/lists/ListRow';
+import { Section } from '@/components/lists/Section';
+import { useProfile } from '@/hooks/useProfile';
+import { t } from '@/utils/locale';
+
+const SECTIONS = [
+  {
+    name: 'clock',
+    links: [
+      { name: 'station', href: '/station', icon: 'qrcode', tone: 'primary' },
+      { name: 'myClock', href: '/my-clock', icon: 'clock-outline', tone: 'success' },
+    ],
+  },
+  {
+    name: 'account',
+    links: [{ name: 'settings', href: '/settings', icon: 'cog-outline', tone: 'neutral' }],
+  },
+] as const;
+
+export default function ManageScreen(): ReactNode {
+  const { organisation } = useProfile();
+  return (
+    <Screen
+      header={<ScreenHeader variant="tab" title={t('tabs.manage')} subtitle={organisation.name} />}
+    >
+      {SECTIONS.map((section) => (
+        <Section key={section.name} title={t(`manage.sections.${section.name}`)}>
+          {section.links.map(({ name, href, icon, tone }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={t(`manage.${name}.title`)}
+              subtitle={t(`manage.${name}.hint`)}
+              onPress={() => router.navigate(href)}
+            />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

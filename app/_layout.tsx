@@ -1,0 +1,64 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
+import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
+import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { Button } from '@/components/buttons/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { UiProviders } from '@/components/layout/UiProviders';
+import { useDeviceStateListeners } from '@/hooks/useDeviceState';
+import { useAppSelector } from '@/store/hooks';
+import { t } from '@/utils/locale';
+
+const FONT_ASSETS = {
+  Roboto_400Regular,
+  Roboto_500Medium,
+  Roboto_700Bold,
+  ...MaterialCommunityIcons.font,
+};
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => void hideAsync(), []);
+  return (
+    <UiProviders>
+      <Screen footer={<Button label={t('common.retry')} onPress={() => void retry()} />}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.crashTitle')}
+          message={t('common.crashMessage')}
+        />
+      </Screen>
+    </UiProviders>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = areFontsLoaded || fontError !== null;
+  const isSignedIn = useAppSelector((state) => state.auth.identity !== null);
+  useDeviceStateListeners();
+
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <UiProviders>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(protected)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(public)/sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </UiProviders>
+  );
+}

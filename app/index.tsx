@@ -1,0 +1,10 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TABS_BY_ROLE } from '@/constants/tabs';
+import { useAppSelector } from '@/store/hooks';
+
+export default function StartRedirect(): ReactNode {
+  const role = useAppSelector((state) => state.auth.identity?.role);
+  return <Redirect href={role ? `/${TABS_BY_ROLE[role][0]}` : '/sign-in'} />;
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { object } from 'yup';
+
+import { Button } from '@/components/buttons/Button';
+import { FieldGroup } from '@/components/inputs/FieldGroup';
+import { FormActions } from '@/components/inputs/FormActions';
+import { PasswordField } from '@/components/inputs/PasswordField';
+import { useForm } from '@/hooks/useForm';
+import { useSetPasswordMutation, type AuthTokens, type EmailLink } from '@/store/api/generatedApi';
+import { newPasswordSchema } from '@/utils/fieldSchemas';
+import { t } from '@/utils/locale';
+
+import { BrandHeading } from './BrandHeading';
+
+const schema = object({ password: newPasswordSchema });
+
+interface SetPasswordFormProps {
+  token: string;
+  link: EmailLink;
+  onPasswordSet: (tokens: AuthTokens) => void;
+}
+
+export function SetPasswordForm({ token, link, onPasswordSet }: SetPasswordFormProps): ReactNode {
+  const { email, organisationName, requiresCurrentPassword } = link;
+  const [setPassword] = useSetPasswordMutation();
+  const form = useForm({
+    initialValues: { password: '' },
+    schema,
+    onSubmit: async ({ password }) =>
+      onPasswordSet(await setPassword({ body: { token, password } }).unwrap()),
+  });
+
+  return (
+    <>
+      <BrandHeading
+        title={organisationName ? t('auth.joinTitle', { organisationName }) : t('auth.resetTitle')}
+        message={t(
+          requiresCurrentPassword ? 'auth.existingAccountMessage' : 'auth.choosePasswordMessage',
+          { email },
+        )}
+      />
+      <FieldGroup>
+        <PasswordField
+          {...form.getFieldProps('password')}
+          label={t(requiresCurrentPassword ? 'auth.currentPassword' : 'auth.newPassword')}
+          autoComplete={requiresCurrentPassword ? 'current-password' : 'new-password'}
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+      </FieldGroup>
+      <FormActions
+        form={form}
+        submitLabel={t(requiresCurrentPassword ? 'auth.acceptInvitation' : 'auth.setPassword')}
+        confirmsDiscard={false}
+      />
+      {requiresCurrentPassword && (
+        <Button
+          label={t('auth.forgotPassword')}
+          variant="text"
+          onPress={() => router.navigate({ pathname: '/forgot-password', params: { email } })}
+        />
+      )}
+    </>
+  );
+}

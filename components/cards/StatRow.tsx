@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/buttons/Touchable';
+import { AppText } from '@/components/text/AppText';
+import { RADIUS, SPACING } from '@/constants/layout';
+
+export interface Stat {
+  label: string;
+  value: string;
+  /** Opens the rows behind the figure. */
+  onPress?: () => void;
+}
+
+interface StatRowProps {
+  stats: Stat[];
+  isOnGradient?: boolean;
+}
+
+export function StatRow({ stats, isOnGradient = false }: StatRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value, onPress }) => {
+        const cellProps = {
+          accessible: true,
+          'aria-label': `${label}: ${value}`,
+          style: styles.cell,
+        };
+        const content = (
+          <View style={!isOnGradient && styles.valueFirst}>
+            <AppText variant="caption" color={isOnGradient ? 'onGradient' : 'textMuted'}>
+              {label}
+            </AppText>
+            <AppText
+              variant={isOnGradient ? 'figure' : 'heading'}
+              color={isOnGradient ? 'onGradient' : 'text'}
+            >
+              {value}
+            </AppText>
+          </View>
+        );
+        return onPress ? (
+          <Touchable key={label} {...cellProps} onPress={onPress}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={label} {...cellProps}>
+            {content}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, padding: SPACING.xs, borderRadius: RADIUS.tile },
+  valueFirst: { flexDirection: 'column-reverse' },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { t } from '@/utils/locale';
+
+import { Banner } from './Banner';
+
+/** Stands above cached data, and appears while the phone is offline or a refetch has failed. */
+export function StaleDataBanner({ error }: { error: unknown }): ReactNode {
+  const isOnline = useIsOnline();
+  if (isOnline && !error) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      message={t(isOnline ? 'common.refreshFailed' : 'common.offline')}
+    />
+  );
+}

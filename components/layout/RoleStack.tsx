@@ -1,0 +1,14 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useRole } from '@/hooks/useProfile';
+import type { Role } from '@/types/api';
+
+/** The layout of a route group that only `roles` may open. */
+export function RoleStack({ roles }: { roles: Role[] }): ReactNode {
+  return roles.includes(useRole()) ? (
+    <Stack screenOptions={{ headerShown: false }} />
+  ) : (
+    <Redirect href="/" />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useRole } from '@/hooks/useProfile';
+import { t } from '@/utils/locale';
+
+export function NoStoresState(): ReactNode {
+  const isOwner = useRole() === 'owner';
+  return (
+    <EmptyState
+      icon="storefront-outline"
+      title={t('common.noStoresTitle')}
+      message={t(isOwner ? 'common.noStoresOwner' : 'common.noStoresManager')}
+    />
+  );
+}

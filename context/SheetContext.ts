@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+
+export interface SheetControls {
+  /** While this is true, the sheet asks before it closes. */
+  setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
+}
+
+/** Null outside a bottom sheet. */
+export const SheetContext = createContext<SheetControls | null>(null);

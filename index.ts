@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { createNativeAdapters } from '@/services/device/native/createNativeAdapters';
+
+registerApp(createNativeAdapters());

@@ -1,0 +1,16 @@
+export const station = {
+  showCode: 'Show the code',
+  open: 'Open Clock Station',
+  instruction: 'Scan with Awning to clock in or out',
+  codeLabel: 'Clock-in code',
+  countdown: { one: 'New code in 1 second', other: 'New code in %{count} seconds' },
+  countdownHint: "Photos of old codes don't work",
+  pausedTitle: 'Offline – codes paused',
+  pausedMessage: 'Codes come back as soon as this device reconnects.',
+  refusedTitle: 'Codes stopped',
+  refusedMessage: 'You no longer have access to this store.',
+  clockMeIn: 'Clock me in',
+  clockMeOut: 'Clock me out',
+  lastScan: { clock_in: '%{name} clocked in', clock_out: '%{name} clocked out' },
+  justNow: 'Just now',
+};

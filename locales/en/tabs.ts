@@ -1,0 +1,6 @@
+export const tabs = {
+  today: 'Today',
+  station: 'Station',
+  me: 'Me',
+  manage: 'Manage',
+};

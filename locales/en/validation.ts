@@ -1,0 +1,17 @@
+export const validation = {
+  emailRequired: 'Enter an email address.',
+  emailInvalid: 'Enter an address like name@example.com.',
+  passwordRequired: 'Enter your password.',
+  passwordTooShort: 'Use at least 8 characters.',
+  passwordTooLong: 'Use at most 128 characters.',
+  nameTooLong: 'Use at most 200 characters.',
+  noteTooLong: 'Use at most 1,000 characters.',
+  numberInvalid: 'Enter a number, using digits.',
+  numberNegative: "This can't be negative.",
+  numberAmbiguous: 'This could be read two ways. Leave out thousands separators and spare zeros.',
+  maxDecimalPlaces0: 'Enter a whole number.',
+  maxDecimalPlaces2: 'Use at most 2 decimal places.',
+  maxDecimalPlaces3: 'Use at most 3 decimal places.',
+  rangeReversed: "The last day can't be before the first day.",
+  rangeTooLong: 'Choose a range of up to 3 years.',
+};

@@ -1,0 +1,35 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { ReactNode } from 'react';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+
+import { getActiveLocale, t } from '@/utils/locale';
+import { convertToPhoneDate, convertToPhoneTime, serializeDate } from '@/utils/wallClock';
+
+import type { DateTimePickerProps } from '../types';
+
+export function DateTimePicker({
+  mode,
+  value,
+  maximumDate,
+  isDark,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): ReactNode {
+  return (
+    <DateTimePickerModal
+      isVisible
+      mode={mode}
+      date={mode === 'date' ? convertToPhoneDate(value) : convertToPhoneTime(value)}
+      maximumDate={maximumDate ? convertToPhoneDate(maximumDate) : undefined}
+      is24Hour={getActiveLocale().uses24HourClock}
+      isDarkModeEnabled={isDark}
+      themeVariant={isDark ? 'dark' : 'light'}
+      confirmTextIOS={t('common.done')}
+      cancelTextIOS={t('common.cancel')}
+      onConfirm={(date) =>
+        onConfirm(mode === 'date' ? serializeDate(date) : lightFormat(date, 'HH:mm'))
+      }
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { DeviceAdapters } from '@/services/device/types';
+import { createHttpClient } from '@/services/http/createHttpClient';
+import { createTokenStore, decodeIdentity } from '@/services/http/tokenStore';
+import { setActiveLocale } from '@/utils/locale';
+
+import { baseApi } from './api/baseApi';
+import { createPersistenceMiddleware, loadPersistedState } from './persistence';
+import { rootReducer, type RootState } from './rootReducer';
+import { signedIn } from './slices/authSlice';
+import type { StoreServices } from './storeServices';
+import { clearAuthSession } from './thunks/authThunks';
+
+export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;
+export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Creates the store with the state and the auth session that the device has saved. */
+export function createReduxStore(adapters: DeviceAdapters): ReduxStore {
+  const tokenStore = createTokenStore(adapters.secureStorage);
+  const httpClient = createHttpClient({
+    apiUrl: adapters.apiUrl,
+    tokenStore,
+    onSessionRejected: (reason) => store.dispatch(clearAuthSession(reason)),
+  });
+  const services: StoreServices = { adapters, httpClient, tokenStore };
+
+  const store: ReduxStore = configureStore({
+    reducer: rootReducer,
+    preloadedState: loadPersistedState(adapters.storage),
+    middleware: (getDefaultMiddleware) =>
+      // The two development checks traverse the whole state on each action, which stalls long lists.
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware, createPersistenceMiddleware(adapters.storage)),
+  });
+
+  setActiveLocale(adapters.getLocale());
+  const tokens = tokenStore.getTokens();
+  if (tokens) store.dispatch(signedIn(decodeIdentity(tokens.accessToken)));
+  return store;
+}

@@ -1,0 +1,5 @@
+/** Inclusive `YYYY-MM-DD` dates. */
+export interface DateRange {
+  from: string;
+  to: string;
+}

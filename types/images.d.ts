@@ -1,0 +1,4 @@
+declare module '*.png' {
+  const imageSource: import('react-native').ImageSourcePropType;
+  export default imageSource;
+}

@@ -1,0 +1,62 @@
+import { Decimal } from 'decimal.js';
+
+import { getActiveLocale, type MessageKey } from './locale';
+
+/** A currency sign or code at either end: `£`, `US$` or `CHF`. */
+const CURRENCY_AFFIX = /^([A-Z]{0,2}\p{Sc}|[A-Z]{3})\s*|\s*(\p{Sc}|[A-Z]{3})$/gu;
+/** Thousands groups with one kind of separator, including the Indian form 12,34,567. */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’ ])((\d{3}\1)*|(\d{2}\1)+)\d{3}$/;
+/** Such as `1,250`, which can mean 1250 or 1.25. */
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const INTEGER_AND_FRACTION = /^(.*?)(?:([.,])(\d*))?$/;
+
+export type DecimalPlaces = 0 | 2 | 3;
+
+export type DecimalInput =
+  { value: string; errorKey?: never } | { value?: never; errorKey: MessageKey };
+
+/** Returns `text` with a decimal point and no grouping, or undefined if it is not a number. */
+function normalizeDigits(text: string): string | undefined {
+  if (GROUPED_INTEGER.test(text)) return text.replace(/\D/g, '');
+
+  const [, integer = '', separator = '', fraction = ''] = INTEGER_AND_FRACTION.exec(text) ?? [];
+  const isIntegerValid =
+    /^\d*$/.test(integer) || (GROUPED_INTEGER.test(integer) && !integer.includes(separator));
+  return isIntegerValid && (integer || fraction)
+    ? `0${integer.replace(/\D/g, '')}.${fraction}0`
+    : undefined;
+}
+
+/**
+ * Parses a typed or pasted non-negative number to a decimal string, without rounding. Either a
+ * comma or a point can be the decimal separator.
+ */
+export function parseDecimalInput(input: string, maxDecimalPlaces: DecimalPlaces): DecimalInput {
+  const text = input.normalize('NFKC').trim().replace(CURRENCY_AFFIX, '');
+  if (/^[-−]/.test(text)) return { errorKey: 'validation.numberNegative' };
+
+  const ambiguousSeparator = AMBIGUOUS_NUMBER.exec(text)?.[1];
+  if (ambiguousSeparator) {
+    const { decimalSeparator, groupingSeparator } = getActiveLocale();
+    if (ambiguousSeparator === decimalSeparator) {
+      return maxDecimalPlaces === 3
+        ? { value: new Decimal(text.replace(',', '.')).toFixed() }
+        : { errorKey: `validation.maxDecimalPlaces${maxDecimalPlaces}` };
+    }
+    if (ambiguousSeparator !== groupingSeparator || maxDecimalPlaces === 3) {
+      return { errorKey: 'validation.numberAmbiguous' };
+    }
+  }
+
+  const digits = normalizeDigits(text);
+  if (digits === undefined) return { errorKey: 'validation.numberInvalid' };
+  const value = new Decimal(digits);
+  return value.decimalPlaces() > maxDecimalPlaces
+    ? { errorKey: `validation.maxDecimalPlaces${maxDecimalPlaces}` }
+    : { value: value.toFixed() };
+}
+
+/** Returns the text with which a field starts when the user edits the decimal string `value`. */
+export function formatDecimalInput(value: string): string {
+  return value.replace('.', getActiveLocale().decimalSeparator);
+}

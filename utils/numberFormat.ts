@@ -1,0 +1,59 @@
+import { Decimal } from 'decimal.js';
+
+import { getActiveLocale } from './locale';
+
+const MINUS_SIGN = '−';
+
+interface CurrencyFormat {
+  /** How the phone writes the amount 1, such as `£1` or `1 €`. */
+  template: string;
+  decimalPlaces: 0 | 2;
+}
+
+const currencyFormatCache = new Map<string, CurrencyFormat>();
+
+function getCurrencyFormat(currency: string): CurrencyFormat {
+  const { languageTag } = getActiveLocale();
+  const cacheKey = `${languageTag}/${currency}`;
+  const options: Intl.NumberFormatOptions = { style: 'currency', currency };
+  const format = currencyFormatCache.get(cacheKey) ?? {
+    template: (1).toLocaleString(languageTag, {
+      ...options,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    }),
+    decimalPlaces:
+      new Intl.NumberFormat(languageTag, options).resolvedOptions().maximumFractionDigits === 0
+        ? 0
+        : 2,
+  };
+  currencyFormatCache.set(cacheKey, format);
+  return format;
+}
+
+export function getCurrencyDecimalPlaces(currency: string): 0 | 2 {
+  return getCurrencyFormat(currency).decimalPlaces;
+}
+
+/** Formats with the phone's separators. Without `decimalPlaces`, trailing zeros are dropped. */
+export function formatDecimal(value: Decimal.Value, decimalPlaces?: number): string {
+  const { decimalSeparator, groupingSeparator } = getActiveLocale();
+  const [integer = '', fraction] = new Decimal(value).toFixed(decimalPlaces).split('.');
+  const groupedInteger = integer
+    .replace('-', MINUS_SIGN)
+    .replace(/(\d)(?=(\d{3})+$)/g, `$1${groupingSeparator}`);
+  return fraction ? groupedInteger + decimalSeparator + fraction : groupedInteger;
+}
+
+/**
+ * Omits the minor units if they are zero. Intl supplies only the currency sign and its position,
+ * because on Hermes it accepts amounts only as floating-point numbers.
+ */
+export function formatMoney(amount: string, currency: string): string {
+  const value = new Decimal(amount);
+  const digits = formatDecimal(value.abs(), value.isInteger() ? 0 : 2);
+  return (
+    (value.lessThan(0) ? MINUS_SIGN : '') +
+    getCurrencyFormat(currency).template.replace(/\p{Nd}/u, digits)
+  );
+}

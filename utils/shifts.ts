@@ -1,0 +1,67 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import type { Shift, WorkDay } from '@/types/api';
+import type { DateRange } from '@/types/dates';
+
+import { sumValues } from './collections';
+import { formatRecentTime, formatTime } from './dateFormat';
+import { isDateInRange } from './dateRanges';
+import { t } from './locale';
+import { addDaysToDate, countDaysBetween } from './wallClock';
+
+/** Returns the duration of a closed shift, or the time for which an open one has run. */
+export function getShiftMinutes(shift: Shift, nowMs: number): number {
+  return shift.durationMinutes ?? Math.max(0, differenceInMinutes(nowMs, shift.clockIn));
+}
+
+/** Sums the closed shifts of the work days in `range`. */
+export function sumWorkedMinutes(days: WorkDay[], range: DateRange): number {
+  const daysInRange = days.filter(({ workDate }) => isDateInRange(workDate, range));
+  return sumValues(daysInRange, (day) => day.durationMinutes);
+}
+
+export interface DayMinutes {
+  date: string;
+  minutes: number;
+}
+
+/** Returns the minutes worked on each date of `range`, including those of the open shift so far. */
+export function getDailyMinutes(
+  range: DateRange,
+  days: WorkDay[],
+  openShift: Shift | null,
+  nowMs: number,
+): DayMinutes[] {
+  return Array.from({ length: countDaysBetween(range.from, range.to) + 1 }, (_, dayIndex) => {
+    const date = addDaysToDate(range.from, dayIndex);
+    const openMinutes = openShift?.workDate === date ? getShiftMinutes(openShift, nowMs) : 0;
+    return { date, minutes: sumWorkedMinutes(days, { from: date, to: date }) + openMinutes };
+  });
+}
+
+/**
+ * Returns "09:00 – 17:00" or "Since 09:00". `displayedDate` is the date under which the shift is
+ * listed: an earlier start is preceded by its day, and a later end is followed by "+1".
+ */
+export function formatShiftTimes(
+  { clockIn, clockOut }: Pick<Shift, 'clockIn' | 'clockOut'>,
+  displayedDate = clockIn,
+): string {
+  const start = formatRecentTime(clockIn, displayedDate);
+  if (!clockOut) return t('shifts.since', { time: start });
+
+  const dayCount = countDaysBetween(displayedDate, clockOut);
+  return `${start} – ${formatTime(clockOut)}${dayCount > 0 ? ` +${dayCount}` : ''}`;
+}
+
+/** Returns the store's name, or "A → B" if the member clocked out elsewhere. */
+export function formatShiftStores({ storeName, clockOutStoreName }: Shift): string {
+  return clockOutStoreName ? `${storeName} → ${clockOutStoreName}` : storeName;
+}
+
+/** Labels a shift whose times do not come from ordinary scans alone. */
+export function getShiftOriginLabel({ source, edited, ownStation }: Shift): string | undefined {
+  if (source === 'manual') return t('shifts.addedManually');
+  if (edited) return t('shifts.edited');
+  return ownStation ? t('shifts.ownStation') : undefined;
+}
