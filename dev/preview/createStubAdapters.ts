@@ -1,0 +1,54 @@
+import { TextInput } from 'react-native';
+
+import { getLocale } from '@/services/device/native/locale';
+import type { DeviceAdapters } from '@/services/device/types';
+
+import { getApiUrl, getCameraPermission, PREVIEW_KEYS } from './previewSettings';
+import { StubCodeScanner } from './StubCodeScanner';
+import { StubDateTimePicker } from './StubDateTimePicker';
+
+function observeConnectivity(listener: (isOnline: boolean) => void): () => void {
+  const controller = new AbortController();
+  const reportState = (): void => listener(navigator.onLine);
+  window.addEventListener('online', reportState, controller);
+  window.addEventListener('offline', reportState, controller);
+  reportState();
+  return () => controller.abort();
+}
+
+function grantCameraPermission(): void {
+  localStorage.removeItem(PREVIEW_KEYS.cameraPermission);
+}
+
+function openHtmlInNewTab(html: string): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  return Promise.resolve();
+}
+
+export function createStubAdapters(): DeviceAdapters {
+  return {
+    apiUrl: getApiUrl(),
+    storage: localStorage,
+    secureStorage: localStorage,
+    generateId: () => crypto.randomUUID(),
+    getLocale,
+    observeConnectivity,
+    getCameraPermission,
+    requestCameraPermission: () => {
+      grantCameraPermission();
+      return Promise.resolve('granted');
+    },
+    // Acts like a user who allows the camera in Settings and returns to the app.
+    openAppSettings: () => {
+      grantCameraPermission();
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    playHaptic: () => undefined,
+    acquireScreenWakeLock: () => () => undefined,
+    printHtml: openHtmlInNewTab,
+    shareHtmlAsPdf: openHtmlInNewTab,
+    CodeScanner: StubCodeScanner,
+    DateTimePicker: StubDateTimePicker,
+    SheetTextInput: TextInput,
+  };
+}
