@@ -1,0 +1,37 @@
+import { expect } from '@playwright/test';
+
+import { fillField, getVisibleText, pressButton, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
+import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
+
+test('a member resets a forgotten password through the emailed link', async ({
+  openApp,
+  mailInbox,
+  business: { employee },
+}) => {
+  const page = await openApp();
+  await pressButton(page, 'Forgot password');
+  await fillField(page, 'Email', employee.email);
+  await pressButton(page, 'Send link');
+  const { token } = await mailInbox.receiveMail(employee.email);
+
+  await page.goto(`/set-password?token=${token}`);
+  await fillField(page, 'New password', 'a new password');
+  await pressButton(page, 'Set password');
+
+  await expect(getVisibleText(page, 'Not clocked in')).toBeVisible();
+});
+
+test("the next member to sign in on a device lands on their own role's screen", async ({
+  openApp,
+  business,
+}) => {
+  const page = await openApp(business.employee);
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('alertdialog'), 'Sign out');
+
+  await signIn(page, business.manager.email, TEST_PASSWORD);
+
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+});
