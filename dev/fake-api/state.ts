@@ -2,9 +2,14 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { PreviousScan } from '../../server/src/domain/clockScan.ts';
 import { getUtcOffsetMinutes } from '../../server/src/domain/storeTime.ts';
+import type { CorrectionRequestDetail } from '../../server/src/modules/correctionRequests/schemas.ts';
+import type { Delivery } from '../../server/src/modules/deliveries/schemas.ts';
+import type { FinanceEntry } from '../../server/src/modules/finance/entrySchemas.ts';
+import type { Kiosk } from '../../server/src/modules/kiosks/schemas.ts';
 import type { Organisation } from '../../server/src/modules/organisations/schemas.ts';
+import type { PayPeriod } from '../../server/src/modules/payPeriods/schemas.ts';
 import type { Profile } from '../../server/src/modules/profile/schemas.ts';
-import type { Shift } from '../../server/src/modules/shifts/schemas.ts';
+import type { Shift, ShiftAudit } from '../../server/src/modules/shifts/schemas.ts';
 import type { Store } from '../../server/src/modules/stores/schemas.ts';
 import { MAIN_BUSINESS, SEED_TIMEZONE } from '../seed/businesses.ts';
 
@@ -23,6 +28,12 @@ export interface FakeState {
   members: FakeMember[];
   shifts: Shift[];
   scans: FakeScan[];
+  shiftAudits: { shiftId: string; audit: ShiftAudit }[];
+  correctionRequests: CorrectionRequestDetail[];
+  deliveries: Delivery[];
+  financeEntries: FinanceEntry[];
+  payPeriods: PayPeriod[];
+  kiosks: Kiosk[];
   clockSecret: Buffer;
 }
 
@@ -54,6 +65,12 @@ export function createFakeState(now: Date): FakeState {
     members,
     shifts: [],
     scans: [],
+    shiftAudits: [],
+    correctionRequests: [],
+    deliveries: [],
+    financeEntries: [],
+    payPeriods: [],
+    kiosks: [],
     clockSecret: randomBytes(32),
   };
 }

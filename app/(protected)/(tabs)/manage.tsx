@@ -11,6 +11,21 @@ import { t } from '@/utils/locale';
 
 const SECTIONS = [
   {
+    name: 'business',
+    links: [
+      { name: 'stores', href: '/stores', icon: 'storefront-outline', tone: 'primary' },
+      { name: 'team', href: '/team', icon: 'account-group-outline', tone: 'info' },
+    ],
+  },
+  {
+    name: 'hours',
+    links: [
+      { name: 'shifts', href: '/shifts', icon: 'calendar-edit', tone: 'success' },
+      { name: 'corrections', href: '/corrections', icon: 'clock-edit-outline', tone: 'warning' },
+      { name: 'payroll', href: '/payroll', icon: 'cash-multiple', tone: 'info' },
+    ],
+  },
+  {
     name: 'clock',
     links: [
       { name: 'station', href: '/station', icon: 'qrcode', tone: 'primary' },

@@ -1,0 +1,3 @@
+import type { FakeHandlers } from '../handler.ts';
+
+export const financeHandlers: FakeHandlers = {};
