@@ -25,6 +25,11 @@ function describeSuccess({ reply, hasCsvFormat }: Route): ResponseConfig {
   };
 }
 
+function describeSecurity({ roles, requiresKioskCredential }: Route): RouteConfig['security'] {
+  if (requiresKioskCredential) return [{ kioskCredential: [] }];
+  return roles ? [{ accessToken: [] }] : [];
+}
+
 function describeRoute(route: Route): RouteConfig {
   const { operationId, summary, method, tags, roles, params, query, body } = route;
   return {
@@ -34,7 +39,7 @@ function describeRoute(route: Route): RouteConfig {
     tags,
     path: route.path.replace(/:(\w+)/g, '{$1}'),
     description: roles && `Roles: ${roles.join(', ')}.`,
-    security: roles ? [{ accessToken: [] }] : [],
+    security: describeSecurity(route),
     request: {
       params,
       query,
@@ -73,6 +78,10 @@ export function buildOpenApiDocument(routes: Route[]): object {
     type: 'http',
     scheme: 'bearer',
     bearerFormat: 'JWT',
+  });
+  registry.registerComponent('securitySchemes', 'kioskCredential', {
+    type: 'http',
+    scheme: 'bearer',
   });
   for (const route of routes) registry.registerPath(describeRoute(route));
   registry.registerPath(LIVE_OPERATION);
