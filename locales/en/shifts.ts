@@ -19,6 +19,12 @@ export const shifts = {
   haveLeft: 'Have left',
   hoursToday: 'Hours today',
   justIn: 'Just in',
+  confirmShifts: { one: 'Confirm 1 shift', other: 'Confirm %{count} shifts' },
+  shiftsConfirmed: {
+    zero: 'Nothing left to confirm',
+    one: 'Shift confirmed',
+    other: '%{count} shifts confirmed',
+  },
   noAttendanceTitle: 'Nobody has clocked in yet',
   noAttendanceMessage: 'Show the code, and people will appear here as they scan it.',
 };
