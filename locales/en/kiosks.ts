@@ -1,1 +1,35 @@
-export const kiosks = {};
+export const kiosks = {
+  title: 'Kiosks',
+  emptyTitle: 'No kiosks yet',
+  emptyMessage: 'On a spare phone or tablet, open the Clock Station and choose Kiosk Mode.',
+  online: 'Online',
+  offline: 'Offline',
+  lastSeen: 'Last seen %{time}',
+  createdBy: 'Set up by %{name}',
+  revokeLabel: 'Revoke %{name}',
+  revokeTitle: 'Revoke %{name}?',
+  revokeMessage: 'Its codes stop working at once. To use it again, sign in on it and set it up.',
+  revoke: 'Revoke',
+  revoked: '%{name} was revoked',
+  modeTitle: 'Kiosk Mode',
+  setupTitle: "Let staff clock in while you're away",
+  features: {
+    codes: 'This device shows the live code all day, even after a restart.',
+    privacy: "You're signed out on it, so nobody can open anything else.",
+    revocation: 'You can revoke it from your own phone at any time.',
+  },
+  setUp: 'Use this device as a kiosk',
+  nameTitle: 'Name this kiosk',
+  name: 'Kiosk name',
+  namePlaceholder: 'Such as Staff room tablet',
+  nameRequired: 'Enter a name, so you can tell your kiosks apart.',
+  signOutWarning:
+    "You'll be signed out on this device. It will show only the code for %{storeName}.",
+  placementHint:
+    'Keep a kiosk plugged in. To keep people out of other apps, turn on Guided Access (iPhone, iPad) or app pinning (Android).',
+  start: 'Start kiosk',
+  exit: 'Leave kiosk mode',
+  exitTitle: 'Leave kiosk mode?',
+  exitMessage: "Staff can't clock in on this device until a manager signs in and sets it up again.",
+  exitConfirm: 'Leave',
+};
