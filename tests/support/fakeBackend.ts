@@ -2,6 +2,7 @@ import { Ajv2020 } from 'ajv/dist/2020';
 import addFormats from 'ajv-formats';
 import { WebSocket as NodeWebSocket } from 'ws';
 
+import { buildDelivery } from '@/dev/fake-api/fixtures/deliveries';
 import { buildShift } from '@/dev/fake-api/fixtures/shifts';
 import { startFakeApi } from '@/dev/fake-api/startFakeApi';
 import { TEST_LOGINS } from '@/dev/testLogins';
@@ -52,7 +53,7 @@ export async function startFakeBackend() {
   const timeSource = createStubTimeSource();
   timeSource.setTime(START_TIME);
   const fakeApi = await startFakeApi({ timeSource });
-  const { members, stores, shifts } = fakeApi.state;
+  const { members, stores, shifts, deliveries } = fakeApi.state;
   const findMember = (role) => members.find(({ email }) => email === TEST_LOGINS[role]);
 
   return {
@@ -70,6 +71,18 @@ export async function startFakeBackend() {
       const shift = buildShift({ member: findMember('employee'), store: stores[0], ...options });
       shifts.push(shift);
       return shift;
+    },
+    /** Adds a delivery, by default one that the employee has just submitted at High Street. */
+    addDelivery(options?) {
+      const delivery = buildDelivery({
+        member: findMember('employee'),
+        store: stores[0],
+        submittedAt: START_TIME,
+        number: deliveries.length + 1,
+        ...options,
+      });
+      deliveries.push(delivery);
+      return delivery;
     },
   };
 }
