@@ -32,6 +32,15 @@ test('returns the totals of the whole range with a later page', async ({ busines
   expect(body).toMatchObject({ items: [{ id }], totals: { shiftCount: 2 } });
 });
 
+test('applies a status filter to the rows but not to the totals', async ({ business, owner }) => {
+  const { id } = await createClosedShift(business);
+  await createClosedShift(business, { date: '2026-03-11', status: 'confirmed' });
+
+  const { body } = await owner.get(PATH, { ...MARCH, status: 'closed' });
+
+  expect(body).toMatchObject({ items: [{ id }], totals: { shiftCount: 2 } });
+});
+
 test('counts as confirmable what Confirm day confirms', async ({ business, manager, owner }) => {
   await createClosedShift(business);
   await createClosedShift(business, { member: manager });

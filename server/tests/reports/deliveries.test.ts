@@ -24,6 +24,15 @@ test("totals the range's deliveries by status", async ({ business, owner, timeSo
   });
 });
 
+test('applies a status filter to the rows but not to the totals', async ({ business, owner }) => {
+  const { id } = await createOneLineDelivery(business, { qtyReceived: '9' });
+  await createOneLineDelivery(business);
+
+  const { body } = await owner.get(PATH, { ...NOVEMBER, status: 'discrepancy' });
+
+  expect(body).toMatchObject({ items: [{ id }], totals: { deliveryCount: 2 } });
+});
+
 test("lists one store's deliveries with their verifier", async ({
   business,
   store,

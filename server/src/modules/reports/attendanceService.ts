@@ -75,7 +75,11 @@ export async function getAttendanceReport(
     return new CsvFile({ title, columns: COLUMNS, ...rows }, query);
   }
 
-  const days = await findAttendanceDays(db, caller, { ...query, cursor: undefined });
+  const days = await findAttendanceDays(db, caller, {
+    ...query,
+    status: undefined,
+    cursor: undefined,
+  });
   return {
     ...(await listShifts(context, query)),
     totals: {

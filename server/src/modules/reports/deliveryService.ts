@@ -85,6 +85,6 @@ export async function getDeliveryReport(
 
   return {
     ...(await listDeliveries(context, query)),
-    totals: await getDeliveryTotals(db, caller, { ...query, cursor: undefined }),
+    totals: await getDeliveryTotals(db, caller, { ...query, status: undefined, cursor: undefined }),
   };
 }

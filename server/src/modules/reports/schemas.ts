@@ -11,12 +11,15 @@ import {
 } from '../finance/summarySchemas.ts';
 import { shiftQuerySchema, shiftSchema } from '../shifts/schemas.ts';
 
+const STATUS_DESCRIPTION = 'Restricts the rows, but not the totals';
+
 const reportQuerySchema = rangeQuerySchema.safeExtend({
   ...csvOptionsSchema.shape,
   limit: limitSchema,
 });
 
 export const attendanceQuerySchema = reportQuerySchema.safeExtend({
+  status: shiftQuerySchema.shape.status.describe(STATUS_DESCRIPTION),
   cursor: shiftQuerySchema.shape.cursor,
 });
 export type AttendanceQuery = z.infer<typeof attendanceQuerySchema>;
@@ -45,6 +48,7 @@ export const attendanceReportSchema = createPageSchema(shiftSchema)
 export type AttendanceReport = z.infer<typeof attendanceReportSchema>;
 
 export const deliveryReportQuerySchema = reportQuerySchema.safeExtend({
+  status: deliveryQuerySchema.shape.status.describe(STATUS_DESCRIPTION),
   cursor: deliveryQuerySchema.shape.cursor,
 });
 export type DeliveryReportQuery = z.infer<typeof deliveryReportQuerySchema>;
