@@ -14,6 +14,7 @@ import { createFakeState, type FakeState } from './state.ts';
 import { resolveCaller } from './tokens.ts';
 import { ApiError } from '../../server/src/domain/apiError.ts';
 import type { ErrorCode } from '../../server/src/domain/errorCodes.ts';
+import { CsvFile } from '../../server/src/http/csvFile.ts';
 import { buildProblem } from '../../server/src/http/problem.ts';
 import { systemTimeSource, type TimeSource } from '../../server/src/timeSource.ts';
 
@@ -108,6 +109,7 @@ export async function startFakeApi({
     exchanges.push({ operationId, ...input, ...result });
 
     if (fault.disconnect === 'after') response.destroy();
+    else if (result.reply instanceof CsvFile) await result.reply.sendTo(response);
     else response.status(result.status).json(result.reply);
   }
 

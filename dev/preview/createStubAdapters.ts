@@ -25,6 +25,14 @@ function openHtmlInNewTab(html: string): Promise<void> {
   return Promise.resolve();
 }
 
+function downloadFile(bytes: Uint8Array<ArrayBuffer>, fileName: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes]));
+  link.download = fileName;
+  link.click();
+  return Promise.resolve();
+}
+
 export function createStubAdapters(): DeviceAdapters {
   return {
     apiUrl: getApiUrl(),
@@ -47,6 +55,7 @@ export function createStubAdapters(): DeviceAdapters {
     acquireScreenWakeLock: () => () => undefined,
     printHtml: openHtmlInNewTab,
     shareHtmlAsPdf: openHtmlInNewTab,
+    shareCsv: downloadFile,
     CodeScanner: StubCodeScanner,
     DateTimePicker: StubDateTimePicker,
     SheetTextInput: TextInput,

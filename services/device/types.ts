@@ -50,6 +50,7 @@ export interface DeviceAdapters {
   acquireScreenWakeLock: () => () => void;
   printHtml: (html: string) => Promise<void>;
   shareHtmlAsPdf: (html: string, fileName: string) => Promise<void>;
+  shareCsv: (bytes: Uint8Array<ArrayBuffer>, fileName: string) => Promise<void>;
   CodeScanner: ComponentType<CodeScannerProps>;
   /** Is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

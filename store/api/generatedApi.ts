@@ -552,6 +552,7 @@ const injectedRtkApi = api
             delimiter: queryArg.delimiter,
             decimalSeparator: queryArg.decimalSeparator,
             limit: queryArg.limit,
+            status: queryArg.status,
             cursor: queryArg.cursor,
           },
         }),
@@ -571,6 +572,7 @@ const injectedRtkApi = api
             delimiter: queryArg.delimiter,
             decimalSeparator: queryArg.decimalSeparator,
             limit: queryArg.limit,
+            status: queryArg.status,
             cursor: queryArg.cursor,
           },
         }),
@@ -1054,6 +1056,8 @@ export type GetAttendanceReportApiArg = {
   delimiter?: "comma" | "semicolon";
   decimalSeparator?: "point" | "comma";
   limit?: number;
+  /** Restricts the rows, but not the totals */
+  status?: "open" | "closed" | "confirmed" | "void";
   cursor?: string;
 };
 export type GetDeliveryReportApiResponse =
@@ -1067,6 +1071,8 @@ export type GetDeliveryReportApiArg = {
   delimiter?: "comma" | "semicolon";
   decimalSeparator?: "point" | "comma";
   limit?: number;
+  /** Restricts the rows, but not the totals */
+  status?: "submitted" | "verified" | "discrepancy";
   cursor?: string;
 };
 export type GetPayrollReportApiResponse =

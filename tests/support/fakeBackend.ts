@@ -7,6 +7,7 @@ import { buildShift } from '@/dev/fake-api/fixtures/shifts';
 import { startFakeApi } from '@/dev/fake-api/startFakeApi';
 import { TEST_LOGINS } from '@/dev/testLogins';
 import openApiDocument from '@/server/openapi.json';
+import { CsvFile } from '@/server/src/http/csvFile';
 import { createStubTimeSource } from '@/server/tests/support/stubs';
 
 /** A Friday, when Europe/London is at UTC+0. The phone keeps the real time, as a wrong clock would. */
@@ -24,7 +25,7 @@ const validator = addFormats(new Ajv2020({ strict: false })).addSchema(openApiDo
 
 /** Returns the ways in which a successful reply of the fake differs from server/openapi.json. */
 export function findContractViolations({ operationId, status, reply }) {
-  if (status >= 400 || status === 204) return [];
+  if (status >= 400 || status === 204 || reply instanceof CsvFile) return [];
   const [path, method] = Object.entries(openApiDocument.paths).flatMap(
     ([candidatePath, pathItem]) =>
       Object.entries(pathItem).flatMap(([candidateMethod, operation]) =>

@@ -37,6 +37,7 @@ export function createStubDevice(apiUrl) {
     acquireScreenWakeLock: jest.fn(() => jest.fn()),
     printHtml: jest.fn(async () => {}),
     shareHtmlAsPdf: jest.fn(async () => {}),
+    shareCsv: jest.fn(async () => {}),
     CodeScanner: (props) => props.isActive && <View testID="camera" {...props} />,
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     SheetTextInput: TextInput,

@@ -7,7 +7,7 @@ import { getCameraPermission, requestCameraPermission } from './cameraPermission
 import { CodeScanner } from './CodeScanner';
 import { observeConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
-import { printHtml, shareHtmlAsPdf } from './documents';
+import { printHtml, shareCsv, shareHtmlAsPdf } from './documents';
 import { playHaptic } from './haptics';
 import { getLocale } from './locale';
 import { acquireScreenWakeLock } from './screenWakeLock';
@@ -31,6 +31,7 @@ export function createNativeAdapters(): DeviceAdapters {
     acquireScreenWakeLock,
     printHtml,
     shareHtmlAsPdf,
+    shareCsv,
     CodeScanner,
     DateTimePicker,
     // The library types its ref as gesture-handler's wrapper, which forwards to a TextInput.

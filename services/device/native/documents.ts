@@ -17,3 +17,10 @@ export async function shareHtmlAsPdf(html: string, fileName: string): Promise<vo
   await new File(uri).move(namedFile, { overwrite: true });
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
+
+export async function shareCsv(bytes: Uint8Array, fileName: string): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
