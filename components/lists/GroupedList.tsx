@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { StaleDataBanner } from '@/components/feedback/StaleDataBanner';
+import type { ColorName } from '@/constants/colors';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ColorSchemeContext';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -18,11 +19,23 @@ export interface ListGroup<Item> {
   header?: SectionHeaderProps;
   /** A group without items is hidden. */
   items: Item[];
+  outlineColor?: ColorName;
+}
+
+export interface GroupedListHandle {
+  scrollToItem: (itemId: string) => void;
 }
 
 type ListCell<Item> =
   | { type: 'header'; key: string; header: SectionHeaderProps }
-  | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+  | {
+      type: 'item';
+      key: string;
+      item: Item;
+      isFirst: boolean;
+      isLast: boolean;
+      outlineColor: ColorName;
+    };
 
 interface GroupedListProps<Item> {
   /** Supplies the loading and error states, pull to refresh, and the next page. */
@@ -31,14 +44,18 @@ interface GroupedListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the list, and is shown in every state. */
   header?: ReactNode;
+  /** Follows the last row. */
+  footer?: ReactNode;
   emptyState: ReactNode;
   skeleton?: ReactNode;
+  ref?: Ref<GroupedListHandle>;
 }
 
 function buildCells<Item extends { id: string }>({
   key,
   header,
   items,
+  outlineColor = 'border',
 }: ListGroup<Item>): ListCell<Item>[] {
   const itemCells = items.map<ListCell<Item>>((item, index) => ({
     type: 'item',
@@ -46,6 +63,7 @@ function buildCells<Item extends { id: string }>({
     item,
     isFirst: index === 0,
     isLast: index === items.length - 1,
+    outlineColor,
   }));
   return header && items.length > 0 ? [{ type: 'header', key, header }, ...itemCells] : itemCells;
 }
@@ -56,19 +74,28 @@ export function GroupedList<Item extends { id: string }>({
   groups,
   renderItem,
   header,
+  footer,
   emptyState,
   skeleton,
+  ref,
 }: GroupedListProps<Item>): ReactNode {
   const colors = useColors();
   const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
   const cells = groups.flatMap(buildCells);
+  const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
+
+  useImperativeHandle(ref, () => ({
+    scrollToItem: (itemId) => {
+      const index = cells.findIndex((cell) => cell.type === 'item' && cell.item.id === itemId);
+      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+  }));
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
   }
 
   function renderCell({ item: cell }: { item: ListCell<Item> }): ReactElement {
-    const cardColors = { backgroundColor: colors.surface, borderColor: colors.border };
     return (
       <View style={CONTENT_COLUMN}>
         {cell.type === 'header' ? (
@@ -77,7 +104,7 @@ export function GroupedList<Item extends { id: string }>({
           <View
             style={[
               styles.item,
-              cardColors,
+              { backgroundColor: colors.surface, borderColor: colors[cell.outlineColor] },
               cell.isFirst && styles.firstItem,
               cell.isLast && styles.lastItem,
             ]}
@@ -134,6 +161,8 @@ export function GroupedList<Item extends { id: string }>({
               onPress={loadNextPage}
             />
           </View>
+        ) : footer ? (
+          <View style={styles.block}>{footer}</View>
         ) : null
       }
     />
