@@ -1,5 +1,6 @@
 import {
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
@@ -39,7 +40,10 @@ export function createReduxStore(adapters: DeviceAdapters): ReduxStore {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, createPersistenceMiddleware(adapters.storage)),
+      })
+        // Listeners run after the rest of the chain, so a draft is saved before it is sent.
+        .prepend(createListenerMiddleware().middleware)
+        .concat(baseApi.middleware, createPersistenceMiddleware(adapters.storage)),
   });
 
   setActiveLocale(adapters.getLocale());

@@ -2,11 +2,20 @@ import { combineSlices, type ThunkAction, type UnknownAction } from '@reduxjs/to
 
 import { baseApi } from './api/baseApi';
 import { authSlice } from './slices/authSlice';
+import { draftsSlice } from './slices/draftsSlice';
 import { offlineCacheSlice } from './slices/offlineCacheSlice';
+import { recentProductsSlice } from './slices/recentProductsSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import type { StoreServices } from './storeServices';
 
-export const rootReducer = combineSlices(baseApi, authSlice, offlineCacheSlice, settingsSlice);
+export const rootReducer = combineSlices(
+  baseApi,
+  authSlice,
+  draftsSlice,
+  offlineCacheSlice,
+  recentProductsSlice,
+  settingsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreServices, UnknownAction>;

@@ -6,21 +6,26 @@ import { ErrorState } from '@/components/feedback/ErrorState';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useDraftSync } from '@/hooks/drafts/useDraftSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useGetProfileQuery } from '@/store/api/generatedApi';
+import { useGetProfileQuery, useListProductsQuery } from '@/store/api/generatedApi';
 import { useListAllStoresQuery } from '@/store/api/storesApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { signOut } from '@/store/thunks/authThunks';
 import { t } from '@/utils/locale';
 
-/** Keeps the profile and the stores current, and renders `children` once both are known. */
+const RECENT_PRODUCT_COUNT = 200;
+
+/** Keeps the offline data in sync, and renders `children` once the profile and stores are known. */
 function ProfileGate({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
   const isCached = useAppSelector(
     ({ offlineCache }) => offlineCache.profile !== null && offlineCache.stores !== null,
   );
   const queries = [useGetProfileQuery(), useListAllStoresQuery()];
+  useListProductsQuery({ limit: RECENT_PRODUCT_COUNT });
   useLiveUpdates();
+  useDraftSync();
 
   if (isCached) return children;
 
