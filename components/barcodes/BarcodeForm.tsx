@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { object, string } from 'yup';
+
+import { Banner } from '@/components/feedback/Banner';
+import { FieldGroup } from '@/components/inputs/FieldGroup';
+import { FormActions } from '@/components/inputs/FormActions';
+import { TextField } from '@/components/inputs/TextField';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useForm } from '@/hooks/useForm';
+import { findBarcodeError, hasWrongCheckDigit, normalizeBarcode } from '@/utils/barcodes';
+import { t } from '@/utils/locale';
+import { IconButton } from '@/components/buttons/IconButton';
+
+const schema = object({
+  text: string().test((text = '', { createError }) => {
+    const message = findBarcodeError(normalizeBarcode(text));
+    return message ? createError({ message }) : true;
+  }),
+});
+
+/** Takes a typed barcode and submits it normalized. A wrong check digit needs a second press. */
+export function BarcodeForm({ onSubmit }: { onSubmit: (barcode: string) => void }): ReactNode {
+  const [hasLetterKeys, setHasLetterKeys] = useState(false);
+  const [unconfirmedText, setUnconfirmedText] = useState<string>();
+  const form = useForm({
+    initialValues: { text: '' },
+    schema,
+    onSubmit: ({ text }) => {
+      const barcode = normalizeBarcode(text);
+      if (hasWrongCheckDigit(barcode) && text !== unconfirmedText) setUnconfirmedText(text);
+      else onSubmit(barcode);
+    },
+  });
+  const warning = form.values.text === unconfirmedText ? t('drafts.wrongCheckDigit') : undefined;
+  useAnnouncement(warning);
+
+  return (
+    <>
+      <FieldGroup>
+        <TextField
+          {...form.getFieldProps('text')}
+          label={t('drafts.barcode')}
+          inputMode={hasLetterKeys ? 'text' : 'numeric'}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          submitBehavior="submit"
+          onSubmitEditing={form.submitForm}
+          trailing={
+            <IconButton
+              icon={hasLetterKeys ? 'numeric' : 'alphabetical-variant'}
+              label={t(hasLetterKeys ? 'drafts.showDigitKeys' : 'drafts.showLetterKeys')}
+              onPress={() => setHasLetterKeys(!hasLetterKeys)}
+            />
+          }
+        />
+      </FieldGroup>
+      <Banner tone="warning" message={warning} />
+      <FormActions
+        form={form}
+        submitLabel={t(warning ? 'drafts.useAnyway' : 'drafts.next')}
+        confirmsDiscard={false}
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { CameraView } from '@/components/camera/CameraView';
+import { TorchButton } from '@/components/camera/TorchButton';
+import { Viewfinder } from '@/components/camera/Viewfinder';
+import { Card } from '@/components/cards/Card';
+import { IconTile } from '@/components/icons/IconTile';
+import { AppText } from '@/components/text/AppText';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/context/ColorSchemeContext';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
+import type { CodeScannerProps } from '@/services/device/types';
+import { t } from '@/utils/locale';
+
+/** Fractions of the window's size, so that a small phone keeps room for the list. */
+const VIEWFINDER_HEIGHT_RATIO = 0.125;
+const VIEWFINDER_WIDTH_RATIO = 0.52;
+/** The height of the viewfinder's corners. */
+const MIN_VIEWFINDER_HEIGHT = 84;
+
+interface CameraCardProps extends Pick<CodeScannerProps, 'formats' | 'onCodesScanned'> {
+  hint: string;
+}
+
+/** A camera that sits above a list. Without access, it shows the reason and the remedy. */
+export function CameraCard({ hint, ...scannerProps }: CameraCardProps): ReactNode {
+  const colors = useColors();
+  const windowSize = useWindowDimensions();
+  const { status, resolveAccess, reportFailure } = useCameraAccess();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  if (status !== 'granted') {
+    return (
+      <Card style={styles.prompt}>
+        {status === 'undetermined' ? (
+          <IconTile icon="camera-outline" />
+        ) : (
+          <IconTile icon="camera-off-outline" tone="warning" />
+        )}
+        <View style={styles.promptBody}>
+          <View>
+            <AppText variant="bodyMedium">{t(`scanner.${status}.title`)}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {t(`scanner.${status}.message`)}
+            </AppText>
+          </View>
+          <View style={styles.promptAction}>
+            <LinkButton label={t(`scanner.${status}.action`)} onPress={resolveAccess} />
+          </View>
+        </View>
+      </Card>
+    );
+  }
+
+  const height = Math.max(MIN_VIEWFINDER_HEIGHT, windowSize.height * VIEWFINDER_HEIGHT_RATIO);
+  const width = scannerProps.formats === 'qr' ? height : windowSize.width * VIEWFINDER_WIDTH_RATIO;
+  return (
+    <View style={styles.camera}>
+      <CameraView {...scannerProps} isActive isTorchOn={isTorchOn} onError={reportFailure} />
+      <View style={styles.overlay}>
+        <Viewfinder width={width} height={height} />
+        <View style={[styles.hint, { backgroundColor: colors.cameraControl }]}>
+          <AppText variant="caption" color="onGradient" align="center">
+            {hint}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.torch}>
+        <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexDirection: 'row' },
+  promptBody: { flex: 1, gap: SPACING.sm },
+  promptAction: { alignSelf: 'flex-start' },
+  camera: { borderRadius: RADIUS.gradientCard, overflow: 'hidden' },
+  // Taps pass through to the camera, which focuses on them.
+  overlay: {
+    pointerEvents: 'none',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: MIN_TOUCH_SIZE + SPACING.md,
+  },
+  hint: { paddingHorizontal: SPACING.md, paddingVertical: 2, borderRadius: RADIUS.tile },
+  torch: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+});
