@@ -9,12 +9,17 @@ import { PickerField } from './PickerField';
 
 interface DateTimeFieldProps extends Pick<DateTimePickerProps, 'mode' | 'value' | 'maximumDate'> {
   label: string;
+  /** Replaces the formatted `value`. */
+  valueText?: string;
+  trailing?: ReactNode;
   error?: string;
   onChange: (value: string) => void;
 }
 
 export function DateTimeField({
   label,
+  valueText,
+  trailing,
   error,
   onChange,
   ...pickerProps
@@ -28,8 +33,12 @@ export function DateTimeField({
     <>
       <PickerField
         label={label}
-        valueText={mode === 'date' ? formatDate(value, 'mediumWithYear') : formatTimeOfDay(value)}
+        valueText={
+          valueText ??
+          (mode === 'date' ? formatDate(value, 'mediumWithYear') : formatTimeOfDay(value))
+        }
         icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+        trailing={trailing}
         error={error}
         onPress={() => setIsPickerOpen(true)}
       />

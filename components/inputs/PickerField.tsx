@@ -13,6 +13,8 @@ interface PickerFieldProps {
   valueText: string | undefined;
   placeholder?: string;
   icon?: IconName;
+  /** Replaces the icon. */
+  trailing?: ReactNode;
   error?: string;
   onPress: () => void;
 }
@@ -23,13 +25,14 @@ export function PickerField({
   valueText,
   placeholder = '',
   icon = 'chevron-down',
+  trailing = <Icon name={icon} color="textMuted" />,
   error,
   onPress,
 }: PickerFieldProps): ReactNode {
   const text = valueText ?? placeholder;
   return (
     <Touchable aria-label={`${label}: ${text}`} accessibilityHint={error} onPress={onPress}>
-      <FieldLayout label={label} error={error} trailing={<Icon name={icon} color="textMuted" />}>
+      <FieldLayout label={label} error={error} trailing={trailing}>
         <AppText color={valueText ? 'text' : 'textMuted'}>{text}</AppText>
       </FieldLayout>
     </Touchable>
