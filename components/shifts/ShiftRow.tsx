@@ -14,18 +14,21 @@ interface ShiftRowProps {
   shift: Shift;
   /** Today's date, for a row that is not listed under its work date: adds the shift's day. */
   displayedDate?: string;
+  /** A second line of the subtitle. */
+  remark?: string;
 }
 
-export function ShiftRow({ shift, displayedDate }: ShiftRowProps): ReactNode {
+export function ShiftRow({ shift, displayedDate, remark }: ShiftRowProps): ReactNode {
+  const details = joinDetails(
+    formatShiftStores(shift),
+    formatShiftTimes(shift, displayedDate),
+    getShiftOriginLabel(shift),
+  );
   return (
     <ListRow
       leading={<Avatar name={shift.memberName} />}
       title={shift.memberName}
-      subtitle={joinDetails(
-        formatShiftStores(shift),
-        formatShiftTimes(shift, displayedDate),
-        getShiftOriginLabel(shift),
-      )}
+      subtitle={remark ? `${details}\n${remark}` : details}
       value={shift.durationMinutes === null ? undefined : formatDuration(shift.durationMinutes)}
       trailing={<ShiftStatusChip shift={shift} />}
       onPress={() => router.navigate(`/shifts/${shift.id}`)}

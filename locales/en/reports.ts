@@ -3,6 +3,8 @@ export const reports = {
   names: { attendance: 'Attendance', deliveries: 'Deliveries', payroll: 'Payroll' },
   toConfirm: 'To confirm',
   deliveryTotal: 'Total',
+  confirmedBy: 'Confirmed by %{name}',
+  verifiedBy: 'Verified by %{name}',
   showAll: 'Show all',
   showThisMonth: 'Show this month',
   noDeliveriesTitle: 'No deliveries on these dates',
@@ -11,19 +13,6 @@ export const reports = {
   allConfirmedMessage: 'Every finished shift on these dates is confirmed.',
   noStatusMatchTitle: 'None with this status',
   noStatusMatchMessage: 'The deliveries on these dates all have another status.',
-  confirmDay: {
-    action: { one: 'Confirm 1 shift', other: 'Confirm %{count} shifts' },
-    title: { one: 'Confirm 1 shift?', other: 'Confirm %{count} shifts?' },
-    message: 'This signs off the hours for %{date} in your name.',
-    partialMessage:
-      'This signs off the hours for %{date} in your name. Shifts that need the owner or belong to another store are left as they are.',
-    submit: 'Confirm day',
-    done: {
-      zero: 'These shifts were already confirmed',
-      one: '1 shift confirmed',
-      other: '%{count} shifts confirmed',
-    },
-  },
   export: {
     title: 'Export CSV',
     downloading: 'Downloading…',
