@@ -1,6 +1,6 @@
 import { Decimal } from 'decimal.js';
 
-import { getActiveLocale } from './locale';
+import { getActiveLocale, t } from './locale';
 
 const MINUS_SIGN = '−';
 
@@ -56,4 +56,9 @@ export function formatMoney(amount: string, currency: string): string {
     (value.lessThan(0) ? MINUS_SIGN : '') +
     getCurrencyFormat(currency).template.replace(/\p{Nd}/u, digits)
   );
+}
+
+/** `percent` is null if the base of the percentage is zero. */
+export function formatPercent(percent: Decimal.Value | null): string {
+  return percent === null ? '–' : t('finance.percent', { value: formatDecimal(percent) });
 }

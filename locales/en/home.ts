@@ -1,1 +1,42 @@
-export const home = {};
+export const home = {
+  profitThisWeek: 'Profit this week',
+  needsAttention: 'Needs attention',
+  allClear: { title: 'All caught up', hint: 'Shifts, deliveries and sales are in order' },
+  staleOpenShift: '%{name} is still clocked in',
+  staleClosedShift: '%{name} worked a very long shift',
+  correctionRequest: '%{name} asked for a correction',
+  missedShiftRequest: '%{name} reported a missed shift',
+  submittedDelivery: 'Delivery %{number} needs verifying',
+  submittedDeliveries: {
+    one: '1 delivery needs verifying',
+    other: '%{count} deliveries need verifying',
+  },
+  discrepancy: 'Delivery %{number} has a discrepancy',
+  moreDiscrepancies: {
+    one: '1 more delivery has a discrepancy',
+    other: '%{count} more deliveries have a discrepancy',
+  },
+  lastSevenDays: 'In the last 7 days',
+  linesShort: { one: '1 line short', other: '%{count} lines short' },
+  linesFlagged: { one: '1 line flagged', other: '%{count} lines flagged' },
+  missingSales: 'No sales entered for %{storeName}',
+  missingSalesStores: {
+    one: 'No sales entered for 1 store',
+    other: 'No sales entered for %{count} stores',
+  },
+  showAll: 'Show all %{count}',
+  showFewer: 'Show fewer',
+  stores: 'Stores',
+  inNow: { zero: 'Nobody in', one: '1 in now', other: '%{count} in now' },
+  toVerify: { one: '1 to verify', other: '%{count} to verify' },
+  setup: {
+    title: 'Welcome to Awning',
+    message: 'Finish these steps and your profit, your team and your stores will show up here.',
+    progress: '%{doneCount} of %{stepCount} done',
+    heading: 'Set up your business',
+    hasStore: { title: 'Add a store', hint: 'Its name, address and time zone' },
+    hasTeamMember: { title: 'Invite your team', hint: 'They get an email to set a password' },
+    hasShift: { title: 'Take the first clock-in', hint: 'Show the live code for staff to scan' },
+    hasFinanceEntry: { title: "Enter a day's sales", hint: 'Wages come off automatically' },
+  },
+};

@@ -3,6 +3,7 @@ import { accountHandlers } from './account.ts';
 import { authHandlers } from './auth.ts';
 import { clockHandlers } from './clock.ts';
 import { correctionRequestHandlers } from './correctionRequests.ts';
+import { dashboardHandlers } from './dashboard.ts';
 import { deliveryHandlers } from './deliveries.ts';
 import { deliverySubmissionHandlers } from './deliverySubmission.ts';
 import { financeHandlers } from './finance.ts';
@@ -19,6 +20,7 @@ export const fakeHandlers: FakeHandlers = {
   ...authHandlers,
   ...clockHandlers,
   ...correctionRequestHandlers,
+  ...dashboardHandlers,
   ...deliveryHandlers,
   ...deliverySubmissionHandlers,
   ...financeHandlers,
