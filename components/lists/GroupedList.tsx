@@ -38,8 +38,8 @@ type ListCell<Item> =
     };
 
 interface GroupedListProps<Item> {
-  /** Supplies the loading and error states, pull to refresh, and the next page. */
-  query: PagedQueryState;
+  /** Supplies loading and error states, pull to refresh and paging. Omitted for local data. */
+  query?: PagedQueryState;
   groups: ListGroup<Item>[];
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the list, and is shown in every state. */
@@ -80,7 +80,8 @@ export function GroupedList<Item extends { id: string }>({
   ref,
 }: GroupedListProps<Item>): ReactNode {
   const colors = useColors();
-  const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
+  const refreshProps = usePullToRefresh(query?.refetch);
+  const refreshControl = query && <RefreshControl {...refreshProps} />;
   const cells = groups.flatMap(buildCells);
   const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
 
@@ -92,7 +93,7 @@ export function GroupedList<Item extends { id: string }>({
   }));
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+    if (query?.hasNextPage && !query.isFetching) query.fetchNextPage?.();
   }
 
   function renderCell({ item: cell }: { item: ListCell<Item> }): ReactElement {
@@ -124,9 +125,13 @@ export function GroupedList<Item extends { id: string }>({
         contentContainerStyle={[styles.block, styles.fullHeight]}
       >
         {header}
-        <QueryContent query={query} skeleton={skeleton}>
-          {() => emptyState}
-        </QueryContent>
+        {query ? (
+          <QueryContent query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryContent>
+        ) : (
+          emptyState
+        )}
       </ScrollView>
     );
   }
@@ -146,13 +151,13 @@ export function GroupedList<Item extends { id: string }>({
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <View style={styles.header}>
-          <StaleDataBanner error={query.error} />
+          {query && <StaleDataBanner error={query.error} />}
           {header}
           <View />
         </View>
       }
       ListFooterComponent={
-        query.hasNextPage ? (
+        query?.hasNextPage ? (
           <View style={styles.block}>
             <Button
               label={t('common.showMore')}
