@@ -8,7 +8,13 @@ import { rootReducer, type RootState } from './rootReducer';
  * The slices that survive a restart, each with the version of its stored format. A new top-level
  * field takes its initial value; any other change needs a new version and a migration here.
  */
-const FORMAT_VERSIONS = { settings: 1, offlineCache: 1, drafts: 1, recentProducts: 1 };
+const FORMAT_VERSIONS = {
+  settings: 1,
+  offlineCache: 1,
+  drafts: 1,
+  recentProducts: 1,
+  verifications: 1,
+};
 
 const PERSISTED_SLICE_NAMES = Object.keys(FORMAT_VERSIONS) as (keyof typeof FORMAT_VERSIONS)[];
 

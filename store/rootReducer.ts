@@ -6,6 +6,7 @@ import { draftsSlice } from './slices/draftsSlice';
 import { offlineCacheSlice } from './slices/offlineCacheSlice';
 import { recentProductsSlice } from './slices/recentProductsSlice';
 import { settingsSlice } from './slices/settingsSlice';
+import { verificationsSlice } from './slices/verificationsSlice';
 import type { StoreServices } from './storeServices';
 
 export const rootReducer = combineSlices(
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   offlineCacheSlice,
   recentProductsSlice,
   settingsSlice,
+  verificationsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
