@@ -28,6 +28,8 @@ export interface Form<Values> {
   hasUnsavedChanges: boolean;
   failureMessage: string | undefined;
   getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
+  /** Changes several fields at once. Separate changes would each be validated without the others. */
+  changeValues: (changes: Partial<Values>) => void;
   submitForm: () => void;
 }
 
@@ -82,6 +84,10 @@ export function useForm<Values extends object>({
         void formik.setFieldValue(name, value);
       },
     }),
+    changeValues: (changes) => {
+      setFailure(undefined);
+      void formik.setValues({ ...formik.values, ...changes });
+    },
     submitForm: () => {
       // A second tap can arrive before `isSubmitting` has rendered.
       if (isSubmissionPending.current) return;
