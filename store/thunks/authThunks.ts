@@ -5,12 +5,21 @@ import { api, type AuthTokens } from '../api/generatedApi';
 import type { AppThunk } from '../rootReducer';
 import { signedIn, signedOut } from '../slices/authSlice';
 
+/** Ends an auth session on the server. Ignores the reply, so that signing out works offline. */
+function revokeAuthSession({ refreshToken }: AuthTokens): AppThunk {
+  return (dispatch) => {
+    void dispatch(api.endpoints.signOut.initiate({ body: { refreshToken } }, { track: false }));
+  };
+}
+
 /** Replaces the current auth session, if any, with that of `tokens`. */
 export function startAuthSession(tokens: AuthTokens): AppThunk {
   return (dispatch, _getState, { tokenStore }) => {
+    const previousTokens = tokenStore.getTokens();
     tokenStore.setTokens(tokens);
     dispatch(signedIn(decodeIdentity(tokens.accessToken)));
     dispatch(api.util.resetApiState());
+    if (previousTokens) dispatch(revokeAuthSession(previousTokens));
   };
 }
 
@@ -23,12 +32,10 @@ export function clearAuthSession(reason: SignOutReason | null): AppThunk {
   };
 }
 
-/** Does not wait for the server, so that signing out also works offline. */
 export function signOut(): AppThunk {
   return (dispatch, _getState, { tokenStore }) => {
-    const refreshToken = tokenStore.getTokens()?.refreshToken;
+    const tokens = tokenStore.getTokens();
     dispatch(clearAuthSession(null));
-    if (refreshToken)
-      void dispatch(api.endpoints.signOut.initiate({ body: { refreshToken } }, { track: false }));
+    if (tokens) dispatch(revokeAuthSession(tokens));
   };
 }
