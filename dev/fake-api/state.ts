@@ -1,11 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { PreviousScan } from '../../server/src/domain/clockScan.ts';
+import type { PayRate } from '../../server/src/domain/payRates.ts';
 import { getUtcOffsetMinutes } from '../../server/src/domain/storeTime.ts';
 import type { CorrectionRequestDetail } from '../../server/src/modules/correctionRequests/schemas.ts';
 import type { Delivery } from '../../server/src/modules/deliveries/schemas.ts';
 import type { FinanceEntry } from '../../server/src/modules/finance/entrySchemas.ts';
 import type { Kiosk } from '../../server/src/modules/kiosks/schemas.ts';
+import type { Member } from '../../server/src/modules/members/schemas.ts';
 import type { Organisation } from '../../server/src/modules/organisations/schemas.ts';
 import type { PayPeriod } from '../../server/src/modules/payPeriods/schemas.ts';
 import type { Profile } from '../../server/src/modules/profile/schemas.ts';
@@ -13,7 +15,14 @@ import type { Shift, ShiftAudit } from '../../server/src/modules/shifts/schemas.
 import type { Store } from '../../server/src/modules/stores/schemas.ts';
 import { MAIN_BUSINESS, SEED_TIMEZONE } from '../seed/businesses.ts';
 
-export type FakeMember = Profile['member'] & { hourlyRate: string; active: boolean };
+export type FakeMember = Profile['member'] & {
+  hourlyRate: string;
+  active: boolean;
+  /** Oldest first. Omitted while `hourlyRate` is the only rate. */
+  payRates?: PayRate[];
+  /** Omitted once the invitation is accepted. */
+  invitation?: Pick<Member, 'inviteStatus' | 'mailProblem'>;
+};
 
 export interface FakeScan extends PreviousScan {
   scanId: string | undefined;

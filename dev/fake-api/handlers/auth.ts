@@ -54,10 +54,9 @@ export const authHandlers: FakeHandlers = {
   },
 
   setPassword({ state, body }): AuthTokens {
-    return issueTokens(
-      state,
-      resolveLinkToken(state, parseInput(setPasswordBodySchema, body).token),
-    );
+    const member = resolveLinkToken(state, parseInput(setPasswordBodySchema, body).token);
+    member.invitation = undefined;
+    return issueTokens(state, member);
   },
 
   getProfile({ state, now, getCaller }): Profile {
