@@ -1,5 +1,6 @@
 import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { isValid } from 'date-fns/isValid';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
@@ -75,4 +76,15 @@ export function findDateRangeError({ from, to }: DateRange): MessageKey | undefi
   return parseDate(to) >= addYears(parseDate(from), MAX_RANGE_YEARS)
     ? 'validation.rangeTooLong'
     : undefined;
+}
+
+function isValidDate(text: string): boolean {
+  const date = parseDate(text);
+  return isValid(date) && serializeDate(date) === text;
+}
+
+/** Returns the range in a route's parameters, unless it is absent or invalid. */
+export function parseDateRange({ from = '', to = '' }: Partial<DateRange>): DateRange | undefined {
+  const range = { from, to };
+  return isValidDate(from) && isValidDate(to) && !findDateRangeError(range) ? range : undefined;
 }

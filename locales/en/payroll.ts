@@ -10,8 +10,6 @@ export const payroll = {
   storeCount: { one: '1 store', other: '%{count} stores' },
   seeShifts: 'See shifts',
   exportPayroll: 'Export payroll',
-  emptyTitle: 'No hours to pay',
-  emptyMessage: 'Nobody finished a shift on these dates.',
   status: {
     inProgress: 'In progress',
     unresolved: 'Needs fixing',
@@ -45,6 +43,7 @@ export const payroll = {
       "This locks gross pay at %{amount}. Shifts and rates on these dates can't be changed unless you reopen the period.",
     zeroRateMessage:
       'Some hours have no pay rate and will stay unpaid. This locks gross pay at %{amount} until you reopen the period.',
+    submit: 'Close and lock',
     done: 'Pay period closed',
   },
   periods: {

@@ -6,9 +6,18 @@ export const reports = {
   confirmedBy: 'Confirmed by %{name}',
   verifiedBy: 'Verified by %{name}',
   showAll: 'Show all',
-  showThisMonth: 'Show this month',
-  noDeliveriesTitle: 'No deliveries on these dates',
-  noRowsMessage: 'Try other dates or another store.',
+  showRange: { thisMonth: 'Show this month', lastMonth: 'Show last month' },
+  empty: {
+    attendance: {
+      title: 'No shifts on these dates',
+      message: 'Shifts appear here as people clock in.',
+    },
+    deliveries: {
+      title: 'No deliveries on these dates',
+      message: "Deliveries appear here once they're submitted.",
+    },
+    payroll: { title: 'No hours to pay', message: 'Nobody finished a shift on these dates.' },
+  },
   allConfirmedTitle: 'Nothing to confirm',
   allConfirmedMessage: 'Every finished shift on these dates is confirmed.',
   noStatusMatchTitle: 'None with this status',

@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterChip } from '@/components/buttons/FilterChip';
+import { IconButton } from '@/components/buttons/IconButton';
+import { DateRangeFilter } from '@/components/dates/DateRangeFilter';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { PayrollActions } from '@/components/payroll/PayrollActions';
+import { PayrollList } from '@/components/payroll/PayrollList';
+import { EmptyRangeState } from '@/components/reports/EmptyRangeState';
+import { ExportSheet } from '@/components/reports/ExportSheet';
+import { usePayroll } from '@/hooks/reports/usePayroll';
+import { useCalendar } from '@/hooks/useTime';
+import type { DateRange } from '@/types/dates';
+import { getPresetRange, parseDateRange } from '@/utils/dateRanges';
+import { t } from '@/utils/locale';
+
+function selectRange({ from, to }: DateRange): void {
+  router.setParams({ from, to });
+}
+
+export default function PayrollScreen(): ReactNode {
+  const params = useLocalSearchParams<{ from?: string; to?: string }>();
+  const calendar = useCalendar();
+  const range = parseDateRange(params) ?? getPresetRange('lastWeek', calendar);
+  const query = usePayroll(range);
+  const [isExporting, setIsExporting] = useState(false);
+  const payroll = query.currentData;
+  const startExport = (): void => setIsExporting(true);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <ScreenHeader title={t('payroll.title')}>
+            <IconButton
+              icon="export-variant"
+              label={t('reports.export.title')}
+              onPress={startExport}
+            />
+          </ScreenHeader>
+          <ChipRow>
+            <DateRangeFilter range={range} onChange={selectRange} />
+            <FilterChip
+              icon="history"
+              label={t('payroll.periods.open')}
+              onPress={() => router.navigate('/pay-periods')}
+            />
+          </ChipRow>
+        </>
+      }
+      footer={
+        payroll &&
+        payroll.members.length > 0 && <PayrollActions payroll={payroll} onExport={startExport} />
+      }
+    >
+      <PayrollList
+        query={query}
+        emptyState={
+          <EmptyRangeState reportName="payroll" range={range} onRangeChange={selectRange} />
+        }
+      />
+      {isExporting && (
+        <ExportSheet
+          request={{ reportName: 'payroll', query: range }}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { useShowToast } from '@/context/ToastContext';
+import type { Payroll } from '@/hooks/reports/usePayroll';
+import { useProfile } from '@/hooks/useProfile';
+import { useCalendar } from '@/hooks/useTime';
+import { useClosePayPeriodMutation } from '@/store/api/generatedApi';
+import { getFailureMessage } from '@/utils/apiFailure';
+import { formatDateRange } from '@/utils/dateFormat';
+import { t } from '@/utils/locale';
+import { formatMoney } from '@/utils/numberFormat';
+
+interface ClosePeriodDialogProps {
+  payroll: Payroll;
+  onClose: () => void;
+}
+
+export function ClosePeriodDialog({
+  payroll: { range, totals, checklist },
+  onClose,
+}: ClosePeriodDialogProps): ReactNode {
+  const { currency } = useProfile().organisation;
+  const { today } = useCalendar();
+  const showToast = useShowToast();
+  const [closePayPeriod, { isLoading, error }] = useClosePayPeriodMutation();
+  const hasZeroRates = checklist.zeroRateMembers.length > 0;
+
+  async function submitClosing(): Promise<void> {
+    const { data } = await closePayPeriod({ body: range });
+    if (!data) return;
+    onClose();
+    showToast(t('payroll.close.done'));
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('payroll.close.title', { dates: formatDateRange(range, today) })}
+      message={t(hasZeroRates ? 'payroll.close.zeroRateMessage' : 'payroll.close.message', {
+        amount: formatMoney(totals.amount, currency),
+      })}
+      confirmLabel={t('payroll.close.submit')}
+      isLoading={isLoading}
+      failureMessage={error && getFailureMessage(error)}
+      onConfirm={() => void submitClosing()}
+      onCancel={onClose}
+    />
+  );
+}

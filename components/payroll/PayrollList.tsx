@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
+import { Avatar } from '@/components/icons/Avatar';
+import { IconTile } from '@/components/icons/IconTile';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { ListRow } from '@/components/lists/ListRow';
+import type { PayrollQuery } from '@/hooks/reports/usePayroll';
+import { useProfile } from '@/hooks/useProfile';
+import type { PayrollMember } from '@/types/api';
+import { t } from '@/utils/locale';
+import { formatMoney } from '@/utils/numberFormat';
+import { joinDetails } from '@/utils/text';
+
+import { describeChecklist, type ChecklistItem } from './describeChecklist';
+import { describeRates } from './describeRates';
+import { MemberPaySheet } from './MemberPaySheet';
+import { PayrollSummary } from './PayrollSummary';
+
+const COLLAPSED_ITEM_COUNT = 4;
+
+type PayrollItem = ChecklistItem | (PayrollMember & { id: string });
+
+interface PayrollListProps {
+  query: PayrollQuery;
+  emptyState: ReactNode;
+}
+
+export function PayrollList({ query, emptyState }: PayrollListProps): ReactNode {
+  const { currency } = useProfile().organisation;
+  const [isChecklistExpanded, setIsChecklistExpanded] = useState(false);
+  const [selectedMemberId, setSelectedMemberId] = useState<string>();
+  const payroll = query.currentData;
+  const members = payroll?.members ?? [];
+  const checklistItems = payroll ? describeChecklist(payroll.checklist) : [];
+  const hasRows = members.length + checklistItems.length > 0;
+  const selectedMember = members.find(({ memberId }) => memberId === selectedMemberId);
+
+  function renderItem(item: PayrollItem): ReactNode {
+    return 'href' in item ? (
+      <ListRow
+        leading={<IconTile icon={item.icon} tone={item.tone} />}
+        title={item.title}
+        subtitle={item.subtitle}
+        onPress={() => router.navigate(item.href)}
+      />
+    ) : (
+      <ListRow
+        leading={<Avatar name={item.memberName} />}
+        title={item.memberName}
+        subtitle={joinDetails(
+          ...describeRates(item.rates, currency),
+          item.stores.length > 1 && t('payroll.storeCount', { count: item.stores.length }),
+        )}
+        value={formatMoney(item.amount, currency)}
+        onPress={() => setSelectedMemberId(item.memberId)}
+      />
+    );
+  }
+
+  const expandButton = checklistItems.length > COLLAPSED_ITEM_COUNT && (
+    <LinkButton
+      label={
+        isChecklistExpanded
+          ? t('payroll.checklist.showFewer')
+          : t('payroll.checklist.showAll', { count: checklistItems.length })
+      }
+      onPress={() => setIsChecklistExpanded(!isChecklistExpanded)}
+    />
+  );
+
+  return (
+    <>
+      <GroupedList<PayrollItem>
+        query={query}
+        header={payroll && hasRows && <PayrollSummary payroll={payroll} />}
+        groups={[
+          {
+            key: 'checklist',
+            header: { title: t('payroll.checklist.title'), action: expandButton },
+            items: isChecklistExpanded
+              ? checklistItems
+              : checklistItems.slice(0, COLLAPSED_ITEM_COUNT),
+          },
+          {
+            key: 'members',
+            header: { title: t('payroll.byPerson'), detail: t('payroll.grossPay') },
+            items: members.map((member) => ({ ...member, id: member.memberId })),
+          },
+        ]}
+        renderItem={renderItem}
+        skeleton={
+          <>
+            <Skeleton height={214} />
+            <ListSkeleton />
+          </>
+        }
+        emptyState={emptyState}
+      />
+      {payroll && selectedMember && (
+        <MemberPaySheet
+          member={selectedMember}
+          range={payroll.range}
+          onClose={() => setSelectedMemberId(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+
+import { fillField, getVisibleText, pressButton } from './support/actions.ts';
+import { exportCsv } from './support/downloads.ts';
+import { test } from './support/fixtures.ts';
+import { createTestShift } from '../server/tests/support/builders.ts';
+
+const LAST_WEEK = { from: '2026-10-26', to: '2026-11-01' };
+const SHIFT_EDIT = { clockOut: '2026-10-27T17:00', reason: 'Stayed late' };
+
+function createShift(business, date = '2026-10-27', store = business.store) {
+  return createTestShift(business.organisation, {
+    member: business.employee,
+    store,
+    clockIn: `${date}T09:00:00Z`,
+    clockOut: `${date}T16:20:00Z`,
+  });
+}
+
+test("splits a person's gross pay by store, to the penny", async ({ openApp, business }) => {
+  await createShift(business);
+  await createShift(business, '2026-10-28', business.otherStore);
+  const page = await openApp(business.owner, { path: '/manage' });
+  await pressButton(page, /^Payroll/);
+
+  await pressButton(page, /^Maya Reyes.*£183\.33/);
+
+  await expect(page.getByRole('dialog')).toContainText(/High Street.*£91\.67.*Riverside.*£91\.66/);
+});
+
+test('exports the payroll', async ({ openApp, business }) => {
+  await createShift(business);
+  const page = await openApp(business.owner, { path: '/payroll' });
+
+  expect(await exportCsv(page)).toEqual({
+    fileName: 'Payroll-2026-10-26-to-2026-11-01.csv',
+    content:
+      '\uFEFFName,Email,Store,Minutes,Hours,Hourly rates,Gross pay at store,Total gross pay\r\n' +
+      `Maya Reyes,${business.employee.email},High Street,440,7.33,12.50,91.67,91.67\r\n`,
+  });
+});
+
+test('closing a pay period makes the server refuse a change to its shift', async ({
+  openApp,
+  business,
+}) => {
+  const { id: shiftId } = await createShift(business);
+  const page = await openApp(business.owner, { path: '/payroll' });
+
+  await pressButton(page, 'Close pay period');
+  await pressButton(page, 'Close and lock');
+
+  await expect(getVisibleText(page, 'Closed')).toBeVisible();
+  const { body } = await business.owner.patch(`/shifts/${shiftId}`, SHIFT_EDIT);
+  expect(body.code).toBe('PAY_PERIOD_CLOSED');
+});
+
+test('reopening a pay period allows a change to its shift again', async ({ openApp, business }) => {
+  const { owner } = business;
+  const { id: shiftId } = await createShift(business);
+  await owner.post('/pay-periods', LAST_WEEK);
+  const page = await openApp(owner, { path: '/payroll' });
+  await pressButton(page, 'Pay periods');
+  await pressButton(page, /Closed by Olivia Hart/);
+
+  await pressButton(page, 'Reopen');
+  await fillField(page, 'Reason', 'Maya stayed late on Tuesday');
+  await pressButton(page, 'Reopen pay period');
+
+  await expect(getVisibleText(page, 'Reopened by Olivia Hart')).toBeVisible();
+  expect((await owner.patch(`/shifts/${shiftId}`, SHIFT_EDIT)).status).toBe(200);
+});

@@ -1,0 +1,40 @@
+import type { PayPeriodChecklist } from '@/types/api';
+import type { DateRange } from '@/types/dates';
+
+import { sumValues } from './collections';
+import { getMonthRange } from './dateRanges';
+import { addDaysToDate, countDaysBetween } from './wallClock';
+
+export type PayrollStatus = 'closed' | 'partlyClosed' | 'inProgress' | 'unresolved' | 'ready';
+
+/** Counts the checklist items that prevent closing. A zero rate does not. */
+export function countBlockingItems(checklist: PayPeriodChecklist): number {
+  const { openShifts, attentionShifts, pendingRequests } = checklist;
+  return openShifts.length + attentionShifts.length + pendingRequests.length;
+}
+
+/** Counts the days that two overlapping ranges have in common. */
+function countSharedDays(first: DateRange, second: DateRange): number {
+  const from = first.from > second.from ? first.from : second.from;
+  const to = first.to < second.to ? first.to : second.to;
+  return countDaysBetween(from, to) + 1;
+}
+
+export function getPayrollStatus(range: DateRange, checklist: PayPeriodChecklist): PayrollStatus {
+  const dayCount = countDaysBetween(range.from, range.to) + 1;
+  const closedDayCount = sumValues(checklist.closedPeriods, (period) =>
+    countSharedDays(range, period),
+  );
+  if (closedDayCount > 0) return closedDayCount === dayCount ? 'closed' : 'partlyClosed';
+  if (!checklist.hasEnded) return 'inProgress';
+  return countBlockingItems(checklist) > 0 ? 'unresolved' : 'ready';
+}
+
+/** A calendar month is followed by the next month, and any other range by as many days. */
+export function getNextPayRange({ from, to }: DateRange): DateRange {
+  const nextFrom = addDaysToDate(to, 1);
+  const month = getMonthRange(from);
+  return month.from === from && month.to === to
+    ? getMonthRange(nextFrom)
+    : { from: nextFrom, to: addDaysToDate(nextFrom, countDaysBetween(from, to)) };
+}
