@@ -6,6 +6,28 @@ import type { Draft, DraftLine } from '@/types/drafts';
 import { getFailureMessage } from './apiFailure';
 import { t } from './locale';
 
+/** Most urgent first. */
+const STATUS_ORDER: Draft['status'][] = ['failed', 'queued', 'editing'];
+
+/** The product that the line form opens, and the line to edit unless it is a new one. */
+export interface LineTarget {
+  barcode: string;
+  line?: DraftLine;
+}
+
+export function findLineTarget({ lines }: Draft, barcode: string): LineTarget {
+  return { barcode, line: lines.find((line) => line.barcode === barcode) };
+}
+
+export function groupDraftsByStatus(
+  drafts: Draft[],
+): { status: Draft['status']; drafts: Draft[] }[] {
+  return STATUS_ORDER.map((status) => ({
+    status,
+    drafts: drafts.filter((draft) => draft.status === status),
+  })).filter((group) => group.drafts.length > 0);
+}
+
 export function isDraftEmpty({ lines, note }: Draft): boolean {
   return lines.length === 0 && note === '';
 }

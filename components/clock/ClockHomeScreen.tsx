@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/cards/Card';
+import { MyDeliveriesRow } from '@/components/drafts/MyDeliveriesRow';
 import { Banner } from '@/components/feedback/Banner';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { StaleDataBanner } from '@/components/feedback/StaleDataBanner';
@@ -58,6 +59,13 @@ export function ClockHomeScreen({ header }: { header: ReactNode }): ReactNode {
           }
           onPress={() => router.navigate('/history')}
         />
+        <ListRow
+          leading={<IconTile icon="package-variant-closed-plus" />}
+          title={t('drafts.newTitle')}
+          subtitle={t('drafts.newHint')}
+          onPress={() => router.navigate('/drafts/new')}
+        />
+        <MyDeliveriesRow />
       </Card>
     </Screen>
   );

@@ -1,8 +1,12 @@
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 import { selectOwnDrafts } from '@/store/slices/draftsSlice';
+import type { Store } from '@/types/api';
 import type { Draft } from '@/types/drafts';
 import { isDraftEmpty } from '@/utils/drafts';
+import { t } from '@/utils/locale';
+
+import { useStores } from '../useStores';
 
 /** The member's drafts that have any content, newest first. */
 export function useDrafts(): Draft[] {
@@ -18,4 +22,12 @@ export function useDraft(draftId: string): { draft: Draft | undefined; isSubmitt
   const isRemoved = useAppSelector(selectDraft) === undefined;
   const draft = useAppSelector(selectDraft, (previous, next) => !next || previous === next);
   return { draft, isSubmitted: isRemoved && draft?.status === 'queued' };
+}
+
+/** A store can be missing after the server is restored from a backup. It then counts as archived. */
+export function useDraftStore({
+  storeId,
+}: Draft): Pick<Store, 'name' | 'archived' | 'utcOffsetMinutes'> {
+  const store = useStores().find(({ id }) => id === storeId);
+  return store ?? { name: t('common.store'), archived: true, utcOffsetMinutes: 0 };
 }

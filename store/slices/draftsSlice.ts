@@ -38,11 +38,14 @@ export const draftsSlice = createSlice({
       const { draftId, ...changes } = payload;
       editDraft(state, draftId, (draft) => Object.assign(draft, changes));
     },
-    /** Replaces the line with the same id. A new line goes to `lineIndex`, or else to the end. */
+    /** Replaces the line with the same id, or barcode and unit. `lineIndex` positions a new one. */
     lineSaved(state, { payload }: DraftAction<{ line: DraftLine; lineIndex?: number }>) {
       const { draftId, line, lineIndex } = payload;
       editDraft(state, draftId, ({ lines }) => {
-        const storedIndex = lines.findIndex(({ id }) => id === line.id);
+        const storedIndex = lines.findIndex(
+          ({ id, barcode, unit }) =>
+            id === line.id || (barcode === line.barcode && unit === line.unit),
+        );
         if (storedIndex >= 0) lines[storedIndex] = line;
         else lines.splice(lineIndex ?? lines.length, 0, line);
       });

@@ -30,9 +30,9 @@ const AUTH_FAILURE_CODES: ApiFailure['code'][] = [
   'TOO_MANY_ATTEMPTS',
 ];
 
-const syncStarted = createAction('drafts/syncStarted');
+const syncRequested = createAction('drafts/syncRequested');
 const { onOnline, onFocus } = api.internalActions;
-const isRetryTrigger = isAnyOf(onOnline, onFocus, draftQueued);
+const isRetryTrigger = isAnyOf(onOnline, onFocus, draftQueued, syncRequested);
 
 /** The listener middleware answers `addListener` with the function that removes the listener. */
 type ListenerDispatch = (action: Action<typeof addListener.type>) => UnsubscribeListener;
@@ -90,7 +90,10 @@ async function drainQueue(
     if (!draft) return;
 
     const isAnswered = await pause(dispatch(sendDraft(draft, callbacks)));
-    if (!isAnswered) await condition(isRetryTrigger, calculateBackoffMs(failureCount));
+    if (!isAnswered) {
+      const timer = setTimeout(() => dispatch(syncRequested()), calculateBackoffMs(failureCount));
+      await condition(isRetryTrigger).finally(() => clearTimeout(timer));
+    }
     failureCount = isAnswered ? 0 : failureCount + 1;
   }
 }
@@ -108,7 +111,7 @@ export function startDraftSync(callbacks: SyncCallbacks): AppThunk<() => void> {
         },
       }),
     );
-    dispatch(syncStarted());
+    dispatch(syncRequested());
     return () => removeListener({ cancelActive: true });
   };
 }
