@@ -3,11 +3,20 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Shift, WorkDay } from '@/types/api';
 import type { DateRange } from '@/types/dates';
 
+import { getApiFailure, getFailureMessage } from './apiFailure';
 import { sumValues } from './collections';
-import { formatRecentTime, formatTime } from './dateFormat';
+import { formatDate, formatRecentTime, formatTime } from './dateFormat';
 import { isDateInRange } from './dateRanges';
 import { t } from './locale';
+import { getFirstName } from './text';
 import { addDaysToDate, countDaysBetween } from './wallClock';
+
+const LONG_SHIFT_MINUTES = 12 * 60;
+
+/** A shift of more than 12 hours suggests a missed clock-out. */
+export function isLongShift(durationMinutes: number): boolean {
+  return durationMinutes > LONG_SHIFT_MINUTES;
+}
 
 /** Returns the duration of a closed shift, or the time for which an open one has run. */
 export function getShiftMinutes(shift: Shift, nowMs: number): number {
@@ -64,4 +73,26 @@ export function getShiftOriginLabel({ source, edited, ownStation }: Shift): stri
   if (source === 'manual') return t('shifts.addedManually');
   if (edited) return t('shifts.edited');
   return ownStation ? t('shifts.ownStation') : undefined;
+}
+
+/** Returns "Thu 7 Jan, 23:00". */
+export function formatDayAndTime(instant: string): string {
+  return t('shifts.dayAndTime', { date: formatDate(instant, 'medium'), time: formatTime(instant) });
+}
+
+/** Returns the standard text of a failure, except that an overlap names the other shift. */
+export function describeShiftFailure(error: unknown): string {
+  const { code, details = {} } = getApiFailure(error);
+  const { memberName = '', storeName = '', clockIn, clockOut } = details;
+  if (code !== 'SHIFT_OVERLAP' || !clockIn) return getFailureMessage(error);
+
+  const name = getFirstName(memberName);
+  if (!clockOut)
+    return t('shiftEditor.openOverlap', { name, storeName, time: formatDayAndTime(clockIn) });
+  return t('shiftEditor.overlap', {
+    name,
+    storeName,
+    date: formatDate(clockIn, 'medium'),
+    times: formatShiftTimes({ clockIn, clockOut }),
+  });
 }

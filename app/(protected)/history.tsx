@@ -1,8 +1,12 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterChip } from '@/components/buttons/FilterChip';
 import { ScanButton } from '@/components/clock/ScanButton';
+import { RecentCorrections } from '@/components/corrections/CorrectionSections';
+import { MissedShiftButton } from '@/components/corrections/MissedShiftButton';
 import { DateRangeFilter } from '@/components/dates/DateRangeFilter';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -12,7 +16,7 @@ import { HistoryRow } from '@/components/shifts/HistoryRow';
 import { HistoryTotalsCard } from '@/components/shifts/HistoryTotalsCard';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
-import { useListOwnWorkDaysQuery } from '@/store/api/generatedApi';
+import { useListOwnWorkDaysQuery, useListShiftsQuery } from '@/store/api/generatedApi';
 import { flattenPages } from '@/store/api/pagination';
 import { useListShiftPagesInfiniteQuery } from '@/store/api/shiftsApi';
 import type { DateRange } from '@/types/dates';
@@ -26,14 +30,38 @@ export default function HistoryScreen(): ReactNode {
   const { member } = useProfile();
   const calendar = useCalendar();
   const [range, setRange] = useState<DateRange>();
-  const query = useListShiftPagesInfiniteQuery({ member: member.id, ...range });
-  const workDays = useListOwnWorkDaysQuery({ ...range }).currentData?.days;
+  const [showsVoid, setShowsVoid] = useState(false);
+  const query = useListShiftPagesInfiniteQuery({
+    member: member.id,
+    status: showsVoid ? 'void' : undefined,
+    ...range,
+  });
+  const workDays = useListOwnWorkDaysQuery({ ...range }, { skip: showsVoid }).currentData?.days;
+  const voidPage = useListShiftsQuery({ member: member.id, status: 'void', limit: 1 }).currentData;
+  const hasVoidShifts = Boolean(voidPage?.items.length);
   const shifts = flattenPages(query.currentData);
-  const screenHeader = <ScreenHeader title={t('shifts.historyTitle')} />;
+  const screenHeader = (
+    <ScreenHeader title={t('shifts.historyTitle')}>
+      <FilterChip
+        label={t('corrections.ownListLink')}
+        onPress={() => router.navigate('/corrections')}
+      />
+    </ScreenHeader>
+  );
 
-  if (!range && query.currentData && shifts.length === 0) {
+  if (!range && !hasVoidShifts && query.currentData && shifts.length === 0) {
     return (
-      <Screen header={screenHeader} footer={<ScanButton />} onRefresh={query.refetch}>
+      <Screen
+        header={screenHeader}
+        footer={
+          <>
+            <ScanButton />
+            <MissedShiftButton />
+          </>
+        }
+        onRefresh={query.refetch}
+      >
+        <RecentCorrections />
         <EmptyState
           icon="calendar-blank-outline"
           title={t('shifts.emptyTitle')}
@@ -64,13 +92,27 @@ export default function HistoryScreen(): ReactNode {
               onChange={setRange}
               onClear={() => setRange(undefined)}
             />
+            {hasVoidShifts && (
+              <FilterChip
+                icon="cancel"
+                label={t('shifts.status.void')}
+                isSelected={showsVoid}
+                onPress={() => setShowsVoid(!showsVoid)}
+              />
+            )}
           </ChipRow>
         </>
       }
+      footer={<MissedShiftButton />}
     >
       <GroupedList
         query={query}
-        header={workDays && shifts.length > 0 && <HistoryTotalsCard days={workDays} />}
+        header={
+          <>
+            {workDays && shifts.length > 0 && <HistoryTotalsCard days={workDays} />}
+            <RecentCorrections />
+          </>
+        }
         groups={weeks}
         renderItem={(shift) => <HistoryRow shift={shift} />}
         emptyState={

@@ -1,12 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/cards/Card';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { IconTile } from '@/components/icons/IconTile';
+import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { ScanOutcome } from '@/hooks/clock/useClockScan';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/utils/locale';
+import { isLongShift } from '@/utils/shifts';
 
 import { describeScanOutcome } from './describeScanOutcome';
 
@@ -25,13 +30,27 @@ export function ScanOutcomeSheet({
   onClose,
 }: ScanOutcomeSheetProps): ReactNode {
   const description = describeScanOutcome(outcome);
+  const shift = outcome.kind === 'accepted' ? outcome.result.shift : undefined;
   useAnnouncement(`${description.title}. ${description.message}`);
 
   return (
     <Sheet onClose={onClose}>
       <EmptyState {...description} />
-      {outcome.kind === 'accepted' && outcome.result.shift.needsAttention && (
+      {shift?.needsAttention && (
         <Banner tone="warning" icon="clock-alert-outline" message={t('clock.longShiftWarning')} />
+      )}
+      {shift && isLongShift(shift.durationMinutes ?? 0) && (
+        <Card variant="rows">
+          <ListRow
+            leading={<IconTile icon="clock-edit-outline" />}
+            title={t('corrections.forgotToClockOut')}
+            subtitle={t('corrections.forgotToClockOutHint')}
+            onPress={() => {
+              onClose();
+              router.navigate(`/corrections/new?shift=${shift.id}`);
+            }}
+          />
+        </Card>
       )}
       {outcome.kind === 'unconfirmed' ? (
         <Button

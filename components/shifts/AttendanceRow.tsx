@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { StatusChip } from '@/components/feedback/StatusChip';
@@ -34,6 +35,7 @@ export function AttendanceRow({ shift, today, nowMs }: AttendanceRowProps): Reac
       shift.clockOutStoreId && formatShiftStores(shift),
       getShiftOriginLabel(shift),
     ),
+    onPress: () => router.navigate(`/shifts/${shift.id}`),
   };
 
   if (shift.status === 'open' && minutes < JUST_IN_MINUTES) {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { GradientCard } from '@/components/cards/GradientCard';
 import { AppText } from '@/components/text/AppText';
-import type { Shift } from '@/types/api';
+import { useGetPendingDeliveryCountQuery, type Shift } from '@/store/api/generatedApi';
 import { sumValues } from '@/utils/collections';
 import { formatDuration } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
@@ -16,6 +16,7 @@ interface AttendanceSummaryCardProps {
   shifts: Shift[];
   today: string;
   nowMs: number;
+  onOpenStation: () => void;
 }
 
 export function AttendanceSummaryCard({
@@ -23,7 +24,11 @@ export function AttendanceSummaryCard({
   shifts,
   today,
   nowMs,
+  onOpenStation,
 }: AttendanceSummaryCardProps): ReactNode {
+  const pendingCounts = useGetPendingDeliveryCountQuery().currentData?.stores;
+  const deliveryCount =
+    pendingCounts?.find((count) => count.storeId === storeId)?.deliveryCount ?? 0;
   const presentCount = shifts.filter(({ status }) => status === 'open').length;
   const memberCount = new Set(shifts.map(({ memberId }) => memberId)).size;
   // A shift's hours belong to its clock-in store and work date.
@@ -36,6 +41,11 @@ export function AttendanceSummaryCard({
       stats={[
         { label: t('shifts.haveLeft'), value: String(memberCount - presentCount) },
         { label: t('shifts.hoursToday'), value: formatDuration(totalMinutes) },
+        {
+          label: t('shifts.toVerify'),
+          value: pendingCounts ? t('shifts.deliveryCount', { count: deliveryCount }) : '–',
+          onPress: () => router.navigate(`/deliveries?store=${storeId}&status=submitted`),
+        },
       ]}
     >
       <View style={styles.row}>
@@ -51,7 +61,7 @@ export function AttendanceSummaryCard({
           icon="qrcode"
           label={t('station.open')}
           variant="onGradient"
-          onPress={() => router.navigate('/station')}
+          onPress={onOpenStation}
         />
       </View>
     </GradientCard>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +26,7 @@ export function HistoryRow({ shift }: { shift: Shift }): ReactNode {
       subtitle={joinDetails(formatShiftStores(shift), getShiftOriginLabel(shift))}
       value={shift.durationMinutes === null ? undefined : formatDuration(shift.durationMinutes)}
       trailing={<ShiftStatusChip shift={shift} />}
+      onPress={() => router.navigate(`/shifts/${shift.id}`)}
     />
   );
 }

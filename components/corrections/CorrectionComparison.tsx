@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/cards/Card';
+import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
+import type { CorrectionRequestDetail, Shift } from '@/types/api';
+import { formatDate, formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
+import { t } from '@/utils/locale';
+
+const NO_VALUE = '–';
+const FIELD_LABELS = {
+  store: 'common.store',
+  date: 'shiftEditor.date',
+  clockIn: 'shifts.clockIn',
+  clockOut: 'shifts.clockOut',
+  duration: 'shifts.worked',
+} as const;
+type FieldName = keyof typeof FIELD_LABELS;
+
+type ComparedShift = Pick<Shift, 'storeName' | 'clockIn' | 'clockOut' | 'durationMinutes'>;
+
+function formatFields({
+  storeName,
+  clockIn,
+  clockOut,
+  durationMinutes,
+}: ComparedShift): Record<FieldName, string> {
+  return {
+    store: storeName,
+    date: formatDate(clockIn, 'medium'),
+    clockIn: formatTime(clockIn),
+    clockOut: clockOut ? formatRecentTime(clockOut, clockIn) : NO_VALUE,
+    duration: durationMinutes === null ? NO_VALUE : formatDuration(durationMinutes),
+  };
+}
+
+interface ComparisonRowProps {
+  label: string;
+  before: string;
+  after: string;
+}
+
+function ComparisonRow({ label, before, after }: ComparisonRowProps): ReactNode {
+  const isChanged = before !== after;
+  return (
+    <View
+      accessible
+      aria-label={t('corrections.comparison', { label, before, after })}
+      style={styles.row}
+    >
+      <AppText variant="note" color="textMuted" style={styles.cell}>
+        {label}
+      </AppText>
+      <AppText color={isChanged ? 'textMuted' : 'text'} align="right" style={styles.cell}>
+        {before}
+      </AppText>
+      <AppText
+        variant={isChanged ? 'bodyMedium' : 'body'}
+        color={isChanged ? 'primary' : 'text'}
+        align="right"
+        style={styles.cell}
+      >
+        {after}
+      </AppText>
+    </View>
+  );
+}
+
+/** The recorded times beside the requested ones. The store and date appear only if they change. */
+export function CorrectionComparison({ request }: { request: CorrectionRequestDetail }): ReactNode {
+  const before = request.before && formatFields(request.before);
+  const after = formatFields(request);
+  const movedFieldNames = (['store', 'date'] as const).filter(
+    (name) => before && before[name] !== after[name],
+  );
+  const fieldNames: FieldName[] = [...movedFieldNames, 'clockIn', 'clockOut', 'duration'];
+
+  return (
+    <Card variant="rows">
+      <View aria-hidden style={styles.row}>
+        {['', t('corrections.recorded'), t('corrections.requested')].map((heading) => (
+          <AppText
+            key={heading}
+            variant="label"
+            color="textMuted"
+            align="right"
+            style={styles.cell}
+          >
+            {heading}
+          </AppText>
+        ))}
+      </View>
+      {fieldNames.map((name) => (
+        <ComparisonRow
+          key={name}
+          label={t(FIELD_LABELS[name])}
+          before={before?.[name] ?? NO_VALUE}
+          after={after[name]}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/buttons/Button';
+import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { Sheet } from '@/components/sheets/Sheet';
+import { ReasonForm } from '@/components/shifts/ReasonForm';
+import { SPACING } from '@/constants/layout';
+import { useShowToast } from '@/context/ToastContext';
+import {
+  useApproveCorrectionRequestMutation,
+  useRejectCorrectionRequestMutation,
+  type CorrectionRequest,
+} from '@/store/api/generatedApi';
+import { formatDate } from '@/utils/dateFormat';
+import { t } from '@/utils/locale';
+import { describeShiftFailure, formatShiftTimes } from '@/utils/shifts';
+import { getFirstName } from '@/utils/text';
+
+interface DecisionProps {
+  request: CorrectionRequest;
+  onClose: () => void;
+}
+
+function ApprovalDialog({ request, onClose }: DecisionProps): ReactNode {
+  const showToast = useShowToast();
+  const [approveRequest, { isLoading, error }] = useApproveCorrectionRequestMutation();
+
+  async function sendApproval(): Promise<void> {
+    const result = await approveRequest({ id: request.id });
+    if (result.error) return;
+    showToast(t('corrections.approved'));
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('corrections.approveTitle')}
+      message={t('corrections.approveMessage', {
+        name: getFirstName(request.memberName),
+        date: formatDate(request.workDate, 'medium'),
+        times: formatShiftTimes(request),
+      })}
+      confirmLabel={t('corrections.approveConfirm')}
+      isLoading={isLoading}
+      failureMessage={error && describeShiftFailure(error)}
+      onConfirm={() => void sendApproval()}
+      onCancel={onClose}
+    />
+  );
+}
+
+function RejectionSheet({ request, onClose }: DecisionProps): ReactNode {
+  const showToast = useShowToast();
+  const [rejectRequest] = useRejectCorrectionRequestMutation();
+
+  async function sendRejection(note: string): Promise<void> {
+    await rejectRequest({ id: request.id, rejectionBody: { note } }).unwrap();
+    showToast(t('corrections.rejected'));
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('corrections.rejectTitle')} onClose={onClose}>
+      <ReasonForm
+        action="reject"
+        submitLabel={t('corrections.rejectConfirm')}
+        onSubmit={sendRejection}
+      />
+    </Sheet>
+  );
+}
+
+export function ReviewActions({ request }: { request: CorrectionRequest }): ReactNode {
+  const [decision, setDecision] = useState<'approve' | 'reject'>();
+  const clearDecision = (): void => setDecision(undefined);
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <Button
+            label={t('corrections.reject')}
+            variant="secondary"
+            onPress={() => setDecision('reject')}
+          />
+        </View>
+        <View style={styles.cell}>
+          <Button label={t('corrections.approve')} onPress={() => setDecision('approve')} />
+        </View>
+      </View>
+      {decision === 'approve' && <ApprovalDialog request={request} onClose={clearDecision} />}
+      {decision === 'reject' && <RejectionSheet request={request} onClose={clearDecision} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1 },
+});
