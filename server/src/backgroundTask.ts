@@ -1,4 +1,9 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+
 import type { Logger } from 'pino';
+
+/** Keeps a frequent task from flooding the log while the database is down. */
+const MIN_DELAY_AFTER_FAILURE_MS = 1000;
 
 export interface BackgroundTask {
   /** Resolves when the run in progress, if any, has finished. */
@@ -11,22 +16,36 @@ interface PeriodicTaskOptions {
   logger: Logger;
 }
 
-/** Calls `runTask` repeatedly, `intervalMs` after the previous run ends. Failures are logged. */
+/**
+ * Calls `runTask` now, and again `intervalMs` after each run ends. Failures are logged.
+ * A long run must end early when `stopSignal` is aborted.
+ */
 export function startPeriodicTask(
   { name, intervalMs, logger }: PeriodicTaskOptions,
-  runTask: () => Promise<void>,
+  runTask: (stopSignal: AbortSignal) => Promise<void>,
 ): BackgroundTask {
-  let currentRun = Promise.resolve();
-  const timer = setTimeout(() => {
-    currentRun = runTask()
-      .catch((error: unknown) => logger.error({ err: error, task: name }, 'Periodic task failed'))
-      .finally(() => timer.refresh());
-  }, intervalMs);
+  const controller = new AbortController();
+  const { signal } = controller;
 
+  async function repeatTask(): Promise<void> {
+    while (!signal.aborted) {
+      let delayMs = intervalMs;
+      try {
+        await runTask(signal);
+      } catch (error) {
+        logger.error({ err: error, task: name }, 'Periodic task failed');
+        delayMs = Math.max(intervalMs, MIN_DELAY_AFTER_FAILURE_MS);
+      }
+      // The delay rejects when the task is stopped.
+      await waitForDelay(delayMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const completion = repeatTask();
   return {
-    async stop() {
-      await currentRun;
-      clearTimeout(timer);
+    stop() {
+      controller.abort();
+      return completion;
     },
   };
 }

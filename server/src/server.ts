@@ -4,8 +4,10 @@ import type { AddressInfo } from 'node:net';
 
 import { createApp } from './app.ts';
 import type { Dependencies } from './dependencies.ts';
+import { closeHttpServer } from './http/shutdown.ts';
 import { startLiveServer } from './live/liveServer.ts';
 import { startMailWorker } from './mail/worker.ts';
+import { startPurgeWorker } from './purge/worker.ts';
 
 export interface RunningServer {
   port: number;
@@ -22,13 +24,14 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   const backgroundTasks = [
     startLiveServer(httpServer, dependencies),
     startMailWorker(dependencies),
+    startPurgeWorker(dependencies),
   ];
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await Promise.all([
-        once(httpServer.close(), 'close'),
+        closeHttpServer(httpServer),
         ...backgroundTasks.map((task) => task.stop()),
       ]);
     },

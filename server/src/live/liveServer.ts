@@ -10,6 +10,8 @@ import { CLOSE_CODES } from './schemas.ts';
 
 const POLL_INTERVAL_MS = 100;
 const MAX_MESSAGE_BYTES = 4096;
+/** A phone that has lost its network never answers the close frame. */
+const CLOSE_TIMEOUT_MS = 2000;
 
 /** Serves the WebSocket endpoint `/live`. */
 export function startLiveServer(httpServer: Server, dependencies: Dependencies): BackgroundTask {
@@ -31,7 +33,10 @@ export function startLiveServer(httpServer: Server, dependencies: Dependencies):
   return {
     async stop() {
       socketServer.close();
-      for (const socket of socketServer.clients) socket.close(CLOSE_CODES.serverStopping);
+      for (const socket of socketServer.clients) {
+        socket.close(CLOSE_CODES.serverStopping);
+        setTimeout(() => socket.terminate(), CLOSE_TIMEOUT_MS).unref();
+      }
       await poller.stop();
     },
   };

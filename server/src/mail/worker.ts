@@ -60,10 +60,12 @@ function scheduleRetry(mail: QueuedMail, error: unknown, now: Date): QueuedMail 
 }
 
 /** Sends due mail until none is left or an attempt fails. */
-async function sendDueMail(dependencies: Dependencies): Promise<void> {
+async function sendDueMail(dependencies: Dependencies, stopSignal: AbortSignal): Promise<void> {
   const { pool, logger, timeSource } = dependencies;
   const db = createDatabase(pool);
-  for (let mail = await claimDueMail(dependencies); mail; mail = await claimDueMail(dependencies)) {
+  while (!stopSignal.aborted) {
+    const mail = await claimDueMail(dependencies);
+    if (!mail) return;
     try {
       await updateMailAttemptState(db, { ...mail, status: await sendLinkMail(dependencies, mail) });
     } catch (error) {
@@ -76,7 +78,7 @@ async function sendDueMail(dependencies: Dependencies): Promise<void> {
 
 export function startMailWorker(dependencies: Dependencies): BackgroundTask {
   const { logger } = dependencies;
-  return startPeriodicTask({ name: 'mail', intervalMs: POLL_INTERVAL_MS, logger }, () =>
-    sendDueMail(dependencies),
+  return startPeriodicTask({ name: 'mail', intervalMs: POLL_INTERVAL_MS, logger }, (stopSignal) =>
+    sendDueMail(dependencies, stopSignal),
   );
 }

@@ -20,7 +20,11 @@ const GLOBAL_TABLE_NAMES = [
 ];
 
 /** Only credential resolution and background workers may operate on more than one organisation. */
-const BASE_TABLE_FILE_PATHS = ['live/pollRepository.ts', 'modules/auth/membershipRepository.ts'];
+const BASE_TABLE_FILE_PATHS = [
+  'live/pollRepository.ts',
+  'modules/auth/membershipRepository.ts',
+  'purge/repository.ts',
+];
 
 async function queryNames(server, sql, parameters?) {
   const rows = await createDatabase(server.pool).queryRows(sql, parameters);

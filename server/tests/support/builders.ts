@@ -32,7 +32,7 @@ export function createApiClient(server, getAccessToken?) {
       [method](path)
       .query(query ?? {});
     if (accessToken) request.auth(accessToken, { type: 'bearer' });
-    return request.send(body);
+    return request.type('json').send(JSON.stringify(body));
   }
   return {
     get: (path, query?) => sendRequest('get', path, { query }),

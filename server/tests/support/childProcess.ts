@@ -15,11 +15,11 @@ function spawnScript(scriptPath, environment, scriptArguments = []) {
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
   const result = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
 
-  function stopProcess() {
-    child.kill('SIGTERM');
+  function stopProcess(signal = 'SIGTERM') {
+    child.kill(signal);
     return result;
   }
-  onTestFinished(stopProcess);
+  onTestFinished(() => stopProcess());
   return { output, result, stopProcess };
 }
 
