@@ -17,8 +17,8 @@ import { t } from '@/utils/locale';
 /** Fractions of the window's size, so that a small phone keeps room for the list. */
 const VIEWFINDER_HEIGHT_RATIO = 0.125;
 const VIEWFINDER_WIDTH_RATIO = 0.52;
-/** The height of the viewfinder's corners. */
-const MIN_VIEWFINDER_HEIGHT = 84;
+/** Keeps the viewfinder's corners apart. */
+const MIN_VIEWFINDER_HEIGHT = 90;
 
 interface CameraCardProps extends Pick<CodeScannerProps, 'formats' | 'onCodesScanned'> {
   hint: string;
@@ -60,7 +60,7 @@ export function CameraCard({ hint, ...scannerProps }: CameraCardProps): ReactNod
     <View style={styles.camera}>
       <CameraView {...scannerProps} isActive isTorchOn={isTorchOn} onError={reportFailure} />
       <View style={styles.overlay}>
-        <Viewfinder width={width} height={height} />
+        <Viewfinder width={Math.round(width)} height={Math.round(height)} />
         <View style={[styles.hint, { backgroundColor: colors.cameraControl }]}>
           <AppText variant="caption" color="onGradient" align="center">
             {hint}

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
-import { StatusChip } from '@/components/feedback/StatusChip';
 import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FormActions } from '@/components/inputs/FormActions';
 import { QuantityStepper } from '@/components/inputs/QuantityStepper';
 import { TextField } from '@/components/inputs/TextField';
+import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useProduct } from '@/hooks/barcodes/useProduct';
 import { useForm } from '@/hooks/useForm';
@@ -74,9 +75,16 @@ export function LineForm({
 
   return (
     <>
-      <View style={styles.barcode}>
-        <StatusChip tone="neutral" icon="barcode" label={barcode} />
-      </View>
+      <AppText
+        variant="note"
+        color="textMuted"
+        align="center"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.barcode}
+      >
+        {barcode}
+      </AppText>
       <FieldGroup>
         <TextField
           {...form.getFieldProps('productName')}
@@ -106,5 +114,6 @@ export function LineForm({
 }
 
 const styles = StyleSheet.create({
-  barcode: { alignSelf: 'center', maxWidth: '100%' },
+  // Reads as the subtitle of the sheet's title.
+  barcode: { marginTop: -SPACING.md },
 });

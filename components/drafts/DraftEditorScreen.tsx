@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useShowToast } from '@/context/ToastContext';
 import { useDraftStore } from '@/hooks/drafts/useDrafts';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useAppDispatch } from '@/store/hooks';
@@ -27,6 +28,7 @@ type Overlay =
 
 export function DraftEditorScreen({ draft }: { draft: Draft }): ReactNode {
   const dispatch = useAppDispatch();
+  const showToast = useShowToast();
   const isOnline = useIsOnline();
   const store = useDraftStore(draft);
   const [overlay, setOverlay] = useState<Overlay>();
@@ -38,6 +40,12 @@ export function DraftEditorScreen({ draft }: { draft: Draft }): ReactNode {
   // A second barcode can be reported before the pause has rendered.
   const openLine = (target?: LineTarget): void =>
     setOverlay((openOverlay) => openOverlay ?? { kind: 'line', target });
+
+  function queueDraft(): void {
+    dispatch(draftQueued({ draftId: draft.id }));
+    // This replaces any offer to undo a deletion, which a queued draft would ignore.
+    showToast(t('drafts.queued'));
+  }
 
   const header = (
     <>
@@ -75,11 +83,20 @@ export function DraftEditorScreen({ draft }: { draft: Draft }): ReactNode {
       {!refusalCode && !isOnline && summary.count > 0 && (
         <Banner tone="warning" icon="cloud-off-outline" message={t('drafts.offlineHint')} />
       )}
-      <Button
-        label={t('drafts.submitLines', summary)}
-        isDisabled={summary.count === 0 || store.archived}
-        onPress={() => setOverlay({ kind: 'submit' })}
-      />
+      {summary.count === 0 ? (
+        <Button
+          label={t('drafts.typeFirstBarcode')}
+          icon="keyboard-outline"
+          variant="secondary"
+          onPress={() => openLine()}
+        />
+      ) : (
+        <Button
+          label={t('drafts.submitLines', summary)}
+          isDisabled={store.archived}
+          onPress={() => setOverlay({ kind: 'submit' })}
+        />
+      )}
     </>
   );
 
@@ -94,14 +111,7 @@ export function DraftEditorScreen({ draft }: { draft: Draft }): ReactNode {
             icon="barcode-scan"
             title={t('drafts.noLinesTitle')}
             message={t('drafts.noLinesMessage')}
-          >
-            <Button
-              label={t('drafts.typeFirstBarcode')}
-              icon="keyboard-outline"
-              variant="secondary"
-              onPress={() => openLine()}
-            />
-          </EmptyState>
+          />
         }
       />
       {overlay?.kind === 'line' && (
@@ -121,7 +131,7 @@ export function DraftEditorScreen({ draft }: { draft: Draft }): ReactNode {
           message={t('drafts.submitMessage', summary)}
           confirmLabel={t('drafts.submit')}
           cancelLabel={t('common.keepEditing')}
-          onConfirm={() => dispatch(draftQueued({ draftId: draft.id }))}
+          onConfirm={queueDraft}
           onCancel={closeOverlay}
         />
       )}

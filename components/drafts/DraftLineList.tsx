@@ -1,10 +1,10 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Card } from '@/components/cards/Card';
 import { Banner } from '@/components/feedback/Banner';
 import { IconTile } from '@/components/icons/IconTile';
-import { GroupedList, type GroupedListHandle } from '@/components/lists/GroupedList';
+import { GroupedList } from '@/components/lists/GroupedList';
 import { ListRow } from '@/components/lists/ListRow';
 import type { Draft, DraftLine } from '@/types/drafts';
 import { t } from '@/utils/locale';
@@ -25,20 +25,16 @@ export function DraftLineList({
   onPressLine,
   onPressNote,
 }: DraftLineListProps): ReactNode {
-  const listRef = useRef<GroupedListHandle>(null);
   const highlightedLineId = onPressLine && lines.at(-1)?.id;
   const title = t('deliveries.lineCount', { count: lines.length });
   const action = onPressNote && !note && (
     <LinkButton label={t('drafts.addNote')} onPress={onPressNote} />
   );
 
-  useEffect(() => {
-    if (highlightedLineId) listRef.current?.scrollToItem(highlightedLineId);
-  }, [highlightedLineId]);
-
   return (
     <GroupedList
-      ref={listRef}
+      // A new line resets the scroll offset, which brings that line into view.
+      key={highlightedLineId}
       header={
         <>
           {correctedDelivery && (

@@ -67,7 +67,7 @@ export const drafts = {
   missingMessage: 'It has been sent or discarded.',
 
   // Submitting
-  submitLines: { zero: 'Submit', one: 'Submit 1 line', other: 'Submit %{count} lines' },
+  submitLines: { one: 'Submit 1 line', other: 'Submit %{count} lines' },
   submit: 'Submit',
   submitTitle: 'Submit this delivery?',
   submitMessage: {
@@ -81,6 +81,7 @@ export const drafts = {
     retrying: "Can't reach Awning. It's saved on this phone, and we'll keep trying.",
   },
   retryNow: 'Try now',
+  queued: 'Delivery saved',
   submitted: 'Delivery No. %{number} submitted',
   refused: "A delivery couldn't be sent",
   open: 'Open',
