@@ -47,7 +47,7 @@ const memberSchema = z
     today: dateSchema.describe("The date at the member's store, and the default of a rate change"),
     hourlyRate: z.string().describe("Today's pay rate"),
     payRates: z.array(payRateSchema).describe('Newest first, including future rates'),
-    openShift: shiftSchema.nullable(),
+    openShift: z.union([shiftSchema, z.null()]),
   })
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;

@@ -15,7 +15,7 @@ export const profileSchema = z
       storeIds: z.array(idSchema),
     }),
     organisation: organisationSchema,
-    openShift: shiftSchema.nullable(),
+    openShift: z.union([shiftSchema, z.null()]),
     serverTime: instantSchema.describe("Lets the app correct for an error in the phone's clock"),
   })
   .meta({ id: 'Profile' });
