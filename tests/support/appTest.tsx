@@ -1,5 +1,5 @@
 // Importing this module gives each test of the file a new fake backend and a new stub device.
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -17,9 +17,10 @@ configure({ asyncUtilTimeout: 15_000 });
 export let backend;
 export let device;
 let reduxStore;
+let renderedApp;
 
 function stopApp() {
-  cleanup();
+  renderedApp?.unmount();
   reduxStore?.dispatch(baseApi.util.resetApiState());
 }
 
@@ -45,7 +46,7 @@ export function renderRoute(path, member?) {
   if (member)
     createTokenStore(device.adapters.secureStorage).setTokens(issueTokens(backend.state, member));
   reduxStore = createReduxStore(device.adapters);
-  render(
+  renderedApp = render(
     <AppProvider adapters={device.adapters} store={reduxStore}>
       <ExpoRoot context={getMockContext('app')} location={path} />
     </AppProvider>,
