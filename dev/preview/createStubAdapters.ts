@@ -1,11 +1,10 @@
-import { TextInput } from 'react-native';
-
 import { getLocale } from '@/services/device/native/locale';
 import type { DeviceAdapters } from '@/services/device/types';
 
 import { getApiUrl, getCameraPermission, PREVIEW_KEYS } from './previewSettings';
 import { StubCodeScanner } from './StubCodeScanner';
 import { StubDateTimePicker } from './StubDateTimePicker';
+import { StubSheetTextInput } from './StubSheetTextInput';
 
 function observeConnectivity(listener: (isOnline: boolean) => void): () => void {
   const controller = new AbortController();
@@ -58,6 +57,6 @@ export function createStubAdapters(): DeviceAdapters {
     shareCsv: downloadFile,
     CodeScanner: StubCodeScanner,
     DateTimePicker: StubDateTimePicker,
-    SheetTextInput: TextInput,
+    SheetTextInput: StubSheetTextInput,
   };
 }

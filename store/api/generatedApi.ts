@@ -1777,7 +1777,7 @@ export type Member = {
   hourlyRate: string;
   /** Newest first, including future rates */
   payRates: PayRate[];
-  openShift: Shift & (object | null);
+  openShift: Shift | null;
 };
 export type MemberPage = {
   items: Member[];
@@ -1805,7 +1805,7 @@ export type MemberDetail = {
   hourlyRate: string;
   /** Newest first, including future rates */
   payRates: PayRate[];
-  openShift: Shift & (object | null);
+  openShift: Shift | null;
   /** While false, a rate change up to today replaces the first rate */
   hasShifts: boolean;
 };
@@ -1892,7 +1892,7 @@ export type Profile = {
     storeIds: string[];
   };
   organisation: Organisation;
-  openShift: Shift & (object | null);
+  openShift: Shift | null;
   /** Lets the app correct for an error in the phone's clock */
   serverTime: string;
 };
