@@ -14,6 +14,11 @@ const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   /** 8 Jan 2027 */
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** January 2027 */
+  monthWithYear: { month: 'long', year: 'numeric' },
+  /** Jan 2027 */
+  shortMonthWithYear: { month: 'short', year: 'numeric' },
+  shortMonth: { month: 'short' },
   day: { day: 'numeric' },
   weekday: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
