@@ -4,6 +4,12 @@ import { getActiveLocale, t } from './locale';
 
 const MINUS_SIGN = '−';
 
+const COMPACT_UNITS = [
+  { name: 'billions', size: 1e9 },
+  { name: 'millions', size: 1e6 },
+  { name: 'thousands', size: 1e3 },
+] as const;
+
 interface CurrencyFormat {
   /** How the phone writes the amount 1, such as `£1` or `1 €`. */
   template: string;
@@ -45,16 +51,36 @@ export function formatDecimal(value: Decimal.Value, decimalPlaces?: number): str
   return fraction ? groupedInteger + decimalSeparator + fraction : groupedInteger;
 }
 
+/** Adds the currency sign to `digits`, and a minus sign if `value` is negative. */
+function addSigns(digits: string, value: Decimal, currency: string): string {
+  const text = getCurrencyFormat(currency).template.replace(/\p{Nd}/u, digits);
+  return value.lessThan(0) ? MINUS_SIGN + text : text;
+}
+
+export function getCurrencySign(currency: string): string {
+  return getCurrencyFormat(currency)
+    .template.replace(/\p{Nd}/u, '')
+    .trim();
+}
+
 /**
  * Omits the minor units if they are zero. Intl supplies only the currency sign and its position,
  * because on Hermes it accepts amounts only as floating-point numbers.
  */
 export function formatMoney(amount: string, currency: string): string {
   const value = new Decimal(amount);
-  const digits = formatDecimal(value.abs(), value.isInteger() ? 0 : 2);
-  return (
-    (value.lessThan(0) ? MINUS_SIGN : '') +
-    getCurrencyFormat(currency).template.replace(/\p{Nd}/u, digits)
+  return addSigns(formatDecimal(value.abs(), value.isInteger() ? 0 : 2), value, currency);
+}
+
+/** Abbreviates a round value of a chart's axis, such as `£1.5k`. */
+export function formatCompactMoney(amount: number, currency: string): string {
+  const value = new Decimal(amount);
+  const unit = COMPACT_UNITS.find(({ size }) => value.abs().greaterThanOrEqualTo(size));
+  const digits = formatDecimal(value.abs().dividedBy(unit?.size ?? 1));
+  return addSigns(
+    unit ? t(`finance.compact.${unit.name}`, { value: digits }) : digits,
+    value,
+    currency,
   );
 }
 

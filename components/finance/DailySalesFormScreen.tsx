@@ -1,0 +1,123 @@
+import { Decimal } from 'decimal.js';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDailySalesForm } from '@/hooks/finance/useDailySalesForm';
+import { useProfile } from '@/hooks/useProfile';
+import {
+  useListFinanceEntriesQuery,
+  type FinanceEntry,
+  type Store,
+} from '@/store/api/generatedApi';
+import { t } from '@/utils/locale';
+import { formatMoney, getCurrencySign } from '@/utils/numberFormat';
+
+import { Banner } from '../feedback/Banner';
+import { StatusChip } from '../feedback/StatusChip';
+import { DateTimeField } from '../inputs/DateTimeField';
+import { FieldGroup } from '../inputs/FieldGroup';
+import { FormActions } from '../inputs/FormActions';
+import { TextField } from '../inputs/TextField';
+import { Screen } from '../layout/Screen';
+import { Section } from '../lists/Section';
+import { AppText } from '../text/AppText';
+import { CategoryField } from './CategoryField';
+
+const MAX_STORED_SALE_COUNT = 200;
+
+interface DailySalesFormScreenProps {
+  header: ReactNode;
+  stores: Store[];
+  initialDate: string;
+  initialCategory: string;
+}
+
+function StoredSalesChip({ sales }: { sales: FinanceEntry[] }): ReactNode {
+  const { currency } = useProfile().organisation;
+  if (sales.length === 0) return null;
+
+  const amount = formatMoney(Decimal.sum(...sales.map((sale) => sale.amount)).toFixed(), currency);
+  const isWeekly = sales.some(({ period }) => period === 'week');
+  return (
+    <View style={styles.chip}>
+      <StatusChip
+        tone="success"
+        icon="check"
+        label={
+          isWeekly
+            ? t('finance.dailySales.coveredByWeek')
+            : t('finance.dailySales.entered', { amount })
+        }
+      />
+    </View>
+  );
+}
+
+export function DailySalesFormScreen({
+  header,
+  stores,
+  initialDate,
+  initialCategory,
+}: DailySalesFormScreenProps): ReactNode {
+  const { currency } = useProfile().organisation;
+  const { form, rows, total, overlapWarning } = useDailySalesForm(
+    stores,
+    initialDate,
+    initialCategory,
+  );
+  const date = form.values.periodStart;
+  const { currentData: storedSales } = useListFinanceEntriesQuery(
+    { kind: 'sale', from: date, to: date, limit: MAX_STORED_SALE_COUNT },
+    { refetchOnMountOrArgChange: true },
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <Banner tone="warning" message={overlapWarning} />
+          <FormActions form={form} submitLabel={t('finance.dailySales.save')} />
+        </>
+      }
+    >
+      <FieldGroup>
+        <DateTimeField
+          {...form.getFieldProps('periodStart')}
+          mode="date"
+          label={t('finance.periodStarts.day')}
+        />
+        <CategoryField {...form.getFieldProps('category')} kind="sale" />
+      </FieldGroup>
+      <Section
+        title={t('finance.dailySales.amounts')}
+        detail={t('finance.dailySales.total', { amount: formatMoney(total, currency) })}
+      >
+        {rows.map(({ storeId, storeName, fieldName }, rowIndex) => (
+          <TextField
+            key={storeId}
+            {...form.getFieldProps(fieldName)}
+            label={storeName}
+            placeholder={t('finance.dailySales.placeholder', {
+              currencySign: getCurrencySign(currency),
+            })}
+            inputMode="decimal"
+            returnKeyType={rowIndex < rows.length - 1 ? 'next' : 'done'}
+            trailing={
+              <StoredSalesChip
+                sales={storedSales?.items.filter((sale) => sale.storeId === storeId) ?? []}
+              />
+            }
+          />
+        ))}
+      </Section>
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('finance.dailySales.help')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '55%' },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { useProfile } from '@/hooks/useProfile';
+import { useCalendar } from '@/hooks/useTime';
+import type { FinanceSummary } from '@/types/api';
+import { formatDateRange } from '@/utils/dateFormat';
+import { t } from '@/utils/locale';
+import { formatMoney, formatPercent } from '@/utils/numberFormat';
+
+import { Card } from '../cards/Card';
+import { StatusChip } from '../feedback/StatusChip';
+import { IconTile } from '../icons/IconTile';
+import { ListRow } from '../lists/ListRow';
+import { Section } from '../lists/Section';
+import { Sheet } from '../sheets/Sheet';
+import { AppText } from '../text/AppText';
+import { describeChange } from './describeChange';
+
+const FIGURE_ROWS = [
+  { name: 'sales', icon: 'plus', tone: 'neutral' },
+  { name: 'expenses', icon: 'minus', tone: 'neutral' },
+  { name: 'cashFlow', icon: 'equal', tone: 'primary' },
+  { name: 'wages', icon: 'minus', tone: 'neutral' },
+  { name: 'profit', icon: 'equal', tone: 'success' },
+] as const;
+
+interface FormulaSheetProps {
+  summary: FinanceSummary;
+  onClose: () => void;
+}
+
+export function FormulaSheet({ summary, onClose }: FormulaSheetProps): ReactNode {
+  const { currency } = useProfile().organisation;
+  const dates = formatDateRange(summary.previousPeriod, useCalendar().today);
+
+  return (
+    <Sheet title={t('finance.formulasTitle')} onClose={onClose}>
+      <Section title={t('finance.comparedWith', { dates })}>
+        {FIGURE_ROWS.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            accessible
+            leading={<IconTile icon={icon} tone={tone} />}
+            title={t(`finance.figures.${name}`)}
+            subtitle={t(`finance.formulas.${name}`)}
+            value={formatMoney(summary.totals[name], currency)}
+            trailing={<StatusChip {...describeChange(name, summary, currency)} />}
+          />
+        ))}
+      </Section>
+      <Card variant="rows">
+        <ListRow
+          accessible
+          leading={<IconTile icon="percent-outline" tone="info" />}
+          title={t('finance.wageShare')}
+          subtitle={t('finance.formulas.wageShare')}
+          value={formatPercent(summary.wageSharePercent)}
+        />
+      </Card>
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('finance.weeklySplit')}
+      </AppText>
+    </Sheet>
+  );
+}
