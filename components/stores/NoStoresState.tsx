@@ -4,6 +4,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { useRole } from '@/hooks/useProfile';
 import { t } from '@/utils/locale';
 
+import { AddStoreButton } from './AddStoreButton';
+
 export function NoStoresState(): ReactNode {
   const isOwner = useRole() === 'owner';
   return (
@@ -11,6 +13,8 @@ export function NoStoresState(): ReactNode {
       icon="storefront-outline"
       title={t('common.noStoresTitle')}
       message={t(isOwner ? 'common.noStoresOwner' : 'common.noStoresManager')}
-    />
+    >
+      {isOwner && <AddStoreButton />}
+    </EmptyState>
   );
 }
