@@ -9,6 +9,8 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SectionHeader } from '@/components/lists/SectionHeader';
 import { MemberCard } from '@/components/members/MemberCard';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { OrganisationSection } from '@/components/settings/OrganisationSection';
 import { AppText } from '@/components/text/AppText';
 import { useProfile } from '@/hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -41,6 +43,8 @@ export default function SettingsScreen(): ReactNode {
           label={joinDetails(t(`common.roles.${member.role}`), organisation.name)}
         />
       </MemberCard>
+      {member.role === 'owner' && <OrganisationSection />}
+      <AccountSection />
       <View>
         <SectionHeader title={t('settings.appearance')} />
         <SegmentedControl
