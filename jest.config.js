@@ -1,3 +1,6 @@
+// A zone far from the stores' zones exposes code that converts through the phone's zone.
+process.env.TZ = 'Pacific/Auckland';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

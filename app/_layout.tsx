@@ -6,11 +6,13 @@ import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { UiProviders } from '@/components/layout/UiProviders';
+import { MIN_TABLET_SIZE } from '@/constants/layout';
 import { useDeviceStateListeners } from '@/hooks/useDeviceState';
 import { useAppSelector } from '@/store/hooks';
 import { t } from '@/utils/locale';
@@ -21,6 +23,12 @@ const FONT_ASSETS = {
   Roboto_700Bold,
   ...MaterialCommunityIcons.font,
 };
+
+/** Phones stay upright, as app.config.ts sets. A tablet follows the way it is held or mounted. */
+function getOrientation(): 'default' | undefined {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIZE ? 'default' : undefined;
+}
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => void hideAsync(), []);
@@ -42,6 +50,7 @@ export default function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = areFontsLoaded || fontError !== null;
   const isSignedIn = useAppSelector((state) => state.auth.identity !== null);
+  const isKiosk = useAppSelector((state) => state.auth.kiosk !== null);
   useDeviceStateListeners();
 
   useEffect(() => {
@@ -51,12 +60,19 @@ export default function RootLayout(): ReactNode {
   if (!isReady) return null;
   return (
     <UiProviders>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false, orientation: getOrientation() }}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(protected)" />
         </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
+        <Stack.Protected guard={isKiosk}>
+          <Stack.Screen name="kiosk" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn && !isKiosk}>
           <Stack.Screen name="(public)/sign-in" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isKiosk}>
+          <Stack.Screen name="(public)/forgot-password" />
+          <Stack.Screen name="(public)/set-password" />
         </Stack.Protected>
       </Stack>
     </UiProviders>

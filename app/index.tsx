@@ -6,5 +6,7 @@ import { useAppSelector } from '@/store/hooks';
 
 export default function StartRedirect(): ReactNode {
   const role = useAppSelector((state) => state.auth.identity?.role);
+  const isKiosk = useAppSelector((state) => state.auth.kiosk !== null);
+  if (isKiosk) return <Redirect href="/kiosk" />;
   return <Redirect href={role ? `/${TABS_BY_ROLE[role][0]}` : '/sign-in'} />;
 }

@@ -5,6 +5,7 @@ export const RADIUS = { tile: 12, card: 16, gradientCard: 20, sheet: 28, full: 9
 
 export const BUTTON_HEIGHT = 54;
 export const MIN_TOUCH_SIZE = 44;
+export const MIN_TABLET_SIZE = 600;
 export const DISABLED_OPACITY = 0.45;
 
 /** The screen margins. The maximum width keeps lines readable on a tablet. */

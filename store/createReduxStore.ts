@@ -8,15 +8,14 @@ import {
 
 import type { DeviceAdapters } from '@/services/device/types';
 import { createHttpClient } from '@/services/http/createHttpClient';
-import { createTokenStore, decodeIdentity } from '@/services/http/tokenStore';
+import { createTokenStore } from '@/services/http/tokenStore';
 import { setActiveLocale } from '@/utils/locale';
 
 import { baseApi } from './api/baseApi';
 import { createPersistenceMiddleware, loadPersistedState } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
-import { signedIn } from './slices/authSlice';
 import type { StoreServices } from './storeServices';
-import { clearAuthSession } from './thunks/authThunks';
+import { clearAuthSession, restoreSession } from './thunks/authThunks';
 
 export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;
 export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
@@ -47,7 +46,6 @@ export function createReduxStore(adapters: DeviceAdapters): ReduxStore {
   });
 
   setActiveLocale(adapters.getLocale());
-  const tokens = tokenStore.getTokens();
-  if (tokens) store.dispatch(signedIn(decodeIdentity(tokens.accessToken)));
+  store.dispatch(restoreSession());
   return store;
 }

@@ -8,6 +8,7 @@ import { FormActions } from '@/components/inputs/FormActions';
 import { PasswordField } from '@/components/inputs/PasswordField';
 import { useForm } from '@/hooks/useForm';
 import { useSetPasswordMutation, type AuthTokens, type EmailLink } from '@/store/api/generatedApi';
+import { getApiFailure } from '@/utils/apiFailure';
 import { newPasswordSchema } from '@/utils/fieldSchemas';
 import { t } from '@/utils/locale';
 
@@ -18,17 +19,31 @@ const schema = object({ password: newPasswordSchema });
 interface SetPasswordFormProps {
   token: string;
   link: EmailLink;
-  onPasswordSet: (tokens: AuthTokens) => void;
+  /** `tokens` is null if the account has no active membership to sign in to. */
+  onPasswordSet: (tokens: AuthTokens | null) => void;
 }
 
 export function SetPasswordForm({ token, link, onPasswordSet }: SetPasswordFormProps): ReactNode {
   const { email, organisationName, requiresCurrentPassword } = link;
   const [setPassword] = useSetPasswordMutation();
+
+  async function savePassword(password: string): Promise<AuthTokens | null> {
+    try {
+      return await setPassword({ body: { token, password } }).unwrap();
+    } catch (error) {
+      // The server commits a reset before it refuses the sign-in. A refused invitation saves nothing.
+      const isReset = organisationName === null;
+      if (isReset && getApiFailure(error).code === 'NO_BUSINESS_ACCOUNT') return null;
+      throw error;
+    }
+  }
+
   const form = useForm({
     initialValues: { password: '' },
     schema,
-    onSubmit: async ({ password }) =>
-      onPasswordSet(await setPassword({ body: { token, password } }).unwrap()),
+    onSubmit: async ({ password }) => onPasswordSet(await savePassword(password)),
+    describeFailure: ({ code }) =>
+      code === 'INVALID_LINK' ? t('auth.linkUsedMessage') : undefined,
   });
 
   return (

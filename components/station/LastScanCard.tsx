@@ -1,30 +1,65 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/cards/Card';
 import { Avatar } from '@/components/icons/Avatar';
 import { Icon } from '@/components/icons/Icon';
-import { ListRow } from '@/components/lists/ListRow';
+import { IconTile } from '@/components/icons/IconTile';
+import { AppText } from '@/components/text/AppText';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StationScan } from '@/types/api';
+import { formatTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 
-export function LastScanCard({ scan }: { scan: NonNullable<StationScan> }): ReactNode {
-  const title = t(`station.lastScan.${scan.action}`, { name: scan.memberName });
-  useAnnouncement(title);
+const VARIANTS = {
+  compact: { leading: 'row', title: 'bodyMedium', subtitle: 'caption' },
+  large: { leading: 'hero', title: 'heading', subtitle: 'body' },
+} as const;
+
+const APPEARANCE_BY_ACTION = {
+  clock_in: { name: 'check-circle', color: 'success' },
+  clock_out: { name: 'logout', color: 'info' },
+} as const;
+
+interface LastScanCardProps {
+  /** Null if nobody has scanned in the last minute. */
+  scan: StationScan | null;
+  variant?: keyof typeof VARIANTS;
+}
+
+export function LastScanCard({ scan, variant = 'compact' }: LastScanCardProps): ReactNode {
+  const sizes = VARIANTS[variant];
+  const appearance = scan && APPEARANCE_BY_ACTION[scan.action];
+  const title = scan?.memberName ?? t('station.readyTitle');
+  const subtitle = scan
+    ? t(`station.lastScan.${scan.action}`, { time: formatTime(scan.scannedAt) })
+    : t('station.readyMessage');
+  useAnnouncement(scan ? `${title}. ${subtitle}` : undefined);
+
   return (
-    <Card variant="rows">
-      <ListRow
-        leading={<Avatar name={scan.memberName} />}
-        title={title}
-        subtitle={t('station.justNow')}
-        trailing={
-          scan.action === 'clock_in' ? (
-            <Icon name="check-circle" color="success" />
-          ) : (
-            <Icon name="logout" color="info" />
-          )
-        }
-      />
+    <Card style={[styles.card, styles[variant]]}>
+      {scan ? (
+        <Avatar name={scan.memberName} variant={sizes.leading} />
+      ) : (
+        <IconTile icon="qrcode-scan" tone="neutral" />
+      )}
+      <View style={styles.text}>
+        <AppText variant={sizes.title} numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant={sizes.subtitle} color={appearance?.color ?? 'textMuted'}>
+          {subtitle}
+        </AppText>
+      </View>
+      {appearance && <Icon {...appearance} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  compact: { paddingVertical: SPACING.md },
+  large: { flex: 1, gap: SPACING.lg, borderRadius: RADIUS.gradientCard },
+  text: { flex: 1 },
+});

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { ScanOutcomeSheet } from '@/components/clock/ScanOutcomeSheet';
-import { Screen } from '@/components/layout/Screen';
 import { useClockScan } from '@/hooks/clock/useClockScan';
 import { useRotatingCode } from '@/hooks/clock/useRotatingCode';
 import { useProfile } from '@/hooks/useProfile';
 import { useGetStationStateQuery } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';
 
-import { StationDisplay } from './StationDisplay';
+import { StationScreen } from './StationScreen';
 
 /** The station of a signed-in manager, who cannot scan their own screen and so gets a button. */
 export function StoreStation({
@@ -26,22 +25,22 @@ export function StoreStation({
   const { isSending, outcome, submitToken, clearOutcome } = useClockScan();
 
   return (
-    <Screen
-      header={header}
-      isScrollable={false}
-      footer={
-        code.status === 'current' && (
-          <Button
-            label={t(openShift ? 'station.clockMeOut' : 'station.clockMeIn')}
-            icon={openShift ? 'logout' : 'login'}
-            variant="secondary"
-            isLoading={isSending}
-            onPress={() => submitToken(code.station.token)}
-          />
-        )
-      }
-    >
-      <StationDisplay code={code} />
+    <>
+      <StationScreen
+        code={code}
+        header={header}
+        action={
+          code.status === 'current' && (
+            <Button
+              label={t(openShift ? 'station.clockMeOut' : 'station.clockMeIn')}
+              icon={openShift ? 'logout' : 'login'}
+              variant="secondary"
+              isLoading={isSending}
+              onPress={() => submitToken(code.station.token)}
+            />
+          )
+        }
+      />
       {outcome && (
         <ScanOutcomeSheet
           outcome={outcome}
@@ -50,6 +49,6 @@ export function StoreStation({
           onClose={clearOutcome}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -9,6 +9,7 @@ export interface FakeRequest {
   params: unknown;
   query: unknown;
   body: unknown;
+  bearerToken: string;
   /** Throws unless the request has the access token of an active member. */
   getCaller: () => Caller;
   publishEvent: (event: LiveEvent) => void;

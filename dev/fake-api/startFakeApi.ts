@@ -99,11 +99,12 @@ export async function startFakeApi({
       query: { ...request.query },
       body: request.body as unknown,
     };
-    const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
+    const bearerToken = request.headers.authorization?.replace('Bearer ', '') ?? '';
+    const getCaller: FakeRequest['getCaller'] = () => resolveCaller(state, bearerToken);
     const now = timeSource.getCurrentTime();
     const result = runHandler(
       operation,
-      { ...input, state, now, publishEvent, getCaller: () => resolveCaller(state, token) },
+      { ...input, state, now, publishEvent, bearerToken, getCaller },
       fault,
     );
     exchanges.push({ operationId, ...input, ...result });

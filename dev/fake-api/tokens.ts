@@ -12,7 +12,7 @@ function assertActive(member: FakeMember): void {
     throw new ApiError('NO_BUSINESS_ACCOUNT', `Member (${member.id}) is deactivated`);
 }
 
-/** Both tokens are the same unsigned JWT. */
+/** The access token is an unsigned JWT, and the refresh token is `memberId.authSessionId`. */
 export function issueTokens(
   state: FakeState,
   member: FakeMember,
@@ -26,8 +26,8 @@ export function issueTokens(
     sid: authSessionId,
     jti: randomUUID(),
   };
-  const token = `fake.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.unsigned`;
-  return { accessToken: token, refreshToken: token };
+  const accessToken = `fake.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.unsigned`;
+  return { accessToken, refreshToken: `${member.id}.${authSessionId}` };
 }
 
 export function resolveCaller(state: FakeState, token: string): Caller {

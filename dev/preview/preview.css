@@ -95,8 +95,12 @@ body > div[style*='safe-area-inset'] {
   }
 }
 
-/* A window with the shape of an upright tablet is filled. */
-@media (min-width: 700px) and (orientation: portrait) {
+/* A tablet is filled: a wide window that is upright, or that emulates a touch screen. */
+@media (min-width: 700px) and ((orientation: portrait) or (pointer: coarse)) {
+  :root {
+    --inset-top: 24px;
+  }
+
   .preview-frame {
     width: 100%;
     height: 100%;

@@ -1,4 +1,5 @@
 import { MAIN_BUSINESS, SECOND_BUSINESS } from './businesses.ts';
+import { seedKiosk } from './seedKiosk.ts';
 import { seedOrganisation } from './seedOrganisation.ts';
 import { seedShifts } from './seedShifts.ts';
 import { createDatabase } from '../../server/src/db/database.ts';
@@ -18,6 +19,7 @@ export async function seedDatabase(pool: Dependencies['pool'], now: Date): Promi
     await runInOrgTransaction(pool, generateId(), async (db) => {
       const context = await seedOrganisation({ db, now }, business);
       await seedShifts(context);
+      await seedKiosk(context);
     });
   }
   return true;

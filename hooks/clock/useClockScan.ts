@@ -8,6 +8,9 @@ import { getApiFailure, type ApiFailure } from '@/utils/apiFailure';
 import { useIsOnline } from '../useDeviceState';
 import { useProfile } from '../useProfile';
 
+/** A later scan is a new one: a station stays open from a manager's clock-in to their clock-out. */
+const SCAN_ID_LIFETIME_MS = 5 * 60_000;
+
 export type ScanOutcome =
   | { kind: 'accepted'; result: ScanResult }
   | { kind: 'refused'; failure: ApiFailure; token: string }
@@ -31,11 +34,19 @@ export function useClockScan(): ClockScan {
   const [isSending, setIsSending] = useState(false);
   const [outcome, setOutcome] = useState<ScanOutcome>();
   // The id is kept until a scan is accepted, so a rescan cannot undo a scan whose reply was lost.
-  const [scanId, setScanId] = useState(generateId);
+  const pendingScan = useRef<{ scanId: string; expiresAtMs: number }>(undefined);
   // The camera reports a code on every frame, faster than state renders.
   const isLocked = useRef(false);
 
+  function renewScanId(): void {
+    const nowMs = Date.now();
+    const scan = pendingScan.current;
+    const scanId = scan && nowMs < scan.expiresAtMs ? scan.scanId : generateId();
+    pendingScan.current = { scanId, expiresAtMs: nowMs + SCAN_ID_LIFETIME_MS };
+  }
+
   async function sendToken(token: string): Promise<ScanOutcome> {
+    const scanId = pendingScan.current?.scanId;
     const { data, error } = await submitScan({ body: { token, scanId } });
     return data
       ? { kind: 'accepted', result: data }
@@ -76,7 +87,7 @@ export function useClockScan(): ClockScan {
     setIsSending(false);
     setOutcome(nextOutcome);
     playHaptic(nextOutcome.kind === 'accepted' ? 'success' : 'error');
-    if (nextOutcome.kind === 'accepted') setScanId(generateId());
+    if (nextOutcome.kind === 'accepted') pendingScan.current = undefined;
   }
 
   return {
@@ -85,6 +96,7 @@ export function useClockScan(): ClockScan {
     submitToken: (token) => {
       if (isLocked.current) return;
       isLocked.current = true;
+      renewScanId();
       void showOutcome(resolveScan(token));
     },
     clearOutcome: () => {

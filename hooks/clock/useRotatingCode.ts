@@ -44,8 +44,10 @@ export function useRotatingCode(query: StationQuery): RotatingCode {
 
   if (error && !getApiFailure(error).isTransient) return { status: 'refused' };
   if (!isOnline) return { status: 'paused' };
+  // iOS can keep an inactive app on screen, where its code would not be refreshed.
+  if (!isForeground) return { status: 'loading' };
   if (station && nowMs < refreshAtMs + REFRESH_GRACE_MS)
     return { status: 'current', station, refreshAtMs };
-  const isReplyOverdue = nowMs >= (startedTimeStamp ?? nowMs) + REFRESH_GRACE_MS;
+  const isReplyOverdue = isFetching && nowMs >= (startedTimeStamp ?? nowMs) + REFRESH_GRACE_MS;
   return { status: error || isReplyOverdue ? 'paused' : 'loading' };
 }

@@ -7,7 +7,6 @@ export const auth = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: 'Sign in',
-  backToSignIn: 'Back to sign in',
   accountNeeded: 'You need a business account.\nAsk your employer for an invitation.',
   forgotPassword: 'Forgot password',
   forgotMessage:
@@ -21,6 +20,10 @@ export const auth = {
   existingAccountMessage: '%{email} already has an Awning account. Enter its password to accept.',
   setPassword: 'Set password',
   acceptInvitation: 'Accept invitation',
+  passwordSavedTitle: 'Your password was saved',
+  passwordSavedMessage: 'You can sign in with it as soon as a business has you on its team.',
+  linkUsedMessage:
+    "This link no longer works. If you've just used it, sign in with your new password. Otherwise, get a new link with Forgot password.",
   invalidLinkTitle: 'This link no longer works',
   requestNewLink: 'Get a new link',
 };

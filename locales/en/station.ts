@@ -11,6 +11,7 @@ export const station = {
   refusedMessage: 'You no longer have access to this store.',
   clockMeIn: 'Clock me in',
   clockMeOut: 'Clock me out',
-  lastScan: { clock_in: '%{name} clocked in', clock_out: '%{name} clocked out' },
-  justNow: 'Just now',
+  lastScan: { clock_in: 'Clocked in at %{time}', clock_out: 'Clocked out at %{time}' },
+  readyTitle: 'Ready to scan',
+  readyMessage: 'Your name will appear here',
 };

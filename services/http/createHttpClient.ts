@@ -8,7 +8,7 @@ import { decodeIdentity, type TokenStore } from './tokenStore';
 const REQUEST_TIMEOUT_MS = 10_000;
 const BEARER_PREFIX = 'Bearer ';
 
-export type SignOutReason = 'INVALID_TOKEN' | 'NO_BUSINESS_ACCOUNT';
+export type SignOutReason = 'INVALID_TOKEN' | 'NO_BUSINESS_ACCOUNT' | 'INVALID_KIOSK_CREDENTIAL';
 
 interface HttpClientOptions {
   apiUrl: string;
@@ -21,7 +21,10 @@ function getSignOutReason(error: unknown): SignOutReason | undefined {
   return code === 'INVALID_TOKEN' || code === 'NO_BUSINESS_ACCOUNT' ? code : undefined;
 }
 
-/** Creates a client that sends the access token, and answers its rejection with one refresh and one retry. */
+/**
+ * Creates a client that sends the access token or the kiosk credential. It answers the rejection
+ * of an access token with one refresh and one retry.
+ */
 export function createHttpClient({
   apiUrl,
   tokenStore,
@@ -40,10 +43,9 @@ export function createHttpClient({
   /** Returns the stored tokens, unless the user has left the auth session of `accessToken`. */
   function findSessionTokens(accessToken: string): AuthTokens | undefined {
     const tokens = tokenStore.getTokens();
+    if (!tokens) return undefined;
     const { authSessionId } = decodeIdentity(accessToken);
-    return tokens && decodeIdentity(tokens.accessToken).authSessionId === authSessionId
-      ? tokens
-      : undefined;
+    return decodeIdentity(tokens.accessToken).authSessionId === authSessionId ? tokens : undefined;
   }
 
   function refreshTokens({ accessToken, refreshToken }: AuthTokens): Promise<AuthTokens> {
@@ -62,8 +64,8 @@ export function createHttpClient({
 
   client.interceptors.request.use(
     (request) => {
-      const tokens = tokenStore.getTokens();
-      if (tokens) request.headers.Authorization = BEARER_PREFIX + tokens.accessToken;
+      const token = tokenStore.getTokens()?.accessToken ?? tokenStore.getKioskSession()?.credential;
+      if (token) request.headers.Authorization = BEARER_PREFIX + token;
       return request;
     },
     null,
@@ -73,10 +75,14 @@ export function createHttpClient({
   client.interceptors.response.use(null, async (error: unknown) => {
     const request = isAxiosError(error) ? error.config : undefined;
     const authorization = request?.headers.Authorization;
-    if (!request || typeof authorization !== 'string' || !getSignOutReason(error)) throw error;
+    if (!request || typeof authorization !== 'string') throw error;
 
     const rejectedToken = authorization.slice(BEARER_PREFIX.length);
-    const tokens = findSessionTokens(rejectedToken);
+    const { code } = convertToApiFailure(error);
+    const isKioskCredential = rejectedToken === tokenStore.getKioskSession()?.credential;
+    if (isKioskCredential && code === 'INVALID_KIOSK_CREDENTIAL') onSessionRejected(code);
+
+    const tokens = getSignOutReason(error) && findSessionTokens(rejectedToken);
     if (!tokens) throw error;
 
     function rejectSession(rejection: unknown): never {
@@ -90,7 +96,7 @@ export function createHttpClient({
       tokens.accessToken === rejectedToken
         ? await refreshTokens(tokens).catch(rejectSession)
         : tokens;
-    if (getSignOutReason(error) === 'NO_BUSINESS_ACCOUNT') throw error;
+    if (code === 'NO_BUSINESS_ACCOUNT') throw error;
 
     request.headers.Authorization = BEARER_PREFIX + accessToken;
     return clientWithoutInterceptors.request(request).catch(rejectSession);

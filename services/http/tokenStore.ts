@@ -1,6 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 
-import type { AuthTokens, Role } from '@/types/api';
+import type { AuthTokens, KioskStationState, Role } from '@/types/api';
 
 import type { KeyValueStorage } from '../device/types';
 
@@ -13,10 +13,22 @@ export interface Identity {
   role: Role;
 }
 
+export type KioskIdentity = Pick<KioskStationState, 'kioskName' | 'storeName'>;
+
+interface KioskSession {
+  credential: string;
+  kiosk: KioskIdentity;
+}
+
+/** Holds a member's tokens or a kiosk session, never both: each setter replaces what is stored. */
 export interface TokenStore {
   getTokens: () => AuthTokens | null;
   setTokens: (tokens: AuthTokens | null) => void;
+  getKioskSession: () => KioskSession | null;
+  setKioskSession: (kioskSession: KioskSession) => void;
 }
+
+type StoredSession = AuthTokens | KioskSession | null;
 
 export function decodeIdentity(accessToken: string): Identity {
   const { sid, sub, orgId, role } = jwtDecode<{
@@ -30,13 +42,18 @@ export function decodeIdentity(accessToken: string): Identity {
 
 /** The access token is stored too, so that the app knows who is signed in when it starts offline. */
 export function createTokenStore(secureStorage: KeyValueStorage): TokenStore {
-  let currentTokens = JSON.parse(secureStorage.getItem(STORAGE_KEY) ?? 'null') as AuthTokens | null;
+  let session = JSON.parse(secureStorage.getItem(STORAGE_KEY) ?? 'null') as StoredSession;
+
+  function replaceSession(nextSession: StoredSession): void {
+    session = nextSession;
+    if (session) secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+    else secureStorage.removeItem(STORAGE_KEY);
+  }
+
   return {
-    getTokens: () => currentTokens,
-    setTokens(tokens) {
-      currentTokens = tokens;
-      if (tokens) secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
-      else secureStorage.removeItem(STORAGE_KEY);
-    },
+    getTokens: () => (session && 'accessToken' in session ? session : null),
+    setTokens: replaceSession,
+    getKioskSession: () => (session && 'credential' in session ? session : null),
+    setKioskSession: replaceSession,
   };
 }

@@ -1,29 +1,35 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SignOutReason } from '@/services/http/createHttpClient';
-import type { Identity } from '@/services/http/tokenStore';
+import type { Identity, KioskIdentity } from '@/services/http/tokenStore';
 
 import { api } from '../api/generatedApi';
 
 interface AuthState {
   identity: Identity | null;
-  /** Why the server ended the last auth session; null if the user signed out. */
+  /** Set while the device is in kiosk mode, when `identity` is null. */
+  kiosk: KioskIdentity | null;
+  /** Why the server ended the last auth session or kiosk; null if the user signed out. */
   signOutReason: SignOutReason | null;
 }
 
-const initialState: AuthState = { identity: null, signOutReason: null };
+const initialState: AuthState = { identity: null, kiosk: null, signOutReason: null };
 
 export const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
     signedIn: (_state, { payload }: PayloadAction<Identity>) => ({
+      ...initialState,
       identity: payload,
-      signOutReason: null,
     }),
     signedOut: (_state, { payload }: PayloadAction<SignOutReason | null>) => ({
-      identity: null,
+      ...initialState,
       signOutReason: payload,
+    }),
+    kioskModeEntered: (_state, { payload }: PayloadAction<KioskIdentity>) => ({
+      ...initialState,
+      kiosk: payload,
     }),
   },
   extraReducers: (builder) => {
@@ -34,4 +40,4 @@ export const authSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut } = authSlice.actions;
+export const { signedIn, signedOut, kioskModeEntered } = authSlice.actions;

@@ -3,7 +3,28 @@ import { decodeIdentity } from '@/services/http/tokenStore';
 
 import { api, type AuthTokens } from '../api/generatedApi';
 import type { AppThunk } from '../rootReducer';
-import { signedIn, signedOut } from '../slices/authSlice';
+import { kioskModeEntered, signedIn, signedOut } from '../slices/authSlice';
+
+/** `resetApiState` also resets the online and foreground flags, so they are restored after it. */
+export function clearApiCache(): AppThunk {
+  return (dispatch, getState) => {
+    const { online, focused } = getState().api.config;
+    const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
+    dispatch(api.util.resetApiState());
+    dispatch(online ? onOnline() : onOffline());
+    dispatch(focused ? onFocus() : onFocusLost());
+  };
+}
+
+/** Resumes the auth session or the kiosk mode that the device has stored. */
+export function restoreSession(): AppThunk {
+  return (dispatch, _getState, { tokenStore }) => {
+    const tokens = tokenStore.getTokens();
+    const kioskSession = tokenStore.getKioskSession();
+    if (tokens) dispatch(signedIn(decodeIdentity(tokens.accessToken)));
+    if (kioskSession) dispatch(kioskModeEntered(kioskSession.kiosk));
+  };
+}
 
 /** Ends an auth session on the server. Ignores the reply, so that signing out works offline. */
 function revokeAuthSession({ refreshToken }: AuthTokens): AppThunk {
@@ -18,17 +39,17 @@ export function startAuthSession(tokens: AuthTokens): AppThunk {
     const previousTokens = tokenStore.getTokens();
     tokenStore.setTokens(tokens);
     dispatch(signedIn(decodeIdentity(tokens.accessToken)));
-    dispatch(api.util.resetApiState());
+    dispatch(clearApiCache());
     if (previousTokens) dispatch(revokeAuthSession(previousTokens));
   };
 }
 
-/** Removes the auth session and its cached data from this device. */
+/** Removes the auth session or kiosk credential, and its cached data, from this device. */
 export function clearAuthSession(reason: SignOutReason | null): AppThunk {
   return (dispatch, _getState, { tokenStore }) => {
     tokenStore.setTokens(null);
     dispatch(signedOut(reason));
-    dispatch(api.util.resetApiState());
+    dispatch(clearApiCache());
   };
 }
 

@@ -9,11 +9,12 @@ const POLL_INTERVAL_MS = 5000;
 /** Events within this time of each other cause one refetch. */
 const BATCH_WINDOW_MS = 400;
 
-const TAG_BY_EVENT_TYPE: Record<LiveEvent['type'], CacheTag> = {
-  'shift.changed': 'Shift',
-  'delivery.changed': 'Delivery',
-  'member.changed': 'Member',
-  'correctionRequest.changed': 'CorrectionRequest',
+const TAGS_BY_EVENT_TYPE: Record<LiveEvent['type'], CacheTag[]> = {
+  'shift.changed': ['Shift'],
+  'delivery.changed': ['Delivery'],
+  // A member can be assigned to a store that is newer than the cached list.
+  'member.changed': ['Member', 'Store'],
+  'correctionRequest.changed': ['CorrectionRequest'],
 };
 
 /**
@@ -26,8 +27,8 @@ export function startLiveUpdates(): AppThunk<() => void> {
     let batchTimer: ReturnType<typeof setTimeout> | undefined;
     let isSocketReady = false;
 
-    function invalidateTag(tag: CacheTag): void {
-      pendingTags.add(tag);
+    function invalidateTags(tags: CacheTag[]): void {
+      for (const tag of tags) pendingTags.add(tag);
       batchTimer ??= setTimeout(() => {
         dispatch(api.util.invalidateTags([...pendingTags]));
         pendingTags.clear();
@@ -36,7 +37,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
     }
 
     function invalidateAllTags(): void {
-      Object.values(TAG_BY_EVENT_TYPE).forEach(invalidateTag);
+      invalidateTags(Object.values(TAGS_BY_EVENT_TYPE).flat());
     }
 
     const pollTimer = setInterval(() => {
@@ -46,7 +47,8 @@ export function startLiveUpdates(): AppThunk<() => void> {
     const closeConnection = openLiveConnection({
       apiUrl: adapters.apiUrl,
       getAccessToken: () => tokenStore.getTokens()?.accessToken,
-      onEvent: (event) => invalidateTag(TAG_BY_EVENT_TYPE[event.type]),
+      // A server that is newer than the app can send a type that has no tags here.
+      onEvent: (event) => invalidateTags(TAGS_BY_EVENT_TYPE[event.type] ?? []),
       // After a connect, the refetch covers missed events. After a disconnect, it detects a revocation.
       onReadyChange: (isReady) => {
         isSocketReady = isReady;

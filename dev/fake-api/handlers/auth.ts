@@ -13,7 +13,7 @@ import type { Profile } from '../../../server/src/modules/profile/schemas.ts';
 import { TEST_PASSWORD } from '../../testLogins.ts';
 import { getRecord, type FakeHandlers } from '../handler.ts';
 import type { FakeMember, FakeState } from '../state.ts';
-import { issueTokens, resolveCaller } from '../tokens.ts';
+import { issueTokens } from '../tokens.ts';
 import { findOpenShift } from './shifts.ts';
 
 /** The fake sends no mail. It accepts a member's email address as the token of their link. */
@@ -33,11 +33,11 @@ export const authHandlers: FakeHandlers = {
   },
 
   refreshAuthSession({ state, body }): AuthTokens {
-    const { memberId, authSessionId } = resolveCaller(
-      state,
-      parseInput(refreshTokenBodySchema, body).refreshToken,
-    );
-    return issueTokens(state, getRecord(state.members, memberId), authSessionId);
+    const { refreshToken } = parseInput(refreshTokenBodySchema, body);
+    const [memberId, authSessionId] = refreshToken.split('.');
+    const member = state.members.find(({ id }) => id === memberId);
+    if (!member) throw new ApiError('INVALID_TOKEN', 'refreshToken names no member');
+    return issueTokens(state, member, authSessionId);
   },
 
   signOut({ body }): void {

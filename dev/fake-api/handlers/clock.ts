@@ -22,8 +22,13 @@ import { buildShift } from '../fixtures/shifts.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 import { findOpenShift } from './shifts.ts';
 
+const LAST_SCAN_DISPLAY_MS = 60_000;
+
 export function buildStationState({ state, now }: FakeRequest, store: Store): StationState {
-  const scan = state.scans.find(({ storeId }) => storeId === store.id);
+  const scan = state.scans.find(
+    ({ storeId, scannedAt }) =>
+      storeId === store.id && now.getTime() - scannedAt.getTime() < LAST_SCAN_DISPLAY_MS,
+  );
   return {
     token: createClockToken(store.id, state.clockSecret, now),
     refreshInMs: getMsUntilNextWindow(now),
