@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { object, string } from 'yup';
 
+import { IconButton } from '@/components/buttons/IconButton';
 import { Banner } from '@/components/feedback/Banner';
 import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FormActions } from '@/components/inputs/FormActions';
@@ -9,7 +10,6 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useForm } from '@/hooks/useForm';
 import { findBarcodeError, hasWrongCheckDigit, normalizeBarcode } from '@/utils/barcodes';
 import { t } from '@/utils/locale';
-import { IconButton } from '@/components/buttons/IconButton';
 
 const schema = object({
   text: string().test((text = '', { createError }) => {

@@ -79,17 +79,18 @@ function sendDraft(draft: Draft, callbacks: SyncCallbacks): AppThunk<Promise<boo
 }
 
 async function drainQueue(
-  { dispatch, getState, condition, pause }: ListenerEffectAPI<RootState, AppDispatch>,
+  listenerApi: ListenerEffectAPI<RootState, AppDispatch>,
   callbacks: SyncCallbacks,
 ): Promise<void> {
+  const { dispatch, condition } = listenerApi;
   let failureCount = 0;
   while (true) {
-    const drafts = selectSendableDrafts(getState());
+    const drafts = selectSendableDrafts(listenerApi.getState());
     // Each failure moves on to the next draft, so that one draft cannot block the queue.
     const draft = drafts[failureCount % drafts.length];
     if (!draft) return;
 
-    const isAnswered = await pause(dispatch(sendDraft(draft, callbacks)));
+    const isAnswered = await listenerApi.pause(dispatch(sendDraft(draft, callbacks)));
     if (!isAnswered) {
       const timer = setTimeout(() => dispatch(syncRequested()), calculateBackoffMs(failureCount));
       await condition(isRetryTrigger).finally(() => clearTimeout(timer));
