@@ -45,7 +45,8 @@ export function formatDate(dateOrInstant: string, style: keyof typeof DATE_STYLE
 /** Formats an `HH:mm` time in the phone's 12 or 24 hour style. */
 export function formatTimeOfDay(time: string): string {
   if (getActiveLocale().uses24HourClock) return time;
-  return getFormatter({ hour: 'numeric', minute: '2-digit', hour12: true }).format(
+  // With `hour12: true`, some engines write 12:20 as "0:20 pm" in en-GB.
+  return getFormatter({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }).format(
     convertToPhoneTime(time),
   );
 }
