@@ -53,11 +53,14 @@ export function ScanOutcomeSheet({
         </Card>
       )}
       {outcome.kind === 'unconfirmed' ? (
-        <Button
-          label={t('common.retry')}
-          isLoading={isSending}
-          onPress={outcome.retryConfirmation}
-        />
+        <>
+          <Button
+            label={t('common.retry')}
+            isLoading={isSending}
+            onPress={outcome.retryConfirmation}
+          />
+          <Button label={t('clock.notNow')} variant="text" onPress={onClose} />
+        </>
       ) : (
         <Button
           label={outcome.kind === 'accepted' ? t('common.done') : refusalButtonLabel}

@@ -30,6 +30,7 @@ export const clock = {
   notRecordedTitle: "Your scan wasn't recorded",
   unconfirmedTitle: "Couldn't confirm your scan",
   unconfirmedMessage: "Check your connection, then retry. We'll see whether it went through.",
+  notNow: 'Not now',
   refusalHints: {
     INVALID_CODE: "Scan the live code on the manager's screen.",
     WRONG_ORG: "This code is for a different business from the one you're signed in to.",
