@@ -1,4 +1,5 @@
 import { MAIN_BUSINESS, SECOND_BUSINESS } from './businesses.ts';
+import { seedDeliveries } from './seedDeliveries.ts';
 import { seedKiosk } from './seedKiosk.ts';
 import { seedOrganisation } from './seedOrganisation.ts';
 import { seedShifts } from './seedShifts.ts';
@@ -19,6 +20,7 @@ export async function seedDatabase(pool: Dependencies['pool'], now: Date): Promi
     await runInOrgTransaction(pool, generateId(), async (db) => {
       const context = await seedOrganisation({ db, now }, business);
       await seedShifts(context);
+      await seedDeliveries(context);
       await seedKiosk(context);
     });
   }
