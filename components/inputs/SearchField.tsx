@@ -12,10 +12,11 @@ import { BaseTextInput } from './BaseTextInput';
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}>
@@ -25,6 +26,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

@@ -11,14 +11,34 @@ import { TAB_ICONS, type TabName } from '@/constants/tabs';
 import { useColors } from '@/context/ColorSchemeContext';
 import { t } from '@/utils/locale';
 
+const MAX_BADGE_COUNT = 99;
+
 interface TabBarProps {
   tabNames: TabName[];
   activeRouteName: string | undefined;
+  /** Shown as a badge on the Deliveries tab. */
+  pendingDeliveryCount: number;
 }
 
-export function TabBar({ tabNames, activeRouteName }: TabBarProps): ReactNode {
+function CountBadge({ count }: { count: number }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.primary, borderColor: colors.surface }]}>
+      <AppText variant="chip" color="onPrimary" allowFontScaling={false}>
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+export function TabBar({
+  tabNames,
+  activeRouteName,
+  pendingDeliveryCount,
+}: TabBarProps): ReactNode {
   const colors = useColors();
   const { bottom: paddingBottom } = useSafeAreaInsets();
+  const badgeLabel = t('deliveries.board.tabLabel', { deliveryCount: pendingDeliveryCount });
 
   return (
     <View
@@ -31,10 +51,12 @@ export function TabBar({ tabNames, activeRouteName }: TabBarProps): ReactNode {
       {tabNames.map((tabName) => {
         const isActive = tabName === activeRouteName;
         const color = isActive ? 'primary' : 'textMuted';
+        const hasBadge = tabName === 'deliveries' && pendingDeliveryCount > 0;
         return (
           <Touchable
             key={tabName}
             role="tab"
+            aria-label={hasBadge ? badgeLabel : undefined}
             aria-selected={isActive}
             onPress={() => router.navigate(`/${tabName}`)}
             style={styles.tab}
@@ -47,6 +69,7 @@ export function TabBar({ tabNames, activeRouteName }: TabBarProps): ReactNode {
                 ]}
               >
                 <Icon name={TAB_ICONS[tabName]} color={color} />
+                {hasBadge && <CountBadge count={pendingDeliveryCount} />}
               </View>
               <AppText variant="chip" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {t(`tabs.${tabName}`)}
@@ -63,6 +86,16 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
   tab: { flex: 1, maxWidth: 160, borderRadius: RADIUS.card },
   tabContent: { alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  badge: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    right: 0,
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 2,
+    borderRadius: RADIUS.full,
+  },
   indicator: {
     width: 56,
     height: 30,

@@ -138,6 +138,7 @@ export function GroupedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}

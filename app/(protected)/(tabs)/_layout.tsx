@@ -5,11 +5,15 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { TabBar } from '@/components/layout/TabBar';
 import { TAB_ICONS, TABS_BY_ROLE, type TabName } from '@/constants/tabs';
 import { useRole } from '@/hooks/useProfile';
+import { useGetPendingDeliveryCountQuery } from '@/store/api/generatedApi';
 
 export default function TabsLayout(): ReactNode {
   const insets = useSafeAreaInsets();
   const ownTabNames = TABS_BY_ROLE[useRole()];
   const hasTabBar = ownTabNames.length > 1;
+  const { data: pendingCount } = useGetPendingDeliveryCountQuery(undefined, {
+    skip: !ownTabNames.includes('deliveries'),
+  });
   // The navigator starts on its first screen, so the role's own tabs are declared first.
   const screenNames = new Set([...ownTabNames, ...(Object.keys(TAB_ICONS) as TabName[])]);
   screenNames.delete('station');
@@ -19,7 +23,11 @@ export default function TabsLayout(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) =>
         hasTabBar && (
-          <TabBar tabNames={ownTabNames} activeRouteName={state.routes[state.index]?.name} />
+          <TabBar
+            tabNames={ownTabNames}
+            activeRouteName={state.routes[state.index]?.name}
+            pendingDeliveryCount={pendingCount?.deliveryCount ?? 0}
+          />
         )
       }
       screenLayout={({ children }) => (

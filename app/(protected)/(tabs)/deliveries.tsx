@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { BoardActions } from '@/components/deliveries/BoardActions';
+import { BoardEmptyState } from '@/components/deliveries/BoardEmptyState';
+import { DeliveryRow } from '@/components/deliveries/DeliveryRow';
+import { DeliveryStatusFilter } from '@/components/deliveries/DeliveryStatusFilter';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { StoreFilter } from '@/components/stores/StoreFilter';
+import { useDeliveryFilters } from '@/hooks/deliveries/useDeliveryFilters';
+import { useRole } from '@/hooks/useProfile';
+import { useCalendar } from '@/hooks/useTime';
+import { useListDeliveryPagesInfiniteQuery } from '@/store/api/deliveriesApi';
+import { flattenPages } from '@/store/api/pagination';
+import type { DeliverySummary } from '@/types/api';
+import { groupItems } from '@/utils/collections';
+import { formatDayHeading } from '@/utils/dateFormat';
+import { t } from '@/utils/locale';
+
+export default function DeliveriesBoardScreen(): ReactNode {
+  const isManager = useRole() === 'manager';
+  const { today } = useCalendar();
+  const filters = useDeliveryFilters();
+  const { stores, storeId, status, updateFilters } = filters;
+  const query = useListDeliveryPagesInfiniteQuery({
+    store: storeId,
+    status: status === 'all' ? undefined : status,
+  });
+  const days = groupItems(flattenPages(query.currentData), ({ deliveryDate }) => deliveryDate);
+
+  function renderRow(delivery: DeliverySummary): ReactNode {
+    if (!isManager || delivery.status !== 'submitted') return <DeliveryRow delivery={delivery} />;
+    return delivery.canVerify ? (
+      <DeliveryRow
+        delivery={delivery}
+        onPress={() => router.navigate(`/deliveries/${delivery.id}/verify`)}
+      />
+    ) : (
+      <DeliveryRow delivery={delivery} remark={t('errors.OWN_DELIVERY')} />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <ScreenHeader variant="tab" title={t('tabs.deliveries')}>
+            <StoreFilter
+              stores={stores}
+              storeId={storeId}
+              onChange={(store) => updateFilters({ store })}
+              onClear={() => updateFilters({ store: undefined })}
+            />
+          </ScreenHeader>
+          <DeliveryStatusFilter filters={filters} />
+        </>
+      }
+      footer={<BoardActions storeId={storeId} />}
+    >
+      <GroupedList
+        // The key resets the scroll position when a filter changes.
+        key={`${storeId}/${status}`}
+        query={query}
+        groups={days.map((day) => ({
+          ...day,
+          header: { title: formatDayHeading(day.key, today) },
+        }))}
+        renderItem={renderRow}
+        emptyState={<BoardEmptyState filters={filters} />}
+      />
+    </Screen>
+  );
+}

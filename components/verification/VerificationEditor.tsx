@@ -1,0 +1,175 @@
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+
+import { BarcodeCameraCard } from '@/components/barcodes/BarcodeCameraCard';
+import { Button } from '@/components/buttons/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { SearchField } from '@/components/inputs/SearchField';
+import { Screen } from '@/components/layout/Screen';
+import {
+  GroupedList,
+  type GroupedListHandle,
+  type ListGroup,
+} from '@/components/lists/GroupedList';
+import { AppText } from '@/components/text/AppText';
+import { useLineFinder } from '@/hooks/deliveries/useLineFinder';
+import { useVerification } from '@/hooks/deliveries/useVerification';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Delivery } from '@/types/api';
+import { t } from '@/utils/locale';
+import {
+  findScannedLine,
+  getLineTitle,
+  hasDiscrepancy,
+  type VerificationLine,
+} from '@/utils/verification';
+
+import { FinderButtons } from './FinderButtons';
+import { ProgressCard } from './ProgressCard';
+import type { ReceiptField } from './ReceiptForm';
+import { ReceiptSheet } from './ReceiptSheet';
+import { SummarySheet } from './SummarySheet';
+import { UnlistedItemSheet } from './UnlistedItemSheet';
+import { VerificationFooter } from './VerificationFooter';
+import { VerificationHeader } from './VerificationHeader';
+import { VerificationRow } from './VerificationRow';
+
+/** A longer delivery also offers a search, and a jump to its first uncounted line. */
+const MAX_SHORT_LINE_COUNT = 8;
+
+type OpenSheet =
+  | { name: 'receipt'; line: VerificationLine; focusedField: ReceiptField }
+  | { name: 'unlistedItem'; scannedBarcode?: string }
+  | { name: 'summary' };
+
+interface VerificationEditorProps {
+  delivery: Delivery;
+  onConfirmed: (delivery: Delivery) => void;
+}
+
+/** Gives each differing line an outlined card. With one key for all groups, a row keeps its own. */
+function groupLines(lines: VerificationLine[]): ListGroup<VerificationLine>[] {
+  const groups: ListGroup<VerificationLine>[] = [];
+  for (const line of lines) {
+    const lastGroup = groups.at(-1);
+    if (hasDiscrepancy(line)) groups.push({ key: 'lines', items: [line], outlineColor: 'danger' });
+    else if (lastGroup && !lastGroup.outlineColor) lastGroup.items.push(line);
+    else groups.push({ key: 'lines', items: [line] });
+  }
+  return groups;
+}
+
+export function VerificationEditor({ delivery, onConfirmed }: VerificationEditorProps): ReactNode {
+  const verification = useVerification(delivery);
+  const { lines } = verification;
+  const listRef = useRef<GroupedListHandle>(null);
+  const finder = useLineFinder(lines, (lineId) => listRef.current?.scrollToItem(lineId));
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const closeSheet = (): void => setSheet(undefined);
+  const editLine = useCallback(
+    (line: VerificationLine, focusedField: ReceiptField) =>
+      setSheet({ name: 'receipt', line, focusedField }),
+    [],
+  );
+  const highlightedLine = lines.find(({ id }) => id === finder.highlightedLineId);
+  useAnnouncement(highlightedLine && getLineTitle(highlightedLine));
+
+  function handleBarcode(scannedBarcode: string): void {
+    const line = findScannedLine(lines, scannedBarcode);
+    if (line) finder.showLine(line.id);
+    else setSheet({ name: 'unlistedItem', scannedBarcode });
+  }
+
+  const isLong = lines.length > MAX_SHORT_LINE_COUNT;
+  const progressCard = <ProgressCard verification={verification} />;
+  const addButton = (
+    <Button
+      label={t('deliveries.verify.addUnlisted')}
+      icon="plus"
+      variant="text"
+      onPress={() => setSheet({ name: 'unlistedItem' })}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <VerificationHeader delivery={delivery}>
+            <FinderButtons finder={finder} hasSearch={isLong} />
+          </VerificationHeader>
+          {finder.mode === 'camera' && (
+            <BarcodeCameraCard isPaused={sheet !== undefined} onBarcodeScanned={handleBarcode} />
+          )}
+          {finder.mode === 'search' && (
+            <SearchField
+              label={t('deliveries.verify.search')}
+              value={finder.searchText}
+              autoFocus
+              onChange={finder.setSearchText}
+            />
+          )}
+          {!finder.mode && progressCard}
+        </>
+      }
+      footer={
+        <VerificationFooter
+          lines={lines}
+          isCompact={finder.mode !== undefined}
+          onShowLine={isLong ? finder.showLine : undefined}
+          onConfirm={() => setSheet({ name: 'summary' })}
+        />
+      }
+    >
+      <GroupedList
+        ref={listRef}
+        header={finder.mode === 'camera' && progressCard}
+        groups={groupLines(finder.visibleLines)}
+        renderItem={(line) => (
+          <VerificationRow
+            {...line}
+            isHighlighted={line.id === finder.highlightedLineId}
+            onChange={verification.updateLine}
+            onEdit={editLine}
+          />
+        )}
+        footer={
+          <>
+            <AppText variant="caption" color="textMuted" align="center">
+              {t('deliveries.verify.hint')}
+            </AppText>
+            {addButton}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="magnify"
+            title={t('deliveries.verify.noMatchesTitle')}
+            message={t('deliveries.verify.noMatchesMessage')}
+          >
+            {addButton}
+          </EmptyState>
+        }
+      />
+      {sheet?.name === 'receipt' && (
+        <ReceiptSheet {...sheet} verification={verification} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'unlistedItem' && (
+        <UnlistedItemSheet
+          lines={lines}
+          scannedBarcode={sheet.scannedBarcode}
+          onAdd={(line) => finder.showLine(verification.addUnlistedLine(line))}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'summary' && (
+        <SummarySheet
+          delivery={delivery}
+          lines={lines}
+          onConfirmed={onConfirmed}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
