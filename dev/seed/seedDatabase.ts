@@ -3,6 +3,7 @@ import { seedDeliveries } from './seedDeliveries.ts';
 import { seedKiosk } from './seedKiosk.ts';
 import { seedOrganisation } from './seedOrganisation.ts';
 import { seedShifts } from './seedShifts.ts';
+import { seedTeam } from './seedTeam.ts';
 import { createDatabase } from '../../server/src/db/database.ts';
 import { generateId } from '../../server/src/db/ids.ts';
 import { runInOrgTransaction } from '../../server/src/db/transaction.ts';
@@ -20,6 +21,7 @@ export async function seedDatabase(pool: Dependencies['pool'], now: Date): Promi
     await runInOrgTransaction(pool, generateId(), async (db) => {
       const context = await seedOrganisation({ db, now }, business);
       await seedShifts(context);
+      if (business === MAIN_BUSINESS) await seedTeam(context);
       await seedDeliveries(context);
       await seedKiosk(context);
     });
