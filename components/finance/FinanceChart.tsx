@@ -28,7 +28,7 @@ const MAX_BAR_WIDTH = 24;
 const BAR_WIDTH_RATIO = 0.3;
 const LABEL_CHARACTER_WIDTH = 7;
 const MAX_LABEL_WIDTH = 64;
-const UNSELECTED_OPACITY = 0.3;
+const DIMMED_OPACITY = 0.3;
 
 interface FinanceChartProps {
   columns: ChartColumn[];
@@ -50,12 +50,13 @@ function Bars({
   const bars = columns.flatMap((column, columnIndex) =>
     CHART_SERIES.map(({ name, color, lossColor }, seriesIndex) => {
       const value = Number(column[name]);
-      const isDimmed = selectedIndex !== undefined && selectedIndex !== columnIndex;
+      const isDimmed =
+        selectedIndex === undefined ? column.isFuture : selectedIndex !== columnIndex;
       return {
         value,
         frontColor: colors[value < 0 ? lossColor : color],
         spacing: seriesIndex === 0 ? barGap : columnGap,
-        barStyle: { opacity: isDimmed ? UNSELECTED_OPACITY : 1 },
+        barStyle: { opacity: isDimmed ? DIMMED_OPACITY : 1 },
       };
     }),
   );
@@ -66,11 +67,12 @@ function Bars({
 
   return (
     <BarChart
-      data={bars}
+      // An empty bar makes the leading gap, because the library can apply `initialSpacing` twice.
+      data={[{ value: 0, barWidth: columnGap / 2, spacing: 0 }, ...bars]}
       width={columnWidth * columns.length}
       barWidth={barWidth}
       barBorderRadius={Math.min(SPACING.xs, barWidth / 3)}
-      initialSpacing={columnGap / 2}
+      initialSpacing={0}
       endSpacing={0}
       stepValue={stepValue}
       stepHeight={PLOT_HEIGHT / (positiveSectionCount + negativeSectionCount)}
@@ -93,7 +95,7 @@ function Bars({
   );
 }
 
-/** Skips labels at a regular interval where they would overlap. */
+/** Skips labels at a regular interval where they would overlap or leave the chart. */
 function AxisLabels({
   columns,
   columnWidth,
@@ -109,7 +111,8 @@ function AxisLabels({
 
   return columns.map(
     ({ axisLabel }, columnIndex) =>
-      columnIndex % interval === 0 && (
+      columnIndex % interval === 0 &&
+      columnIndex + (interval + 1) / 2 <= columns.length && (
         <AppText
           key={columnIndex}
           variant="chip"

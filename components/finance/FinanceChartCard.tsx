@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACING.sm,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import type { FinanceEntryKind, FinanceFigures, FinanceSummary } from '@/types/api';
 import type { DateRange } from '@/types/dates';
+import { isDateInRange } from '@/utils/dateRanges';
 import { getRangeType } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
@@ -35,7 +36,8 @@ export function FinanceSummaryCard({
   onRangeChange,
 }: FinanceSummaryCardProps): ReactNode {
   const { currency } = useProfile().organisation;
-  const rangeType = getRangeType(filter, useCalendar());
+  const calendar = useCalendar();
+  const rangeType = getRangeType(filter, calendar);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openFormulas = (): void => setIsSheetOpen(summary !== undefined);
   const openEntries = (kind: FinanceEntryKind): void =>
@@ -64,6 +66,7 @@ export function FinanceSummaryCard({
           <View style={styles.row}>
             <HeadlineFigure
               {...describeFigure('profit')}
+              {...(isDateInRange(calendar.today, filter) && { label: t('finance.profitSoFar') })}
               variant="title"
               icon="information-outline"
               onPress={openFormulas}
@@ -71,6 +74,7 @@ export function FinanceSummaryCard({
             <HeadlineFigure
               {...describeFigure('cashFlow')}
               variant="figure"
+              align="flex-end"
               icon="information-outline"
               onPress={openFormulas}
             />

@@ -16,6 +16,7 @@ interface HeadlineFigureProps {
   label: string;
   value: string;
   variant?: TextVariant;
+  align?: 'stretch' | 'flex-end';
   /** Follows the label. */
   icon?: IconName;
   onPress: () => void;
@@ -26,12 +27,13 @@ export function HeadlineFigure({
   label,
   value,
   variant = value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display',
+  align = 'stretch',
   icon,
   onPress,
 }: HeadlineFigureProps): ReactNode {
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.figure}>
-      <View>
+      <View style={{ alignItems: align }}>
         <View style={styles.label}>
           <AppText variant="caption" color="onGradient">
             {label}

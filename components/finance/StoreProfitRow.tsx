@@ -13,10 +13,16 @@ import { StoreTile } from '../stores/StoreTile';
 interface StoreProfitRowProps {
   store: Pick<StoreFinance, 'storeName' | 'archived' | 'profit'>;
   subtitle: string;
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function StoreProfitRow({ store, subtitle, onPress }: StoreProfitRowProps): ReactNode {
+export function StoreProfitRow({
+  store,
+  subtitle,
+  trailing,
+  onPress,
+}: StoreProfitRowProps): ReactNode {
   const { currency } = useProfile().organisation;
   return (
     <ListRow
@@ -25,6 +31,7 @@ export function StoreProfitRow({ store, subtitle, onPress }: StoreProfitRowProps
       subtitle={joinDetails(store.archived && t('common.archived'), subtitle)}
       value={formatMoney(store.profit, currency)}
       valueColor={new Decimal(store.profit).lessThan(0) ? 'danger' : 'text'}
+      trailing={trailing}
       onPress={onPress}
     />
   );

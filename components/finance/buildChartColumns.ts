@@ -8,6 +8,8 @@ import { formatRangeTitle } from '@/utils/financeRanges';
 export interface ChartColumn extends Pick<FinanceFigures, 'cashFlow' | 'profit'> {
   axisLabel: string;
   title: string;
+  /** A future column can already have its part of a weekly entry. */
+  isFuture?: boolean;
 }
 
 function formatAxisLabel(
@@ -37,5 +39,6 @@ export function buildChartColumns(
     ...bucket,
     axisLabel: formatAxisLabel(bucket, summary),
     title: formatRangeTitle(bucket, calendar),
+    isFuture: bucket.from > calendar.today,
   }));
 }

@@ -5,7 +5,7 @@ import { formatMoney, formatPercent } from '@/utils/numberFormat';
 
 import type { StatusAppearance } from '../feedback/StatusChip';
 
-/** Describes a figure's change from the previous period: a percentage, or an amount if that was zero. */
+/** Describes a figure's change from the previous period, as a percentage or an amount. */
 export function describeChange(
   name: keyof FinanceFigures,
   { changes }: FinanceSummary,
@@ -15,7 +15,9 @@ export function describeChange(
   const sign = new Decimal(amount).comparedTo(0);
   if (sign === 0) return { label: formatPercent(0), icon: 'trending-neutral', tone: 'neutral' };
 
-  const text = percent === null ? formatMoney(amount, currency) : formatPercent(percent);
+  // A percentage of a figure near zero is huge and says little.
+  const isPercentUseful = percent !== null && Decimal.abs(percent).lessThan(100);
+  const text = isPercentUseful ? formatPercent(percent) : formatMoney(amount, currency);
   // Costs rise and fall with sales, so their direction is neither good nor bad.
   const isCost = name === 'expenses' || name === 'wages';
   return sign > 0

@@ -5,20 +5,22 @@ import type { DashboardStore } from '@/types/api';
 import { t } from '@/utils/locale';
 import { getFirstName, joinDetails } from '@/utils/text';
 
+import { StatusChip } from '../feedback/StatusChip';
 import { StoreProfitRow } from '../finance/StoreProfitRow';
 
 export function DashboardStoreRow({ store }: { store: DashboardStore }): ReactNode {
   const { storeId, openShifts, submittedDeliveryCount } = store;
-  const counts = joinDetails(
-    t('home.inNow', { count: openShifts.length }),
-    submittedDeliveryCount > 0 && t('home.toVerify', { count: submittedDeliveryCount }),
-  );
   const memberNames = openShifts.map(({ memberName }) => getFirstName(memberName)).join(', ');
 
   return (
     <StoreProfitRow
       store={store}
-      subtitle={memberNames ? `${counts}\n${memberNames}` : counts}
+      subtitle={joinDetails(t('home.inNow', { count: openShifts.length }), memberNames)}
+      trailing={
+        submittedDeliveryCount > 0 && (
+          <StatusChip tone="info" label={t('home.toVerify', { count: submittedDeliveryCount })} />
+        )
+      }
       onPress={() => router.navigate(`/attendance?store=${storeId}`)}
     />
   );

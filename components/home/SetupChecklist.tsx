@@ -56,7 +56,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
             key={name}
             leading={<IconTile icon={icon} tone={progress[name] ? 'success' : 'primary'} />}
             title={t(`home.setup.${name}.title`)}
-            subtitle={t(`home.setup.${name}.hint`)}
+            subtitle={progress[name] ? undefined : t(`home.setup.${name}.hint`)}
             trailing={
               progress[name] && <StatusChip tone="success" icon="check" label={t('common.done')} />
             }

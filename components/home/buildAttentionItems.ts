@@ -15,6 +15,8 @@ import { t } from '@/utils/locale';
 import { getShiftMinutes } from '@/utils/shifts';
 import { joinDetails } from '@/utils/text';
 
+const MAX_NAMED_STORE_COUNT = 3;
+
 export interface AttentionItem {
   type: 'staleShift' | 'correctionRequest' | 'submittedDelivery' | 'discrepancy' | 'missingSales';
   title: string;
@@ -108,16 +110,17 @@ function describeDiscrepancies({ totalCount, items }: DashboardDeliveries): Atte
 function describeMissingSales(missingSales: MissingSales[], today: string): AttentionItem[] {
   const dates = [...new Set(missingSales.flatMap((store) => store.dates))].sort().reverse();
   return dates.map((date) => {
-    const [store, ...otherStores] = missingSales.filter((candidate) =>
-      candidate.dates.includes(date),
-    );
+    const storeNames = missingSales
+      .filter((store) => store.dates.includes(date))
+      .map((store) => store.storeName);
+    const storeText =
+      storeNames.length > MAX_NAMED_STORE_COUNT
+        ? t('home.storeCount', { count: storeNames.length })
+        : storeNames.join(', ');
     return {
       type: 'missingSales',
-      title:
-        store && otherStores.length === 0
-          ? t('home.missingSales', { storeName: store.storeName })
-          : t('home.missingSalesStores', { count: otherStores.length + 1 }),
-      subtitle: formatDayHeading(date, today),
+      title: t('home.missingSales'),
+      subtitle: joinDetails(storeText, formatDayHeading(date, today)),
       href: `/finance/daily-sales?date=${date}`,
     };
   });

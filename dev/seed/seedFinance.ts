@@ -75,11 +75,11 @@ function buildDayEntries(
   }
 
   if (weekday === 1) {
-    addWeeklyExpense('Rent', isBreakEvenStore ? 19 : 8);
+    addWeeklyExpense('Rent', isBreakEvenStore ? 22 : 8);
     addWeeklyExpense('Utilities', isBreakEvenStore ? 5 : 3);
   }
   if (weekday === 3) addDailyEntry('expense', 'Cleaning', 4);
-  addDailyEntry('expense', 'Stock', dayPercent * (isBreakEvenStore ? 0.55 : 0.47));
+  addDailyEntry('expense', 'Stock', dayPercent * (isBreakEvenStore ? 0.57 : 0.47));
   if (!isBreakEvenStore || ageDays !== 1) addDailyEntry('sale', 'Takings', dayPercent);
   return entries;
 }

@@ -6,6 +6,7 @@ export const finance = {
     cashFlow: 'Cash flow',
     profit: 'Profit',
   },
+  profitSoFar: 'Profit so far',
   wageShare: 'Wages of sales',
   wageShareSummary: 'Wages %{percent} of sales',
   noSales: 'No sales entered',
@@ -28,7 +29,7 @@ export const finance = {
     sales: 'The sales you entered',
     expenses: 'The expenses you entered',
     cashFlow: 'Sales − expenses',
-    wages: 'Hours of finished shifts × hourly rate',
+    wages: 'Hours worked × hourly rate',
     profit: 'Sales − expenses − wages',
     wageShare: 'Wages ÷ sales',
   },
@@ -40,8 +41,8 @@ export const finance = {
     other: 'The day view leaves out %{count} weekly entries. See the week to include them.',
   },
   excludedOpenShifts: {
-    one: 'Wages leave out 1 shift that is still open.',
-    other: 'Wages leave out %{count} shifts that are still open.',
+    one: 'Wages leave out 1 open shift.',
+    other: 'Wages leave out %{count} open shifts.',
   },
   needsAttentionShifts: {
     one: 'Wages include 1 shift that needs attention.',

@@ -19,11 +19,8 @@ export const home = {
   lastSevenDays: 'In the last 7 days',
   linesShort: { one: '1 line short', other: '%{count} lines short' },
   linesFlagged: { one: '1 line flagged', other: '%{count} lines flagged' },
-  missingSales: 'No sales entered for %{storeName}',
-  missingSalesStores: {
-    one: 'No sales entered for 1 store',
-    other: 'No sales entered for %{count} stores',
-  },
+  missingSales: 'No sales entered',
+  storeCount: { one: '1 store', other: '%{count} stores' },
   showAll: 'Show all %{count}',
   showFewer: 'Show fewer',
   stores: 'Stores',

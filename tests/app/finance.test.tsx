@@ -46,7 +46,7 @@ describe('Owner Home', () => {
       addFinanceEntry({ storeId: id, periodStart: '2026-11-05' });
     renderRoute('/', backend.owner);
 
-    await pressButton(/No sales entered for High Street/);
+    await pressButton(/High Street · Yesterday/);
     await fillField('High Street', '0');
     await pressButton('Save sales');
 
@@ -112,7 +112,7 @@ describe('Finance', () => {
 
     renderRoute('/finance', backend.owner);
 
-    expect(await screen.findByText('Wages leave out 1 shift that is still open.')).toBeVisible();
+    expect(await screen.findByText('Wages leave out 1 open shift.')).toBeVisible();
   });
 
   test('says that wages include a shift that needs attention', async () => {
@@ -139,7 +139,7 @@ describe('Finance', () => {
   test('shows the formula when profit is pressed', async () => {
     renderRoute('/finance', backend.owner);
 
-    await pressButton('Profit: £0');
+    await pressButton('Profit so far: £0');
 
     expect(await screen.findByText('Sales − expenses − wages')).toBeVisible();
   });

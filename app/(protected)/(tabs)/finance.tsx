@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { ChipRow } from '@/components/buttons/ChipRow';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { AddEntryButton } from '@/components/finance/AddEntryButton';
@@ -20,9 +22,13 @@ import { useGetFinanceSummaryQuery, useListFinanceEntriesQuery } from '@/store/a
 import { t } from '@/utils/locale';
 
 const PREVIEW_ROW_COUNT = 5;
+/** In a narrower window, the store filter does not fit beside the title. */
+const MIN_FULL_HEADER_WIDTH = 375;
 
 export default function FinanceScreen(): ReactNode {
   const stores = useStores();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_HEADER_WIDTH;
   const { filter, setRange, setStoreId } = useFinanceFilter();
   const summaryQuery = useGetFinanceSummaryQuery(filter);
   const entryQuery = useListFinanceEntriesQuery({ ...filter, limit: PREVIEW_ROW_COUNT });
@@ -31,24 +37,29 @@ export default function FinanceScreen(): ReactNode {
     return <AddStoreScreen header={<ScreenHeader variant="tab" title={t('tabs.finance')} />} />;
   }
 
+  const storeFilter = (
+    <StoreFilter
+      stores={stores}
+      storeId={filter.store}
+      onChange={setStoreId}
+      onClear={() => setStoreId(undefined)}
+    />
+  );
+
   return (
     <Screen
       onRefresh={() => Promise.all([summaryQuery.refetch(), entryQuery.refetch()])}
       header={
         <>
           <ScreenHeader variant="tab" title={t('tabs.finance')}>
-            <StoreFilter
-              stores={stores}
-              storeId={filter.store}
-              onChange={setStoreId}
-              onClear={() => setStoreId(undefined)}
-            />
+            {!isNarrow && storeFilter}
             <AddEntryButton filter={filter} variant="icon" />
           </ScreenHeader>
           <RangeTypeControl range={filter} onChange={setRange} />
         </>
       }
     >
+      {isNarrow && <ChipRow>{storeFilter}</ChipRow>}
       <FinanceSummaryCard
         summary={summaryQuery.currentData}
         filter={filter}

@@ -24,7 +24,7 @@ import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
 
 const KIND_OPTIONS = ['all', ...ENTRY_KINDS] as const;
-const TOTAL_NAMES = ['sales', 'expenses', 'cashFlow'] as const;
+const TOTAL_NAMES = ['sales', 'expenses'] as const;
 
 export default function EntriesScreen(): ReactNode {
   const params = useLocalSearchParams<{ kind?: string }>();
