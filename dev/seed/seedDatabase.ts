@@ -1,5 +1,6 @@
 import { MAIN_BUSINESS, SECOND_BUSINESS } from './businesses.ts';
 import { seedDeliveries } from './seedDeliveries.ts';
+import { seedFinance } from './seedFinance.ts';
 import { seedKiosk } from './seedKiosk.ts';
 import { seedOrganisation } from './seedOrganisation.ts';
 import { seedShifts } from './seedShifts.ts';
@@ -21,6 +22,7 @@ export async function seedDatabase(pool: Dependencies['pool'], now: Date): Promi
     await runInOrgTransaction(pool, generateId(), async (db) => {
       const context = await seedOrganisation({ db, now }, business);
       await seedShifts(context);
+      await seedFinance(context);
       if (business === MAIN_BUSINESS) await seedTeam(context);
       await seedDeliveries(context);
       await seedKiosk(context);
