@@ -43,7 +43,7 @@ export default function HistoryScreen(): ReactNode {
   const screenHeader = (
     <ScreenHeader title={t('shifts.historyTitle')}>
       <FilterChip
-        label={t('corrections.ownListLink')}
+        label={t('corrections.listLink')}
         onPress={() => router.navigate('/corrections')}
       />
     </ScreenHeader>

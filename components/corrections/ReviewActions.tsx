@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ReasonForm } from '@/components/shifts/ReasonForm';
-import { SPACING } from '@/constants/layout';
 import { useShowToast } from '@/context/ToastContext';
 import {
   useApproveCorrectionRequestMutation,
@@ -76,25 +75,17 @@ export function ReviewActions({ request }: { request: CorrectionRequest }): Reac
   const clearDecision = (): void => setDecision(undefined);
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.cell}>
-          <Button
-            label={t('corrections.reject')}
-            variant="secondary"
-            onPress={() => setDecision('reject')}
-          />
-        </View>
-        <View style={styles.cell}>
-          <Button label={t('corrections.approve')} onPress={() => setDecision('approve')} />
-        </View>
-      </View>
+      <ButtonRow>
+        <Button
+          label={t('corrections.reject')}
+          variant="secondary"
+          onPress={() => setDecision('reject')}
+        />
+
+        <Button label={t('corrections.approve')} onPress={() => setDecision('approve')} />
+      </ButtonRow>
       {decision === 'approve' && <ApprovalDialog request={request} onClose={clearDecision} />}
       {decision === 'reject' && <RejectionSheet request={request} onClose={clearDecision} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1 },
-});

@@ -11,6 +11,8 @@ import { OptionRow } from '@/components/sheets/OptionRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListMembersQuery, type Member } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';
 import { joinDetails } from '@/utils/text';
@@ -33,7 +35,7 @@ function MemberOptions({
   onClose,
 }: MemberPickerSheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const search = searchText.trim();
+  const search = useDebouncedValue(searchText.trim().slice(0, MAX_NAME_LENGTH));
   const query = useListMembersQuery({ search, limit: MAX_OPTION_COUNT });
   // Keeps the sheet from shrinking to nothing as the search narrows.
   const minHeight = useWindowDimensions().height / 2;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Banner } from '@/components/feedback/Banner';
 import { useShowToast } from '@/context/ToastContext';
 import { useProfile } from '@/hooks/useProfile';
@@ -16,9 +17,18 @@ import { getFirstName } from '@/utils/text';
 
 import { ForceClockOutSheet } from './ForceClockOutSheet';
 
-function ConfirmShiftButton({ shift }: { shift: Shift }): ReactNode {
+/** What the member may do with a shift that is not void. */
+export function ShiftActions({ shift }: { shift: Shift }): ReactNode {
+  const { member } = useProfile();
   const showToast = useShowToast();
-  const [confirmShift, { isLoading, error }] = useConfirmShiftMutation();
+  const [isClockingOut, setIsClockingOut] = useState(false);
+  const [confirmShift, confirmation] = useConfirmShiftMutation();
+  const { currentData: requests } = useListCorrectionRequestsQuery({ shift: shift.id });
+
+  const isOwner = member.role === 'owner';
+  const isOpen = shift.status === 'open';
+  const hasPendingRequest = requests?.items.some(({ status }) => status === 'pending');
+  const canRequestCorrection = !isOwner && shift.memberId === member.id && !hasPendingRequest;
 
   async function sendConfirmation(): Promise<void> {
     const { data } = await confirmShift({ id: shift.id });
@@ -27,64 +37,41 @@ function ConfirmShiftButton({ shift }: { shift: Shift }): ReactNode {
 
   return (
     <>
-      <Banner tone="danger" message={error && getFailureMessage(error)} />
-      <Button
-        label={t('shifts.confirmShift')}
-        icon="check"
-        variant={shift.needsAttention ? 'secondary' : 'primary'}
-        isLoading={isLoading}
-        onPress={() => void sendConfirmation()}
-      />
-    </>
-  );
-}
-
-function ClockOutButton({ shift }: { shift: Shift }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        label={t('shiftEditor.clockOutMember', { name: getFirstName(shift.memberName) })}
-        icon="logout"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ForceClockOutSheet shift={shift} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-function RequestCorrectionButton({ shift }: { shift: Shift }): ReactNode {
-  const { currentData: requests } = useListCorrectionRequestsQuery({ shift: shift.id });
-  if (requests?.items.some(({ status }) => status === 'pending')) return null;
-  return (
-    <Button
-      label={t(
-        shift.status === 'open' ? 'corrections.forgotToClockOut' : 'corrections.requestEdit',
+      <Banner tone="danger" message={confirmation.error && getFailureMessage(confirmation.error)} />
+      <ButtonRow>
+        {canRequestCorrection && (
+          <Button
+            label={t(isOpen ? 'corrections.forgotToClockOut' : 'corrections.requestEdit')}
+            icon="clock-edit-outline"
+            variant="secondary"
+            onPress={() => router.navigate(`/corrections/new?shift=${shift.id}`)}
+          />
+        )}
+        {isOwner && (
+          <Button
+            label={t('shiftEditor.editShift')}
+            variant={shift.needsAttention && !isOpen ? 'primary' : 'secondary'}
+            onPress={() => router.navigate(`/shifts/${shift.id}/edit`)}
+          />
+        )}
+        {isOwner && isOpen && (
+          <Button
+            label={t('shiftEditor.clockOutMember', { name: getFirstName(shift.memberName) })}
+            onPress={() => setIsClockingOut(true)}
+          />
+        )}
+        {shift.canConfirm && (
+          <Button
+            label={t('shifts.confirmShift')}
+            variant={shift.needsAttention ? 'secondary' : 'primary'}
+            isDisabled={confirmation.isLoading}
+            onPress={() => void sendConfirmation()}
+          />
+        )}
+      </ButtonRow>
+      {isClockingOut && (
+        <ForceClockOutSheet shift={shift} onClose={() => setIsClockingOut(false)} />
       )}
-      icon="clock-edit-outline"
-      variant="secondary"
-      onPress={() => router.navigate(`/corrections/new?shift=${shift.id}`)}
-    />
-  );
-}
-
-/** What the member may do with a shift that is not void. */
-export function ShiftActions({ shift }: { shift: Shift }): ReactNode {
-  const { member } = useProfile();
-  const isOwner = member.role === 'owner';
-  return (
-    <>
-      {isOwner && shift.status === 'open' && <ClockOutButton shift={shift} />}
-      {shift.canConfirm && <ConfirmShiftButton shift={shift} />}
-      {isOwner && (
-        <Button
-          label={t('shiftEditor.editShift')}
-          icon="pencil-outline"
-          variant={shift.needsAttention && shift.status === 'closed' ? 'primary' : 'secondary'}
-          onPress={() => router.navigate(`/shifts/${shift.id}/edit`)}
-        />
-      )}
-      {!isOwner && shift.memberId === member.id && <RequestCorrectionButton shift={shift} />}
     </>
   );
 }

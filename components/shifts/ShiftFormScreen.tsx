@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { DateTimeField } from '@/components/inputs/DateTimeField';
@@ -6,6 +7,7 @@ import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FormActions } from '@/components/inputs/FormActions';
 import { Screen } from '@/components/layout/Screen';
 import { StoreField } from '@/components/stores/StoreField';
+import { SPACING } from '@/constants/layout';
 import type { Form } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
 import { useServerTimeMs } from '@/hooks/useTime';
@@ -55,7 +57,7 @@ export function ShiftFormScreen({
   }
 
   return (
-    <Screen header={header} footer={<FormActions form={form} submitLabel={submitLabel} />}>
+    <Screen header={header}>
       <Banner tone="info" message={notice} />
       <FieldGroup>
         {memberField}
@@ -85,6 +87,14 @@ export function ShiftFormScreen({
         )}
       </FieldGroup>
       <ReasonFieldGroup {...form.getFieldProps('reason')} action={reasonAction} />
+      <View style={styles.actions}>
+        <FormActions form={form} submitLabel={submitLabel} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Not a fixed footer: on a small phone, that would leave the required reason out of view.
+  actions: { marginTop: 'auto', gap: SPACING.sm },
+});

@@ -3,7 +3,7 @@ import {
   calculateDurationMinutes,
   STALE_SHIFT_AGE_MS,
 } from '../../server/src/domain/shiftTimes.ts';
-import { addToInstant } from '../../server/src/domain/storeTime.ts';
+import { addToInstant, getLocalDate } from '../../server/src/domain/storeTime.ts';
 import {
   insertCorrectionRequest,
   markRequestReviewed,
@@ -12,6 +12,7 @@ import {
 import { insertShiftAudit } from '../../server/src/modules/shifts/auditRepository.ts';
 import {
   buildShiftSelect,
+  insertShift,
   updateShift,
   type ShiftRow,
 } from '../../server/src/modules/shifts/repository.ts';
@@ -125,18 +126,26 @@ async function seedReviewedRequest(
   });
 }
 
-/** An open shift blocks all later time, so the member's later shifts are deleted. */
-async function seedStaleShift({ db }: SeedContext, shift: ClosedShift): Promise<void> {
+/** An open shift blocks all later time, so it replaces the member's shifts that end after its start. */
+async function seedStaleShift(
+  { db, now }: SeedContext,
+  { memberId, storeId, hourlyRate, timezone }: ShiftRow,
+): Promise<void> {
+  const clockIn = addToInstant(now, { hours: -19, minutes: -12 });
   await db.executeWrite(
-    'DELETE FROM shifts WHERE org_id = :orgId AND member_id = :memberId AND clock_in > :clockIn',
-    shift,
+    `DELETE FROM shifts
+     WHERE org_id = :orgId AND member_id = :memberId AND (clock_out IS NULL OR clock_out > :clockIn)`,
+    { memberId, clockIn },
   );
-  await updateShift(db, shift, {
+  const workDate = getLocalDate(clockIn, timezone);
+  await insertShift(db, {
+    memberId,
+    storeId,
+    hourlyRate,
+    clockIn,
+    workDate,
+    source: 'qr',
     status: 'open',
-    clockOut: null,
-    durationMinutes: null,
-    confirmedBy: null,
-    confirmedAt: null,
   });
 }
 

@@ -1,7 +1,7 @@
 export const corrections = {
   listTitle: 'Correction Requests',
   ownListTitle: 'My Requests',
-  ownListLink: 'My requests',
+  listLink: 'Requests',
   detailTitle: 'Correction Request',
   shiftSection: 'Correction requests',
   recentSection: 'Recent requests',

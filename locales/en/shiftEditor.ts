@@ -39,9 +39,9 @@ export const shiftEditor = {
     scannedByMistake: 'Scanned by mistake',
     duplicate: 'Duplicate',
     notWorked: 'Absent',
-    timesAreRight: 'The recorded times are right',
+    timesAreRight: 'Record is right',
     notScheduled: 'Not on the rota',
-    talkFirst: "Let's talk first",
+    talkFirst: "Let's talk",
   },
   reasonHints: {
     audit: "Saved in the shift's history with your name.",

@@ -16,7 +16,7 @@ import { IconTile } from '@/components/icons/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ListRow } from '@/components/lists/ListRow';
-import { useRole } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/useProfile';
 import {
   useGetCorrectionRequestQuery,
   type CorrectionRequestDetail,
@@ -56,7 +56,7 @@ function CorrectionDetail({ request }: { request: CorrectionRequestDetail }): Re
 
 export default function CorrectionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isOwner = useRole() === 'owner';
+  const { member } = useProfile();
   const query = useGetCorrectionRequestQuery({ id });
   const request = query.currentData;
   const header = (
@@ -84,8 +84,12 @@ export default function CorrectionScreen(): ReactNode {
     <Screen
       header={header}
       footer={
-        request?.status === 'pending' &&
-        (isOwner ? <ReviewActions request={request} /> : <WithdrawButton requestId={id} />)
+        request?.status === 'pending' && (
+          <>
+            {request.memberId === member.id && <WithdrawButton requestId={id} />}
+            {member.role === 'owner' && <ReviewActions request={request} />}
+          </>
+        )
       }
       onRefresh={query.refetch}
     >
