@@ -3,6 +3,7 @@ import { seedDeliveries } from './seedDeliveries.ts';
 import { seedFinance } from './seedFinance.ts';
 import { seedKiosk } from './seedKiosk.ts';
 import { seedOrganisation } from './seedOrganisation.ts';
+import { seedShiftChanges } from './seedShiftChanges.ts';
 import { seedShifts } from './seedShifts.ts';
 import { seedTeam } from './seedTeam.ts';
 import { createDatabase } from '../../server/src/db/database.ts';
@@ -23,7 +24,10 @@ export async function seedDatabase(pool: Dependencies['pool'], now: Date): Promi
       const context = await seedOrganisation({ db, now }, business);
       await seedShifts(context);
       await seedFinance(context);
-      if (business === MAIN_BUSINESS) await seedTeam(context);
+      if (business === MAIN_BUSINESS) {
+        await seedShiftChanges(context);
+        await seedTeam(context);
+      }
       await seedDeliveries(context);
       await seedKiosk(context);
     });
