@@ -71,10 +71,10 @@ function ComparisonRow({ label, before, after }: ComparisonRowProps): ReactNode 
 export function CorrectionComparison({ request }: { request: CorrectionRequestDetail }): ReactNode {
   const before = request.before && formatFields(request.before);
   const after = formatFields(request);
-  const movedFieldNames = (['store', 'date'] as const).filter(
-    (name) => before && before[name] !== after[name],
-  );
-  const fieldNames: FieldName[] = [...movedFieldNames, 'clockIn', 'clockOut', 'duration'];
+  const fieldNames: FieldName[] = ['clockIn', 'clockOut', 'duration'];
+  if (before && before.date !== after.date) fieldNames.unshift('date');
+  // Ids are compared, because `before` keeps the name that the store had at the review.
+  if (request.before && request.before.storeId !== request.storeId) fieldNames.unshift('store');
 
   return (
     <Card variant="rows">

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/icons/Avatar';
 import { ListRow } from '@/components/lists/ListRow';
 import { AppText } from '@/components/text/AppText';
 import type { GradientName } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
 import { useServerTimeMs } from '@/hooks/useTime';
 import type { Shift } from '@/types/api';
 import { formatDate, formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
@@ -41,9 +42,12 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
         ]}
       >
         <View>
-          <AppText variant="caption" color="onGradient">
-            {formatDate(shift.workDate, 'mediumWithYear')}
-          </AppText>
+          <View style={styles.heading}>
+            <AppText variant="label" color="onGradient">
+              {formatDate(shift.workDate, 'mediumWithYear')}
+            </AppText>
+            <ShiftStatusChip shift={shift} />
+          </View>
           <AppText variant="display" color="onGradient" style={isVoid && styles.voidDuration}>
             {formatDuration(minutes)}
           </AppText>
@@ -54,7 +58,6 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
           leading={<Avatar name={shift.memberName} />}
           title={shift.memberName}
           subtitle={joinDetails(formatShiftStores(shift), getShiftOriginLabel(shift))}
-          trailing={<ShiftStatusChip shift={shift} />}
         />
       </Card>
     </>
@@ -62,5 +65,12 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   voidDuration: { textDecorationLine: 'line-through' },
 });

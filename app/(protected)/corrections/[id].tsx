@@ -34,7 +34,7 @@ function CorrectionDetail({ request }: { request: CorrectionRequestDetail }): Re
         <ListRow
           leading={<Avatar name={request.memberName} />}
           title={request.memberName}
-          subtitle={joinDetails(request.storeName, formatDate(request.workDate, 'medium'))}
+          subtitle={joinDetails(formatDate(request.workDate, 'medium'), request.storeName)}
           trailing={<CorrectionStatusChip status={request.status} />}
         />
       </Card>
