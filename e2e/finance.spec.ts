@@ -28,7 +28,7 @@ test('Acceptance check 9: Wage calculation', async ({ openApp, business }) => {
   await openTab(page, 'Finance');
 
   await expect(getFigure(page, 'Wages: £93.75')).toBeVisible();
-  await expect(getFigure(page, 'Maya Reyes 7h 30m at £12.50 an hour £93.75')).toBeVisible();
+  await expect(getFigure(page, 'Maya Reyes 7h 30m at £12.50/h £93.75')).toBeVisible();
 });
 
 test('Acceptance check 10: Profit', async ({ openApp, business }) => {

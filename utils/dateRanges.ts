@@ -78,7 +78,7 @@ export function findDateRangeError({ from, to }: DateRange): MessageKey | undefi
     : undefined;
 }
 
-function isValidDate(text: string): boolean {
+export function isValidDate(text: string): boolean {
   const date = parseDate(text);
   return isValid(date) && serializeDate(date) === text;
 }

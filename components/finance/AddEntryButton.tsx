@@ -7,13 +7,13 @@ import { ENTRY_KINDS } from '@/utils/financeEntries';
 import { clampDate } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 
+import { EntryKindTile } from './EntryKindTile';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Card } from '../cards/Card';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from '../sheets/Sheet';
-import { EntryKindTile } from './EntryKindTile';
 
 interface AddEntryButtonProps {
   /** Supplies the store and date with which the form starts. */

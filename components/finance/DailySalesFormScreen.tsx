@@ -12,6 +12,7 @@ import {
 import { t } from '@/utils/locale';
 import { formatMoney, getCurrencySign } from '@/utils/numberFormat';
 
+import { CategoryField } from './CategoryField';
 import { Banner } from '../feedback/Banner';
 import { StatusChip } from '../feedback/StatusChip';
 import { DateTimeField } from '../inputs/DateTimeField';
@@ -21,7 +22,6 @@ import { TextField } from '../inputs/TextField';
 import { Screen } from '../layout/Screen';
 import { Section } from '../lists/Section';
 import { AppText } from '../text/AppText';
-import { CategoryField } from './CategoryField';
 
 const MAX_STORED_SALE_COUNT = 200;
 

@@ -14,14 +14,14 @@ import { getRangeType } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
 
-import { GradientCard } from '../cards/GradientCard';
-import type { Stat } from '../cards/StatRow';
-import { Icon } from '../icons/Icon';
-import { AppText } from '../text/AppText';
 import { describeChange } from './describeChange';
 import { FormulaSheet } from './FormulaSheet';
 import { HeadlineFigure } from './HeadlineFigure';
 import { RangeStepper } from './RangeStepper';
+import { GradientCard } from '../cards/GradientCard';
+import type { Stat } from '../cards/StatRow';
+import { Icon } from '../icons/Icon';
+import { AppText } from '../text/AppText';
 
 interface FinanceSummaryCardProps {
   /** Undefined until it has loaded. The card stays, so that the range can be changed meanwhile. */

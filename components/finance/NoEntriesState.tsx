@@ -4,8 +4,8 @@ import type { FinanceFilter } from '@/hooks/finance/useFinanceFilter';
 import type { FinanceEntryKind } from '@/types/api';
 import { t } from '@/utils/locale';
 
-import { EmptyState } from '../feedback/EmptyState';
 import { AddEntryButton } from './AddEntryButton';
+import { EmptyState } from '../feedback/EmptyState';
 
 interface NoEntriesStateProps {
   filter: FinanceFilter;

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { t } from '@/utils/locale';
 
+import type { AttentionItem } from './buildAttentionItems';
 import type { StatusAppearance } from '../feedback/StatusChip';
 import { ExpandableSection } from '../finance/ExpandableSection';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Section } from '../lists/Section';
-import type { AttentionItem } from './buildAttentionItems';
 
 const COLLAPSED_ROW_COUNT = 5;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { GetFinanceSummaryApiArg } from '@/types/api';
 import type { DateRange } from '@/types/dates';
-import { getPresetRange } from '@/utils/dateRanges';
+import { getPresetRange, parseDateRange } from '@/utils/dateRanges';
 
 import { useCalendar } from '../useTime';
 
@@ -20,7 +20,7 @@ export interface FinanceFilterControls {
 export function useFinanceFilter(): FinanceFilterControls {
   const calendar = useCalendar();
   const { store, from, to } = useLocalSearchParams<Partial<FinanceFilter>>();
-  const linkedSelection = { storeId: store, range: from && to ? { from, to } : undefined };
+  const linkedSelection = { storeId: store, range: parseDateRange({ from, to }) };
   const [selection, setSelection] = useState(linkedSelection);
 
   // A tab stays mounted, so a later link replaces the selection. A tab press has no params.

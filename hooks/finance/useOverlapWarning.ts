@@ -4,6 +4,7 @@ import { categorySchema } from '@/utils/financeEntries';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
 
+import { useDebouncedValue } from '../useDebouncedValue';
 import { useProfile } from '../useProfile';
 import { useCalendar } from '../useTime';
 
@@ -16,9 +17,10 @@ export function useOverlapWarning(
 ): string | undefined {
   const { currency } = useProfile().organisation;
   const { today } = useCalendar();
+  const debouncedCategory = useDebouncedValue(category.trim());
   const { currentData } = useListOverlappingFinanceEntriesQuery(
-    { kind, period, periodStart, category: category.trim() },
-    { skip: !categorySchema.isValidSync(category), refetchOnMountOrArgChange: true },
+    { kind, period, periodStart, category: debouncedCategory },
+    { skip: !categorySchema.isValidSync(debouncedCategory), refetchOnMountOrArgChange: true },
   );
   const overlaps = (currentData?.entries ?? []).filter((storedEntry) =>
     newEntries.some(({ id, storeId }) => storeId === storedEntry.storeId && id !== storedEntry.id),

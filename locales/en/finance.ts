@@ -54,7 +54,6 @@ export const finance = {
   storeCashFlow: 'Cash flow %{amount}',
   seeAllWages: 'See all %{count} people',
   seeAllEntries: 'See all entries',
-  timeAtRate: '%{duration} at %{rate} an hour',
   wagesByPerson: 'By person',
   ofSales: 'Of sales',
   noWagesTitle: 'No wages on these dates',

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCorrectionRequest } from '@/dev/fake-api/fixtures/correctionRequests';
+import { buildDelivery } from '@/dev/fake-api/fixtures/deliveries';
+
 import {
   backend,
   device,
@@ -39,6 +42,39 @@ describe('Owner Home', () => {
     expect(await findButton(/Maya Reyes is still clocked in/)).toHaveTextContent(
       /High Street · 19h 12m/,
     );
+  });
+
+  test('opens a pending correction request', async () => {
+    const requestedShift = backend.addShift({
+      clockIn: '2026-11-05T09:00:00Z',
+      clockOut: '2026-11-05T17:00:00Z',
+    });
+    backend.state.correctionRequests.push(
+      buildCorrectionRequest({
+        requestedShift,
+        storedShift: requestedShift,
+        reason: 'My phone was flat',
+        createdAt: '2026-11-06T08:00:00+00:00',
+      }),
+    );
+    renderRoute('/', backend.owner);
+
+    await pressButton(/Maya Reyes asked for a correction/);
+
+    expect(await screen.findByText(/My phone was flat/)).toBeVisible();
+  });
+
+  test('combines several submitted deliveries in one row', async () => {
+    const fields = {
+      member: backend.employee,
+      store: backend.store,
+      submittedAt: '2026-11-06T08:00:00Z',
+    };
+    backend.state.deliveries.push(buildDelivery(fields), buildDelivery(fields));
+
+    renderRoute('/', backend.owner);
+
+    expect(await findButton(/2 deliveries need verifying/)).toBeVisible();
   });
 
   test('clears missing sales once they are entered', async () => {

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useStores } from '@/hooks/useStores';
 import { useCalendar } from '@/hooks/useTime';
 import { useListFinanceCategoriesQuery } from '@/store/api/generatedApi';
+import { isValidDate } from '@/utils/dateRanges';
 import { t } from '@/utils/locale';
 
 export default function DailySalesScreen(): ReactNode {
@@ -34,7 +35,7 @@ export default function DailySalesScreen(): ReactNode {
     <DailySalesFormScreen
       header={header}
       stores={stores}
-      initialDate={date ?? today}
+      initialDate={date && isValidDate(date) ? date : today}
       initialCategory={currentData?.categories[0] ?? t('finance.starterCategories.takings')}
     />
   );

@@ -8,6 +8,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { useStores } from '@/hooks/useStores';
 import { useCalendar } from '@/hooks/useTime';
 import { useCreateFinanceEntryMutation } from '@/store/api/generatedApi';
+import { isValidDate } from '@/utils/dateRanges';
 import { t } from '@/utils/locale';
 
 export default function NewEntryScreen(): ReactNode {
@@ -31,7 +32,7 @@ export default function NewEntryScreen(): ReactNode {
         storeId: params.store ?? onlyStore?.id ?? '',
         kind: params.kind === 'expense' ? 'expense' : 'sale',
         period: 'day',
-        periodStart: params.date ?? today,
+        periodStart: params.date && isValidDate(params.date) ? params.date : today,
         amount: '',
         category: '',
       }}
