@@ -30,7 +30,7 @@ export function MemberAccessSection({ member }: { member: Member }): ReactNode {
   async function signOutEverywhere(): Promise<void> {
     const result = await signOutMember({ id: member.id });
     if (result.error) return;
-    showToast(t('team.access.signedOut', { name }));
+    if (!isOwnMembership) showToast(t('team.access.signedOut', { name }));
     closeConfirmation();
   }
 
