@@ -2,7 +2,6 @@ import type { PayPeriodChecklist } from '@/types/api';
 import type { DateRange } from '@/types/dates';
 
 import { sumValues } from './collections';
-import { getMonthRange } from './dateRanges';
 import { addDaysToDate, countDaysBetween } from './wallClock';
 
 export type PayrollStatus = 'closed' | 'partlyClosed' | 'inProgress' | 'unresolved' | 'ready';
@@ -28,13 +27,4 @@ export function getPayrollStatus(range: DateRange, checklist: PayPeriodChecklist
   if (closedDayCount > 0) return closedDayCount === dayCount ? 'closed' : 'partlyClosed';
   if (!checklist.hasEnded) return 'inProgress';
   return countBlockingItems(checklist) > 0 ? 'unresolved' : 'ready';
-}
-
-/** A calendar month is followed by the next month, and any other range by as many days. */
-export function getNextPayRange({ from, to }: DateRange): DateRange {
-  const nextFrom = addDaysToDate(to, 1);
-  const month = getMonthRange(from);
-  return month.from === from && month.to === to
-    ? getMonthRange(nextFrom)
-    : { from: nextFrom, to: addDaysToDate(nextFrom, countDaysBetween(from, to)) };
 }

@@ -37,7 +37,7 @@ function PayPeriodHistory({ period }: { period: PayPeriod }): ReactNode {
         />
       )}
       {reopenReason && (
-        <FieldLayout label={t('payroll.reopen.reason')}>
+        <FieldLayout label={t('shiftEditor.reason')}>
           <AppText>{reopenReason}</AppText>
         </FieldLayout>
       )}

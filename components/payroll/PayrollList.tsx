@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
-import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { Avatar } from '@/components/icons/Avatar';
 import { IconTile } from '@/components/icons/IconTile';
 import { GroupedList } from '@/components/lists/GroupedList';
@@ -17,7 +16,6 @@ import { joinDetails } from '@/utils/text';
 import { describeChecklist, type ChecklistItem } from './describeChecklist';
 import { describeRates } from './describeRates';
 import { MemberPaySheet } from './MemberPaySheet';
-import { PayrollSummary } from './PayrollSummary';
 
 const COLLAPSED_ITEM_COUNT = 4;
 
@@ -25,17 +23,17 @@ type PayrollItem = ChecklistItem | (PayrollMember & { id: string });
 
 interface PayrollListProps {
   query: PayrollQuery;
+  header: ReactNode;
   emptyState: ReactNode;
 }
 
-export function PayrollList({ query, emptyState }: PayrollListProps): ReactNode {
+export function PayrollList({ query, header, emptyState }: PayrollListProps): ReactNode {
   const { currency } = useProfile().organisation;
   const [isChecklistExpanded, setIsChecklistExpanded] = useState(false);
   const [selectedMemberId, setSelectedMemberId] = useState<string>();
   const payroll = query.currentData;
   const members = payroll?.members ?? [];
   const checklistItems = payroll ? describeChecklist(payroll.checklist) : [];
-  const hasRows = members.length + checklistItems.length > 0;
   const selectedMember = members.find(({ memberId }) => memberId === selectedMemberId);
 
   function renderItem(item: PayrollItem): ReactNode {
@@ -75,7 +73,7 @@ export function PayrollList({ query, emptyState }: PayrollListProps): ReactNode 
     <>
       <GroupedList<PayrollItem>
         query={query}
-        header={payroll && hasRows && <PayrollSummary payroll={payroll} />}
+        header={header}
         groups={[
           {
             key: 'checklist',
@@ -91,12 +89,6 @@ export function PayrollList({ query, emptyState }: PayrollListProps): ReactNode 
           },
         ]}
         renderItem={renderItem}
-        skeleton={
-          <>
-            <Skeleton height={214} />
-            <ListSkeleton />
-          </>
-        }
         emptyState={emptyState}
       />
       {payroll && selectedMember && (

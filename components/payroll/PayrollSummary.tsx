@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { GradientCard } from '@/components/cards/GradientCard';
 import { Banner } from '@/components/feedback/Banner';
 import { StatusChip, type StatusAppearance } from '@/components/feedback/StatusChip';
-import { AppText } from '@/components/text/AppText';
+import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
+import { RangeStepper } from '@/components/finance/RangeStepper';
 import { SPACING } from '@/constants/layout';
 import type { Payroll } from '@/hooks/reports/usePayroll';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
+import type { DateRange } from '@/types/dates';
 import { formatDate, formatDateRange, formatDuration } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { formatDecimal, formatMoney } from '@/utils/numberFormat';
@@ -46,11 +48,18 @@ function PayrollNotice({ payroll: { status, range, checklist } }: { payroll: Pay
   );
 }
 
-export function PayrollSummary({ payroll }: { payroll: Payroll }): ReactNode {
+interface PayrollSummaryProps {
+  /** Undefined until it has loaded. The card stays, so that the range can be changed meanwhile. */
+  payroll: Payroll | undefined;
+  range: DateRange;
+  onRangeChange: (range: DateRange) => void;
+}
+
+export function PayrollSummary({ payroll, range, onRangeChange }: PayrollSummaryProps): ReactNode {
   const { currency } = useProfile().organisation;
-  const { today } = useCalendar();
-  const { range, status, totals } = payroll;
+  const { status, totals } = payroll ?? {};
   const openShifts = (): void => router.navigate({ pathname: '/shifts', params: { ...range } });
+  const hasNothingToClose = status === 'ready' && totals?.memberCount === 0;
 
   return (
     <>
@@ -59,35 +68,37 @@ export function PayrollSummary({ payroll }: { payroll: Payroll }): ReactNode {
         stats={[
           {
             label: t('shifts.worked'),
-            value: formatDuration(totals.durationMinutes),
+            value: totals ? formatDuration(totals.durationMinutes) : '–',
             onPress: openShifts,
           },
-          { label: t('payroll.hours'), value: formatDecimal(totals.hours, 2), onPress: openShifts },
-          { label: t('payroll.people'), value: formatDecimal(totals.memberCount) },
+          {
+            label: t('payroll.hours'),
+            value: totals ? formatDecimal(totals.hours, 2) : '–',
+            onPress: openShifts,
+          },
+          { label: t('payroll.people'), value: totals ? formatDecimal(totals.memberCount) : '–' },
         ]}
       >
-        <View style={styles.period}>
-          <AppText variant="bodyMedium" color="onGradient">
-            {formatDateRange(range, today)}
-          </AppText>
-          <StatusChip {...APPEARANCE_BY_STATUS[status]} label={t(`payroll.status.${status}`)} />
-        </View>
-        <View accessible>
-          <AppText variant="caption" color="onGradient">
-            {t('payroll.grossPay')}
-          </AppText>
-          <AppText variant="display" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(totals.amount, currency)}
-          </AppText>
+        <RangeStepper range={range} onChange={onRangeChange} />
+        <View style={styles.headline}>
+          <HeadlineFigure
+            label={t('payroll.grossPay')}
+            value={totals ? formatMoney(totals.amount, currency) : '–'}
+            variant="title"
+            onPress={openShifts}
+          />
+          {status && !hasNothingToClose && (
+            <StatusChip {...APPEARANCE_BY_STATUS[status]} label={t(`payroll.status.${status}`)} />
+          )}
         </View>
       </GradientCard>
-      <PayrollNotice payroll={payroll} />
+      {payroll && <PayrollNotice payroll={payroll} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  period: {
+  headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

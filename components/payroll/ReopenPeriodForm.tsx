@@ -1,20 +1,10 @@
 import type { ReactNode } from 'react';
-import { object } from 'yup';
 
 import { Banner } from '@/components/feedback/Banner';
-import { FieldGroup } from '@/components/inputs/FieldGroup';
-import { FormActions } from '@/components/inputs/FormActions';
-import { TextField } from '@/components/inputs/TextField';
-import { AppText } from '@/components/text/AppText';
+import { ReasonForm } from '@/components/shifts/ReasonForm';
 import { useShowToast } from '@/context/ToastContext';
-import { useForm } from '@/hooks/useForm';
 import { useReopenPayPeriodMutation } from '@/store/api/generatedApi';
-import { noteSchema } from '@/utils/fieldSchemas';
-import { t, type MessageKey } from '@/utils/locale';
-
-const schema = object({
-  reason: noteSchema.required('payroll.reopen.reasonRequired' satisfies MessageKey),
-});
+import { t } from '@/utils/locale';
 
 interface ReopenPeriodFormProps {
   periodId: string;
@@ -24,15 +14,12 @@ interface ReopenPeriodFormProps {
 export function ReopenPeriodForm({ periodId, onReopened }: ReopenPeriodFormProps): ReactNode {
   const showToast = useShowToast();
   const [reopenPayPeriod] = useReopenPayPeriodMutation();
-  const form = useForm({
-    initialValues: { reason: '' },
-    schema,
-    onSubmit: async (reasonBody) => {
-      await reopenPayPeriod({ id: periodId, reasonBody }).unwrap();
-      onReopened();
-      showToast(t('payroll.reopen.done'));
-    },
-  });
+
+  async function submitReason(reason: string): Promise<void> {
+    await reopenPayPeriod({ id: periodId, reasonBody: { reason } }).unwrap();
+    onReopened();
+    showToast(t('payroll.reopen.done'));
+  }
 
   return (
     <>
@@ -41,17 +28,11 @@ export function ReopenPeriodForm({ periodId, onReopened }: ReopenPeriodFormProps
         icon="lock-open-variant-outline"
         message={t('payroll.reopen.warning')}
       />
-      <FieldGroup>
-        <TextField
-          {...form.getFieldProps('reason')}
-          label={t('payroll.reopen.reason')}
-          returnKeyType="done"
-        />
-      </FieldGroup>
-      <AppText variant="caption" color="textMuted" align="center">
-        {t('payroll.reopen.footnote')}
-      </AppText>
-      <FormActions form={form} submitLabel={t('payroll.reopen.submit')} />
+      <ReasonForm
+        action="reopen"
+        submitLabel={t('payroll.reopen.submit')}
+        onSubmit={submitReason}
+      />
     </>
   );
 }

@@ -25,7 +25,7 @@ function renderDelivery(delivery: DeliverySummary): ReactNode {
   return (
     <DeliveryRow
       delivery={delivery}
-      remark={name ? t('reports.verifiedBy', { name }) : undefined}
+      remark={name ? t('deliveries.detail.verifiedBy', { name }) : undefined}
     />
   );
 }

@@ -15,6 +15,7 @@ const REASON_OPTIONS = {
   requestShift: { choices: ['forgotToClockIn', 'noPhone', 'noCode'], hint: 'request' },
   requestEdit: { choices: ['forgotToClockOut', 'scannedLate', 'noPhone'], hint: 'request' },
   reject: { choices: ['timesAreRight', 'notScheduled', 'talkFirst'], hint: 'rejection' },
+  reopen: { choices: ['missingShift', 'wrongRate', 'closedTooSoon'], hint: 'payPeriod' },
 } as const;
 export type ReasonAction = keyof typeof REASON_OPTIONS;
 

@@ -6,7 +6,6 @@ export const payroll = {
   people: 'People',
   byPerson: 'By person',
   byStore: 'By store',
-  timeAtRate: '%{duration} at %{rate}/h',
   storeCount: { one: '1 store', other: '%{count} stores' },
   seeShifts: 'See shifts',
   exportPayroll: 'Export payroll',
@@ -64,9 +63,6 @@ export const payroll = {
     action: 'Reopen',
     warning:
       'Shifts and rates on these dates can be changed again, so wages may no longer match what you paid.',
-    reason: 'Reason',
-    reasonRequired: "Say why you're reopening it.",
-    footnote: "Saved in the period's history with your name.",
     submit: 'Reopen pay period',
     done: 'Pay period reopened',
   },

@@ -4,7 +4,6 @@ export const reports = {
   toConfirm: 'To confirm',
   deliveryTotal: 'Total',
   confirmedBy: 'Confirmed by %{name}',
-  verifiedBy: 'Verified by %{name}',
   showAll: 'Show all',
   showRange: { thisMonth: 'Show this month', lastMonth: 'Show last month' },
   empty: {

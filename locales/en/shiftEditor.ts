@@ -42,11 +42,15 @@ export const shiftEditor = {
     timesAreRight: 'Record is right',
     notScheduled: 'Not on the rota',
     talkFirst: "Let's talk",
+    missingShift: 'Missing shift',
+    wrongRate: 'Wrong rate',
+    closedTooSoon: 'Closed too soon',
   },
   reasonHints: {
     audit: "Saved in the shift's history with your name.",
     request: 'Your hours change once the owner approves.',
     rejection: 'They will see this note with your answer.',
+    payPeriod: "Saved in the period's history with your name.",
   },
 
   clockOutMember: 'Clock %{name} out',

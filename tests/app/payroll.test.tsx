@@ -23,7 +23,7 @@ describe('Payroll', () => {
 
     const row = await screen.findByRole('button', { name: /Maya Reyes/ });
 
-    expect(row).toHaveTextContent(/7h 30m at £12\.50\/h£93\.75/);
+    expect(row).toHaveTextContent(/7h 30m at £12\.50 an hour£93\.75/);
   });
 
   test('falls back to last week when the link has an invalid date', async () => {
@@ -88,7 +88,7 @@ describe('Pay Periods', () => {
 
     await pressButton('Reopen pay period');
 
-    expect(await screen.findByText("Say why you're reopening it.")).toBeVisible();
+    expect(await screen.findByText('Give a reason.')).toBeVisible();
   });
 
   test("shows the reason in a reopened period's history", async () => {

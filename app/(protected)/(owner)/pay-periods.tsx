@@ -15,16 +15,17 @@ import { useListPayPeriodPagesInfiniteQuery } from '@/store/api/payrollApi';
 import type { PayPeriod } from '@/types/api';
 import type { DateRange } from '@/types/dates';
 import { formatDateRange } from '@/utils/dateFormat';
+import { getAdjacentRange } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
-import { getNextPayRange } from '@/utils/payroll';
 
 export default function PayPeriodsScreen(): ReactNode {
-  const { today } = useCalendar();
+  const calendar = useCalendar();
+  const { today } = calendar;
   const query = useListPayPeriodPagesInfiniteQuery({});
   const [selectedPeriod, setSelectedPeriod] = useState<PayPeriod>();
   const periods = flattenPages(query.currentData);
   const lastClosedPeriod = periods.find(({ status }) => status === 'closed');
-  const nextRange = lastClosedPeriod && getNextPayRange(lastClosedPeriod);
+  const nextRange = lastClosedPeriod && getAdjacentRange(lastClosedPeriod, 1, calendar);
 
   function openPayroll(range: DateRange | undefined): void {
     setSelectedPeriod(undefined);

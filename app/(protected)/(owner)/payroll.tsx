@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PayrollActions } from '@/components/payroll/PayrollActions';
 import { PayrollList } from '@/components/payroll/PayrollList';
+import { PayrollSummary } from '@/components/payroll/PayrollSummary';
 import { EmptyRangeState } from '@/components/reports/EmptyRangeState';
 import { ExportSheet } from '@/components/reports/ExportSheet';
 import { usePayroll } from '@/hooks/reports/usePayroll';
@@ -59,6 +60,7 @@ export default function PayrollScreen(): ReactNode {
     >
       <PayrollList
         query={query}
+        header={<PayrollSummary payroll={payroll} range={range} onRangeChange={selectRange} />}
         emptyState={
           <EmptyRangeState reportName="payroll" range={range} onRangeChange={selectRange} />
         }
