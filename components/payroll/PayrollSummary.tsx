@@ -72,7 +72,7 @@ export function PayrollSummary({ payroll, range, onRangeChange }: PayrollSummary
             onPress: openShifts,
           },
           {
-            label: t('payroll.hours'),
+            label: t('payroll.decimalHours'),
             value: totals ? formatDecimal(totals.hours, 2) : '–',
             onPress: openShifts,
           },

@@ -16,9 +16,9 @@ export interface ChecklistItem {
   href: string;
 }
 
-function describeTimes(record: Shift | CorrectionRequest): string {
+function describeRecord(record: Shift | CorrectionRequest): string {
   return joinDetails(
-    record.storeName,
+    record.memberName,
     formatDate(record.workDate, 'short'),
     formatShiftTimes(record),
   );
@@ -32,32 +32,30 @@ export function describeChecklist(checklist: PayPeriodChecklist): ChecklistItem[
       id: shift.id,
       icon: shift.needsAttention ? 'clock-alert-outline' : 'clock-outline',
       tone: shift.needsAttention ? 'warning' : 'info',
-      title: t(
-        shift.clockOut ? 'payroll.checklist.attentionShift' : 'payroll.checklist.openShift',
-        {
-          name: shift.memberName,
-        },
-      ),
-      subtitle: describeTimes(shift),
+      title: t(shift.clockOut ? 'payroll.checklist.attentionShift' : 'payroll.checklist.openShift'),
+      subtitle: describeRecord(shift),
       href: `/shifts/${shift.id}`,
     })),
     ...pendingRequests.map<ChecklistItem>((request) => ({
       id: request.id,
       icon: 'clock-edit-outline',
       tone: 'primary',
-      title: t('payroll.checklist.pendingRequest', { name: request.memberName }),
-      subtitle: describeTimes(request),
+      title: t('payroll.checklist.pendingRequest'),
+      subtitle: describeRecord(request),
       href: `/corrections/${request.id}`,
     })),
     ...zeroRateMembers.map<ChecklistItem>((member) => ({
       id: member.memberId,
       icon: 'cash-remove',
       tone: 'danger',
-      title: t('payroll.checklist.zeroRate', { name: member.memberName }),
-      subtitle: t('payroll.checklist.zeroRateDetail', {
-        duration: formatDuration(member.durationMinutes),
-        date: formatDate(member.firstWorkDate, 'short'),
-      }),
+      title: t('payroll.checklist.zeroRate'),
+      subtitle: joinDetails(
+        member.memberName,
+        t('payroll.checklist.zeroRateDetail', {
+          duration: formatDuration(member.durationMinutes),
+          date: formatDate(member.firstWorkDate, 'short'),
+        }),
+      ),
       href: `/team/${member.memberId}`,
     })),
   ];

@@ -36,7 +36,7 @@ describe('Payroll', () => {
     backend.addShift({ member: backend.manager, clockIn: '2026-10-30T09:00Z' });
     renderRoute('/payroll', backend.owner);
 
-    await screen.findByText('Priya Shah is still clocked in');
+    await screen.findByText('Still clocked in');
 
     expect(screen.getByRole('button', { name: 'Close pay period' })).toBeDisabled();
   });
