@@ -3,6 +3,7 @@ import { seedDeliveries } from './seedDeliveries.ts';
 import { seedFinance } from './seedFinance.ts';
 import { seedKiosk } from './seedKiosk.ts';
 import { seedOrganisation } from './seedOrganisation.ts';
+import { seedPayPeriods } from './seedPayPeriods.ts';
 import { seedShiftChanges } from './seedShiftChanges.ts';
 import { seedShifts } from './seedShifts.ts';
 import { seedTeam } from './seedTeam.ts';
@@ -30,6 +31,7 @@ export async function seedDatabase(pool: Dependencies['pool'], now: Date): Promi
       }
       await seedDeliveries(context);
       await seedKiosk(context);
+      await seedPayPeriods(context);
     });
   }
   return true;

@@ -121,8 +121,18 @@ describe('Report export', () => {
 
     await pressButton('Export CSV');
 
-    await screen.findByText(/The download didn't finish/);
+    await screen.findByRole('button', { name: 'Retry' });
     expect(device.adapters.shareCsv).not.toHaveBeenCalled();
+  });
+
+  test('reports a reply with too few records as an unfinished download', async () => {
+    stubCsvReply((response) =>
+      response.attachment('Report.csv').set('X-Row-Count', '2').end('Name\r\nMaya\r\n'),
+    );
+
+    await pressButton('Export CSV');
+
+    expect(await screen.findByText(/The download didn't finish/)).toBeVisible();
   });
 
   test('completes a failed download on Retry', async () => {
