@@ -39,9 +39,15 @@ CREATE TABLE base_shifts (
   open_marker TINYINT AS (IF(status = 'open', 1, NULL)) STORED,
   PRIMARY KEY (org_id, id),
   UNIQUE KEY shifts_one_open_per_member (org_id, open_marker, member_id),
-  KEY shifts_by_date (org_id, work_date, clock_in, id),
+  -- The date and store indexes end with the columns that totals read.
+  KEY shifts_by_date (
+    org_id, work_date, clock_in, id, member_id, store_id, status, hourly_rate, duration_minutes
+  ),
+  KEY shifts_by_store (
+    org_id, store_id, work_date, clock_in, id, member_id, clock_out_store_id, status, closed_stale,
+    duration_minutes
+  ),
   KEY shifts_by_member (org_id, member_id, work_date, clock_in, id),
-  KEY shifts_by_store (org_id, store_id, work_date, clock_in, id),
   KEY shifts_by_clock_out_store (org_id, clock_out_store_id, work_date, clock_in, id),
   KEY shifts_by_status (org_id, status, work_date, clock_in, id),
   KEY shifts_by_closed_stale (org_id, closed_stale, work_date, clock_in, id),

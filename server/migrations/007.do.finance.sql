@@ -23,18 +23,41 @@ CREATE VIEW finance_entries AS SELECT * FROM base_finance_entries
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
 
--- Wage and attendance totals read only this index.
-CREATE INDEX shifts_for_totals ON base_shifts (
-  org_id, work_date, member_id, store_id, clock_out_store_id, status, closed_stale, hourly_rate,
-  duration_minutes, clock_in
-);
+-- Without the hint, the optimizer reads all of an organisation's entries for a long range.
+CREATE VIEW finance_entries_by_date AS
+  SELECT * FROM base_finance_entries FORCE INDEX (finance_entries_by_date)
+  WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
+  WITH CHECK OPTION;
 
--- Without the hint, the optimizer reads all of an organisation's shifts for a long range. A query
--- cannot give an index hint through a view, so this view contains it.
-CREATE VIEW shifts_for_totals AS
-  SELECT org_id, work_date, member_id, store_id, clock_out_store_id, status, closed_stale,
-         hourly_rate, duration_minutes, clock_in, id
-  FROM base_shifts FORCE INDEX (shifts_for_totals)
+-- Two rollups of the closed and confirmed shifts. See src/modules/shifts/totalsRepository.ts.
+-- The columns are signed, because a write inserts a difference. A row may have a shift_count of 0.
+CREATE TABLE base_daily_store_totals (
+  org_id CHAR(36) COLLATE ascii_bin NOT NULL,
+  work_date DATE NOT NULL,
+  store_id CHAR(36) COLLATE ascii_bin NOT NULL,
+  shift_count INT NOT NULL,
+  duration_minutes BIGINT NOT NULL,
+  -- The sum of duration_minutes * hourly_rate.
+  rate_minutes DECIMAL(20, 2) NOT NULL,
+  PRIMARY KEY (org_id, work_date, store_id)
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;
+
+CREATE TABLE base_monthly_member_totals (
+  org_id CHAR(36) COLLATE ascii_bin NOT NULL,
+  month_start DATE NOT NULL,
+  member_id CHAR(36) COLLATE ascii_bin NOT NULL,
+  store_id CHAR(36) COLLATE ascii_bin NOT NULL,
+  hourly_rate DECIMAL(10, 2) NOT NULL,
+  shift_count INT NOT NULL,
+  duration_minutes BIGINT NOT NULL,
+  PRIMARY KEY (org_id, month_start, member_id, store_id, hourly_rate)
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;
+
+CREATE VIEW daily_store_totals AS SELECT * FROM base_daily_store_totals
+  WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
+  WITH CHECK OPTION;
+
+CREATE VIEW monthly_member_totals AS SELECT * FROM base_monthly_member_totals
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
 

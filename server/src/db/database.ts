@@ -16,14 +16,22 @@ export interface OrgDatabase extends Database {
   orgId: string;
 }
 
+/** `onWrite` is called after each statement that is not a query. */
 export function createDatabase(
   connection: Pick<Connection, 'query'>,
   boundParameters?: object,
+  onWrite?: () => void,
 ): Database {
   async function runQuery(sql: string, parameters?: object): Promise<QueryResult> {
     const values: QueryValues = { ...parameters, ...boundParameters };
-    const [result] = await connection.query(sql, values);
-    return result;
+    try {
+      const [result] = await connection.query(sql, values);
+      if (!Array.isArray(result)) onWrite?.();
+      return result;
+    } catch (error) {
+      if (error instanceof Error) Error.captureStackTrace(error);
+      throw error;
+    }
   }
 
   async function queryRows<Row>(sql: string, parameters?: object): Promise<Row[]> {

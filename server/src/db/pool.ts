@@ -49,6 +49,8 @@ export async function connectPool(databaseUrl: string): Promise<Pool> {
   const pool = createPool({
     ...buildConnectionOptions(databaseUrl),
     namedPlaceholders: true,
+    // mysql2 would capture a stack trace before each query. `createDatabase` does so after a failure.
+    trace: false,
     // BOOLEAN columns are TINYINT(1).
     typeCast: (field, readDefault) => {
       const value = readDefault();

@@ -5,6 +5,7 @@ import { isDeadlockError } from './errors.ts';
 
 const MAX_DEADLOCK_RETRY_COUNT = 3;
 
+/** Begins a transaction, which `callback` must end unless it throws. */
 async function runOnConnection<Result>(
   pool: Pool,
   callback: (connection: PoolConnection) => Promise<Result>,
@@ -13,9 +14,7 @@ async function runOnConnection<Result>(
     const connection = await pool.getConnection();
     try {
       await connection.beginTransaction();
-      const result = await callback(connection);
-      await connection.commit();
-      return result;
+      return await callback(connection);
     } catch (error) {
       // After a failed rollback the connection could still hold a scope row.
       await connection.rollback().catch(() => connection.destroy());
@@ -31,7 +30,11 @@ export function runInTransaction<Result>(
   pool: Pool,
   callback: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  return runOnConnection(pool, (connection) => callback(createDatabase(connection)));
+  return runOnConnection(pool, async (connection) => {
+    const result = await callback(createDatabase(connection));
+    await connection.commit();
+    return result;
+  });
 }
 
 /**
@@ -45,16 +48,24 @@ export function runInOrgTransaction<Result>(
   callback: (db: OrgDatabase) => Promise<Result>,
 ): Promise<Result> {
   return runOnConnection(pool, async (connection) => {
-    const db = { ...createDatabase(connection, { orgId }), orgId };
     try {
-      await db.executeWrite('INSERT INTO connection_scope VALUES (CONNECTION_ID(), :orgId)');
+      await connection.query('INSERT INTO connection_scope VALUES (CONNECTION_ID(), ?)', [orgId]);
     } catch (error) {
       // A duplicate key means that a committed scope row exists for this connection id.
       connection.destroy();
       throw error;
     }
-    const result = await callback(db);
-    await db.executeWrite('DELETE FROM connection_scope WHERE connection_id = CONNECTION_ID()');
+    let hasWritten = false;
+    const db = createDatabase(connection, { orgId }, () => (hasWritten = true));
+    const result = await callback({ ...db, orgId });
+
+    if (hasWritten) {
+      await db.executeWrite('DELETE FROM connection_scope WHERE connection_id = CONNECTION_ID()');
+      await connection.commit();
+    } else {
+      // A commit would write the scope row to the binary log and wait for the disk.
+      await connection.rollback();
+    }
     return result;
   });
 }

@@ -1,7 +1,7 @@
 import { addToDate } from './storeTime.ts';
+import { MS_PER_DAY } from './zone.ts';
 
 export const DAYS_PER_WEEK = 7;
-const MS_PER_DAY = 86_400_000;
 /** The number of bar pairs that fit across a phone. */
 const MAX_BUCKET_COUNT = 14;
 
@@ -26,9 +26,21 @@ export function getWeekRange(date: string, weekStartsOn: number): DateRange {
   return { from, to: addToDate(from, { days: DAYS_PER_WEEK - 1 }) };
 }
 
-function getMonthRange(date: string): DateRange {
-  const from = date.replace(/\d\d$/, '01');
+export function getMonthStart(date: string): string {
+  return date.replace(/\d\d$/, '01');
+}
+
+export function getMonthRange(date: string): DateRange {
+  const from = getMonthStart(date);
   return { from, to: addToDate(from, { months: 1, days: -1 }) };
+}
+
+/** Returns the whole calendar months within `range`. If there is none, `to` is before `from`. */
+export function getWholeMonths({ from, to }: DateRange): DateRange {
+  return {
+    from: addToDate(getMonthStart(addToDate(from, { days: -1 })), { months: 1 }),
+    to: addToDate(getMonthStart(addToDate(to, { days: 1 })), { days: -1 }),
+  };
 }
 
 function getMonthNumber(date: string): number {

@@ -1,5 +1,7 @@
 import { DateTime, type DurationLike } from 'luxon';
 
+import { getZone } from './zone.ts';
+
 function requireValidDateTime(dateTime: DateTime<true> | DateTime<false>): DateTime<true> {
   if (!dateTime.isValid)
     throw new RangeError(`Invalid date or zone: ${dateTime.invalidExplanation}`);
@@ -7,7 +9,7 @@ function requireValidDateTime(dateTime: DateTime<true> | DateTime<false>): DateT
 }
 
 function convertToZone(instant: Date, timezone: string): DateTime<true> {
-  return requireValidDateTime(DateTime.fromJSDate(instant, { zone: timezone }));
+  return requireValidDateTime(DateTime.fromJSDate(instant, { zone: getZone(timezone) }));
 }
 
 /** Returns ISO 8601 with the offset of `timezone`, such as `2026-07-01T09:02:00+01:00`. */
@@ -37,5 +39,5 @@ export function addToDate(date: string, duration: DurationLike): string {
 
 /** Adds an elapsed duration, which may be negative, to an instant. */
 export function addToInstant(instant: Date, duration: DurationLike): Date {
-  return convertToZone(instant, 'utc').plus(duration).toJSDate();
+  return DateTime.fromJSDate(instant, { zone: 'utc' }).plus(duration).toJSDate();
 }

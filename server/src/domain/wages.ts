@@ -24,7 +24,9 @@ function sumRateMinutes(workedTimes: WorkedTime[]): Decimal {
 
 /** Returns one member's wages: summed exactly, then rounded half up once to `minorUnit`. */
 export function calculateWages(workedTimes: WorkedTime[], minorUnit: Decimal): Decimal {
-  return sumRateMinutes(workedTimes).div(MINUTES_PER_HOUR).toNearest(minorUnit);
+  return sumRateMinutes(workedTimes)
+    .toNearest(minorUnit.times(MINUTES_PER_HOUR))
+    .div(MINUTES_PER_HOUR);
 }
 
 /**
@@ -35,6 +37,12 @@ export function allocateWagesToStores(
   workedTimes: (WorkedTime & { storeId: string })[],
   minorUnit: Decimal,
 ): StoreWages[] {
+  // Most members work at one store, and the allocation takes three times as long as the rounding.
+  const firstStoreId = workedTimes[0]?.storeId;
+  if (firstStoreId && workedTimes.every(({ storeId }) => storeId === firstStoreId)) {
+    return [{ storeId: firstStoreId, workedTimes, amount: calculateWages(workedTimes, minorUnit) }];
+  }
+
   const storeGroups = [...groupByKey(workedTimes, (time) => time.storeId)].sort(
     ([firstId], [secondId]) => (firstId < secondId ? -1 : 1),
   );

@@ -1,3 +1,5 @@
+import { raw } from 'mysql2';
+
 import type { LiveEvent } from './schemas.ts';
 import type { OrgDatabase } from '../db/database.ts';
 
@@ -20,11 +22,12 @@ export async function insertLiveEvents(
   events: ScopedLiveEvent[],
   now: Date,
 ): Promise<void> {
+  // LAST_INSERT_ID passes the previous version to the next statement without a round trip.
   await db.executeWrite(
-    'UPDATE live_event_versions SET version = version + :eventCount WHERE org_id = :orgId',
+    `UPDATE live_event_versions SET version = LAST_INSERT_ID(version) + :eventCount
+     WHERE org_id = :orgId`,
     { eventCount: events.length },
   );
-  const firstVersion = (await getLiveEventVersion(db)) - events.length + 1;
   await db.executeWrite(
     `INSERT INTO live_events
        (org_id, version, type, record_id, member_id, store_id, second_store_id, created_at)
@@ -32,7 +35,7 @@ export async function insertLiveEvents(
     {
       rows: events.map(({ type, id, memberId, storeId, secondStoreId }, index) => [
         db.orgId,
-        firstVersion + index,
+        raw(`LAST_INSERT_ID() + ${index + 1}`),
         type,
         id,
         memberId,

@@ -4,6 +4,7 @@ import {
   chooseBucketSize,
   getPreviousRange,
   getWeekRange,
+  getWholeMonths,
   splitIntoBuckets,
 } from '../../src/domain/dateRange.ts';
 
@@ -51,4 +52,12 @@ test('splits a long range at the start of each month', () => {
     { from: '2026-03-01', to: '2026-03-31' },
     { from: '2026-04-01', to: '2026-04-20' },
   ]);
+});
+
+test.each([
+  ['2026-03-01', '2026-03-31', { from: '2026-03-01', to: '2026-03-31' }],
+  ['2025-12-02', '2026-03-30', { from: '2026-01-01', to: '2026-02-28' }],
+  ['2026-03-02', '2026-03-30', { from: '2026-04-01', to: '2026-02-28' }],
+])('finds the whole months from %s to %s', (from, to, expectedRange) => {
+  expect(getWholeMonths({ from, to })).toEqual(expectedRange);
 });

@@ -87,11 +87,11 @@ test('names the file after the range and the store', async ({ owner, store }) =>
 
 test('exports each shift once across batches, whatever the limit', async ({ business, owner }) => {
   await Promise.all(
-    Array.from({ length: 510 }, (_, minutes) => createClosedShift(business, { minutes })),
+    Array.from({ length: 1010 }, (_, minutes) => createClosedShift(business, { minutes })),
   );
 
   const records = await fetchCsvRecords(owner, PATH, { ...MARCH, limit: 1 });
 
-  expect(records).toHaveLength(510);
-  expect(new Set(records).size).toBe(510);
+  expect(records).toHaveLength(1010);
+  expect(new Set(records).size).toBe(1010);
 });

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { createOneLineDelivery, fetchCsvRecords } from './fixtures.ts';
 import { test } from '../support/apiTest.ts';
 import { createTestStore } from '../support/builders.ts';
+import { buildDistinctLines, createTestDelivery } from '../support/deliveries.ts';
 
 const PATH = '/reports/deliveries';
 const NOVEMBER = { from: '2026-11-01', to: '2026-11-30' };
@@ -65,11 +66,20 @@ test('exports all 13 digits of a barcode with leading zeros', async ({ business,
   expect(record.split(',')).toContain('0012345678905');
 });
 
-test('exports each delivery once across batches', async ({ business, owner }) => {
-  await Promise.all(Array.from({ length: 55 }, () => createOneLineDelivery(business)));
+test.for([
+  { deliveryCount: 205, lineCount: 1, expectedCount: 205 },
+  { deliveryCount: 4, lineCount: 700, expectedCount: 2800 },
+])(
+  'exports $deliveryCount deliveries of $lineCount lines once across batches',
+  async ({ deliveryCount, lineCount, expectedCount }, { employee, owner, store }) => {
+    const lines = buildDistinctLines(lineCount);
+    await Promise.all(
+      Array.from({ length: deliveryCount }, () => createTestDelivery(employee, store, { lines })),
+    );
 
-  const records = await fetchCsvRecords(owner, PATH, NOVEMBER);
+    const records = await fetchCsvRecords(owner, PATH, NOVEMBER);
 
-  expect(records).toHaveLength(55);
-  expect(new Set(records).size).toBe(55);
-});
+    expect(records).toHaveLength(expectedCount);
+    expect(new Set(records).size).toBe(expectedCount);
+  },
+);

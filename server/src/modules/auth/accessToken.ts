@@ -1,3 +1,5 @@
+import { webcrypto } from 'node:crypto';
+
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 
@@ -6,6 +8,7 @@ import { ApiError } from '../../domain/apiError.ts';
 import { addToInstant } from '../../domain/storeTime.ts';
 
 const ALGORITHM = 'HS256';
+const KEY_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 const ACCESS_TOKEN_LIFETIME = { minutes: 15 };
 
 /** `sub` is the member id and `sid` the auth session id. */
@@ -17,7 +20,21 @@ const claimsSchema = z.object({
 });
 type AccessTokenClaims = z.infer<typeof claimsSchema>;
 
-export function signAccessToken(
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Given the secret's bytes, jose would import them as a key on every request. */
+function getSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(secret) ??
+    webcrypto.subtle.importKey('raw', Buffer.from(secret), KEY_ALGORITHM, false, [
+      'sign',
+      'verify',
+    ]);
+  keysBySecret.set(secret, key);
+  return key;
+}
+
+export async function signAccessToken(
   claims: AccessTokenClaims,
   secret: string,
   now: Date,
@@ -26,7 +43,7 @@ export function signAccessToken(
     .setProtectedHeader({ alg: ALGORITHM })
     .setIssuedAt(now)
     .setExpirationTime(addToInstant(now, ACCESS_TOKEN_LIFETIME))
-    .sign(Buffer.from(secret));
+    .sign(await getSigningKey(secret));
 }
 
 export async function verifyAccessToken(
@@ -35,7 +52,7 @@ export async function verifyAccessToken(
   now: Date,
 ): Promise<AccessTokenClaims> {
   try {
-    const { payload } = await jwtVerify(accessToken, Buffer.from(secret), {
+    const { payload } = await jwtVerify(accessToken, await getSigningKey(secret), {
       algorithms: [ALGORITHM],
       currentDate: now,
     });

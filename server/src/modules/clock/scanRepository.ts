@@ -20,28 +20,21 @@ export async function insertScan(db: OrgDatabase, scan: ClockScan): Promise<void
   );
 }
 
-export function findScanById(
+/** Returns the member's scan with the id `scanId` or, if there is none, their last scan. */
+export function findRepeatedOrLastScan(
   db: OrgDatabase,
   memberId: string,
-  scanId: string,
-): Promise<Pick<ClockScan, 'action' | 'shiftId'> | undefined> {
+  scanId: string | null,
+): Promise<Pick<ClockScan, 'scanId' | 'shiftId' | 'action' | 'scannedAt'> | undefined> {
+  const memberScans = 'FROM clock_scans WHERE org_id = :orgId AND member_id = :memberId';
   return db.queryFirstRow(
-    `SELECT action, shift_id AS shiftId FROM clock_scans
-     WHERE org_id = :orgId AND member_id = :memberId AND scan_id = :scanId`,
-    { memberId, scanId },
-  );
-}
-
-export function findLastMemberScan(
-  db: OrgDatabase,
-  memberId: string,
-): Promise<PreviousScan | undefined> {
-  return db.queryFirstRow(
-    `SELECT action, scanned_at AS scannedAt FROM clock_scans
-     WHERE org_id = :orgId AND member_id = :memberId
+    `SELECT scan_id AS scanId, shift_id AS shiftId, action, scanned_at AS scannedAt ${memberScans}
+       AND token_window = COALESCE(
+         (SELECT token_window ${memberScans} AND scan_id = :scanId), token_window
+       )
      ORDER BY token_window DESC
      LIMIT 1`,
-    { memberId },
+    { memberId, scanId },
   );
 }
 

@@ -1,4 +1,4 @@
-import { findLastMemberScan, findScanById, insertScan } from './scanRepository.ts';
+import { findRepeatedOrLastScan, insertScan } from './scanRepository.ts';
 import type { ScanBody, ScanResult } from './schemas.ts';
 import { findActiveClockSessions } from './sessionRepository.ts';
 import { ApiError } from '../../domain/apiError.ts';
@@ -12,12 +12,12 @@ import { getHourlyRate } from '../members/payRateRepository.ts';
 import { lockMember } from '../members/repository.ts';
 import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
 import {
-  findOpenShift,
-  getLatestShiftTime,
+  findShiftsEndingAfter,
   getShift,
   insertShift,
   updateShift,
   type ShiftRow,
+  type StoredShift,
 } from '../shifts/repository.ts';
 import { serializeShift } from '../shifts/serializer.ts';
 import { publishShiftChanges } from '../shifts/service.ts';
@@ -75,7 +75,7 @@ async function startShift(
 
 function closeShift(
   { db, now }: CallerContext,
-  shift: ShiftRow,
+  shift: StoredShift,
   { store, ownStation }: VerifiedScan,
 ): Promise<ShiftRow> {
   return updateShift(db, shift, {
@@ -97,18 +97,20 @@ export async function submitScan(
   await lockMember(db, memberId);
 
   // A repeat is answered before its token is verified, because the token may have expired since.
-  const storedScan = scanId && (await findScanById(db, memberId, scanId));
-  if (storedScan) {
-    const shift = await getShift(db, storedScan.shiftId);
-    return { action: storedScan.action, shift: serializeShift(shift, context) };
+  const previousScan = await findRepeatedOrLastScan(db, memberId, scanId ?? null);
+  if (scanId && previousScan?.scanId === scanId) {
+    const shift = await getShift(db, previousScan.shiftId);
+    return { action: previousScan.action, shift: serializeShift(shift, context) };
   }
 
   const scan = await verifyScannedText(context, token);
-  assertNotDoubleScan(await findLastMemberScan(db, memberId), now, scan.store.timezone);
+  assertNotDoubleScan(previousScan, now, scan.store.timezone);
 
   // An edit that arrived after this scan may have taken the lock first and stored a later time.
-  const shiftContext = { ...context, now: await getLatestShiftTime(db, memberId, now) };
-  const openShift = await findOpenShift(db, memberId);
+  const shifts = await findShiftsEndingAfter(db, memberId, now);
+  const shiftTimes = shifts.map(({ clockIn, clockOut }) => (clockOut ?? clockIn).getTime());
+  const shiftContext = { ...context, now: new Date(Math.max(now.getTime(), ...shiftTimes)) };
+  const openShift = shifts.find(({ status }) => status === 'open');
   const action = openShift ? 'clock_out' : 'clock_in';
   const shift = openShift
     ? await closeShift(shiftContext, openShift, scan)

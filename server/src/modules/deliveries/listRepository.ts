@@ -1,6 +1,6 @@
 import { buildDeliverySelect, type DeliveryRow } from './repository.ts';
 import type { DeliveryQuery, StorePendingCount } from './schemas.ts';
-import { joinConditions } from '../../db/conditions.ts';
+import { buildNumberedParameters, joinConditions, joinQueries } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
 
@@ -47,12 +47,25 @@ export function findDeliveryPage(
   { limit, ...filter }: DeliveryQuery,
 ): Promise<DeliveryRow[]> {
   const { condition, parameters } = buildDeliveryFilter(caller, filter);
-  const deliverySource = `(
-    SELECT delivery.id FROM deliveries delivery WHERE ${condition}
-    ${NEWEST_FIRST} LIMIT :rowCount
-  ) matches JOIN deliveries delivery ON delivery.id = matches.id`;
-  return db.queryRows(`${buildDeliverySelect(deliverySource)} ${NEWEST_FIRST}`, {
+  // Joined with OR, a manager's alternatives would make MySQL scan all deliveries when few match.
+  const storeParameters = buildNumberedParameters('storeId', caller.storeIds);
+  const alternatives =
+    caller.role === 'manager' && !filter.store && !filter.member
+      ? [
+          'created_by = :callerId',
+          ...Object.keys(storeParameters).map((name) => `store_id = :${name}`),
+        ]
+      : [undefined];
+  const idQueries = alternatives.map(
+    (alternative) =>
+      `SELECT delivery.id FROM deliveries delivery WHERE ${joinConditions([condition, alternative])}
+       ${NEWEST_FIRST} LIMIT :rowCount`,
+  );
+  const deliverySource = `(${joinQueries(idQueries)}) matches
+    JOIN deliveries delivery ON delivery.id = matches.id`;
+  return db.queryRows(`${buildDeliverySelect(deliverySource)} ${NEWEST_FIRST} LIMIT :rowCount`, {
     ...parameters,
+    ...storeParameters,
     rowCount: limit + 1,
   });
 }

@@ -2,7 +2,7 @@ import type { EntryFields, EntryQuery, FinanceEntry } from './entrySchemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
-import { countDays, type DateRange } from '../../domain/dateRange.ts';
+import { countDays, DAYS_PER_WEEK, type DateRange } from '../../domain/dateRange.ts';
 import { getEarliestWeekStart, type EntryAmount } from '../../domain/finance.ts';
 
 export type EntryRow = Omit<FinanceEntry, 'periodEnd'>;
@@ -18,6 +18,9 @@ interface EntryFilter extends EntryQuery {
 }
 
 const MAX_CATEGORY_COUNT = 100;
+
+const ENDS_ON_OR_AFTER_FROM =
+  "period_start >= :earliestWeekStart AND (period = 'week' OR period_start >= :from)";
 
 const SELECT_ENTRIES = `
   SELECT STRAIGHT_JOIN
@@ -49,7 +52,7 @@ export function findEntryPage(db: OrgDatabase, filter: EntryFilter): Promise<Ent
     kind && 'kind = :kind',
     category && 'category = :category',
     excludeId && 'entry.id <> :excludeId',
-    from && "period_start >= :earliestWeekStart AND (period = 'week' OR period_start >= :from)",
+    from && ENDS_ON_OR_AFTER_FROM,
     to && 'period_start <= :to',
     cursor && 'period_start <= :periodStart AND (period_start, entry.id) < (:periodStart, :id)',
   ];
@@ -67,24 +70,29 @@ export function findEntryPage(db: OrgDatabase, filter: EntryFilter): Promise<Ent
 }
 
 /**
- * Returns each weekly entry that covers a day of the range. Daily entries are summed by store, kind
- * and bucket, which gives the same figures from far fewer rows.
+ * Returns the entries that cover a day of the range, summed by store, kind, period and bucket, which
+ * gives the same figures from far fewer rows. A weekly entry that crosses a bucket's edge is rounded
+ * on its own, and therefore keeps its own row.
  */
 export function findEntryAmounts(
   db: OrgDatabase,
   filter: DateRange & { store?: string },
   buckets: DateRange[],
 ): Promise<EntryAmountRow[]> {
-  const scope = joinConditions(['org_id = :orgId', filter.store && 'store_id = :store']);
+  const conditions = [
+    'org_id = :orgId AND period_start <= :to',
+    ENDS_ON_OR_AFTER_FROM,
+    filter.store && 'store_id = :store',
+  ];
+  const buildBucketNumber = (dayIndex: number): string =>
+    `INTERVAL(TO_DAYS(period_start) - (TO_DAYS(:from) - ${dayIndex}), 0, :bucketEndOffsets)`;
   return db.queryRows(
-    `SELECT store_id AS storeId, kind, period, period_start AS periodStart, amount
-     FROM finance_entries
-     WHERE ${scope} AND period = 'week' AND period_start BETWEEN :earliestWeekStart AND :to
-     UNION ALL
-     SELECT store_id, kind, period, MIN(period_start), SUM(amount)
-     FROM finance_entries
-     WHERE ${scope} AND period = 'day' AND period_start BETWEEN :from AND :to
-     GROUP BY store_id, kind, period, INTERVAL(DATEDIFF(period_start, :from), :bucketEndOffsets)`,
+    `SELECT store_id AS storeId, kind, period, MIN(period_start) AS periodStart, SUM(amount) AS amount
+     FROM ${filter.store ? 'finance_entries' : 'finance_entries_by_date'}
+     WHERE ${joinConditions(conditions)}
+     GROUP BY store_id, kind, period,
+       IF(period = 'week' AND ${buildBucketNumber(0)} <> ${buildBucketNumber(DAYS_PER_WEEK - 1)},
+          id, ${buildBucketNumber(0)})`,
     {
       ...filter,
       earliestWeekStart: getEarliestWeekStart(filter.from),

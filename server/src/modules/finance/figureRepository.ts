@@ -1,7 +1,8 @@
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
-import type { DateRange } from '../../domain/dateRange.ts';
+import { getWholeMonths, type DateRange } from '../../domain/dateRange.ts';
 import type { WorkedTime } from '../../domain/wages.ts';
+import { TOTALLED_STATUSES } from '../shifts/totalsRepository.ts';
 
 export interface FinanceStoreRow {
   id: string;
@@ -14,6 +15,9 @@ export interface FinanceStoreRow {
 export interface MemberNameRow {
   memberId: string;
   memberName: string;
+}
+
+export interface MemberContactRow extends MemberNameRow {
   email: string;
 }
 
@@ -21,11 +25,23 @@ export interface DailyShiftTotals {
   workDate: string;
   /** The sum of minutes × rate. */
   rateMinutes: string;
+}
+
+interface ShiftFilter extends DateRange {
+  store?: string;
+}
+
+interface UnresolvedShiftCounts {
   needsAttentionCount: number;
   openCount: number;
 }
 
-const IN_RANGE = "org_id = :orgId AND work_date >= :from AND work_date <= :to AND status <> 'void'";
+function buildRangeCondition({ store }: ShiftFilter): string {
+  return joinConditions([
+    'org_id = :orgId AND work_date >= :from AND work_date <= :to',
+    store && 'store_id = :store',
+  ]);
+}
 
 export function findAllStores(db: OrgDatabase): Promise<FinanceStoreRow[]> {
   return db.queryRows(
@@ -38,6 +54,15 @@ export function findAllStores(db: OrgDatabase): Promise<FinanceStoreRow[]> {
 /** Includes deactivated members, whose wages stay in the figures. */
 export function findMemberNames(db: OrgDatabase): Promise<MemberNameRow[]> {
   return db.queryRows(
+    `SELECT id AS memberId, display_name AS memberName FROM members
+     WHERE org_id = :orgId
+     ORDER BY display_name, id`,
+  );
+}
+
+/** Returns the rows of `findMemberNames` with email addresses. */
+export function findMemberContacts(db: OrgDatabase): Promise<MemberContactRow[]> {
+  return db.queryRows(
     `SELECT STRAIGHT_JOIN members.id AS memberId, display_name AS memberName, email
      FROM members JOIN accounts ON accounts.id = members.account_id
      WHERE org_id = :orgId
@@ -45,33 +70,59 @@ export function findMemberNames(db: OrgDatabase): Promise<MemberNameRow[]> {
   );
 }
 
-/** Sums the minutes of closed and confirmed shifts for each member, store and rate. */
+/**
+ * Sums the minutes of closed and confirmed shifts by member, store and rate. Whole months come from
+ * the rollup and the other days from the shifts, so each combination has up to two rows.
+ */
 export function findWorkedTimes(
   db: OrgDatabase,
-  range: DateRange,
+  { from, to }: DateRange,
 ): Promise<(WorkedTime & { memberId: string; storeId: string })[]> {
-  return db.queryRows(
-    `SELECT member_id AS memberId, store_id AS storeId, hourly_rate AS hourlyRate,
-            CAST(SUM(duration_minutes) AS UNSIGNED) AS durationMinutes
-     FROM shifts_for_totals
-     WHERE ${IN_RANGE} AND duration_minutes IS NOT NULL
-     GROUP BY member_id, store_id, hourly_rate`,
-    range,
+  const months = getWholeMonths({ from, to });
+  const selects = [
+    `monthly_member_totals
+     WHERE org_id = :orgId AND month_start BETWEEN :monthsFrom AND :monthsTo AND shift_count > 0`,
+    `shifts_by_date
+     WHERE ${buildRangeCondition({ from, to })} AND status IN (:totalledStatuses)
+       AND (work_date < :monthsFrom OR work_date > :monthsTo)`,
+  ].map(
+    (source) =>
+      `SELECT member_id AS memberId, store_id AS storeId, hourly_rate AS hourlyRate,
+              CAST(SUM(duration_minutes) AS UNSIGNED) AS durationMinutes
+       FROM ${source}
+       GROUP BY member_id, store_id, hourly_rate`,
   );
+  return db.queryRows(selects.join(' UNION ALL '), {
+    from,
+    to,
+    monthsFrom: months.from,
+    monthsTo: months.to,
+    totalledStatuses: TOTALLED_STATUSES,
+  });
 }
 
 export function findDailyShiftTotals(
   db: OrgDatabase,
-  filter: DateRange & { store?: string },
+  filter: ShiftFilter,
 ): Promise<DailyShiftTotals[]> {
-  const conditions = [IN_RANGE, filter.store && 'store_id = :store'];
   return db.queryRows(
-    `SELECT work_date AS workDate, COALESCE(SUM(hourly_rate * duration_minutes), 0) AS rateMinutes,
-            COUNT(IF(closed_stale, 1, NULL)) AS needsAttentionCount,
-            COUNT(*) - COUNT(duration_minutes) AS openCount
-     FROM shifts_for_totals
-     WHERE ${joinConditions(conditions)}
+    `SELECT work_date AS workDate, SUM(rate_minutes) AS rateMinutes
+     FROM daily_store_totals
+     WHERE ${buildRangeCondition(filter)}
      GROUP BY work_date`,
     filter,
   );
+}
+
+export async function countUnresolvedShifts(
+  db: OrgDatabase,
+  filter: ShiftFilter,
+): Promise<UnresolvedShiftCounts> {
+  const countSelect = `SELECT COUNT(*) FROM shifts WHERE ${buildRangeCondition(filter)}`;
+  const counts = await db.queryFirstRow<UnresolvedShiftCounts>(
+    `SELECT (${countSelect} AND closed_stale = TRUE AND status <> 'void') AS needsAttentionCount,
+            (${countSelect} AND status = 'open') AS openCount`,
+    filter,
+  );
+  return counts ?? { needsAttentionCount: 0, openCount: 0 };
 }

@@ -68,8 +68,11 @@ export async function loadFigures(
   range: DateRange,
   buckets = [range],
 ): Promise<RangeFigures> {
-  const wages = await loadWages(db, scope, range);
-  const allEntries = await findEntryAmounts(db, { ...range, store: scope.store }, buckets);
+  // The queries run in order, so MySQL sums the entries while this process calculates the wages.
+  const [wages, allEntries] = await Promise.all([
+    loadWages(db, scope, range),
+    findEntryAmounts(db, { ...range, store: scope.store }, buckets),
+  ]);
   const entries = allEntries.filter(({ period }) => period === 'day' || !isDayView(range));
 
   const wagesByStoreId = groupByKey(wages, ({ storeId }) => storeId);

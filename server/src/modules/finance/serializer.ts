@@ -2,7 +2,7 @@ import type { StoreFigures } from './figureService.ts';
 import type { StoreFinance, WageDetails } from './summarySchemas.ts';
 import { groupByKey, sumField } from '../../domain/collections.ts';
 import { calculateWageShare, mapFigures, type Figures } from '../../domain/finance.ts';
-import { formatMoney, Money } from '../../domain/money.ts';
+import { formatMoney } from '../../domain/money.ts';
 import { formatHours, sumWages, type StoreWages } from '../../domain/wages.ts';
 
 export function serializeFigures(figures: Figures): Figures<string> {
@@ -27,7 +27,7 @@ export function serializeWages(wages: StoreWages[]): WageDetails {
     durationMinutes,
     hours: formatHours(durationMinutes),
     rates: [...groupByKey(workedTimes, (time) => time.hourlyRate)]
-      .sort(([firstRate], [secondRate]) => new Money(firstRate).cmp(secondRate))
+      .sort(([firstRate], [secondRate]) => Number(firstRate) - Number(secondRate))
       .map(([hourlyRate, times]) => ({
         hourlyRate,
         durationMinutes: sumField(times, 'durationMinutes'),

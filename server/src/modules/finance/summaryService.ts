@@ -1,6 +1,7 @@
 import type { Decimal } from 'decimal.js';
 
 import {
+  countUnresolvedShifts,
   findDailyShiftTotals,
   findMemberNames,
   type DailyShiftTotals,
@@ -14,7 +15,7 @@ import {
 } from './figureService.ts';
 import { serializeFigures, serializeStoreFigures, serializeWages } from './serializer.ts';
 import type { ChartBucket, FinanceSummary, MemberWages, RangeQuery } from './summarySchemas.ts';
-import { groupByKey, sumField } from '../../domain/collections.ts';
+import { groupByKey } from '../../domain/collections.ts';
 import {
   chooseBucketSize,
   getPreviousRange,
@@ -67,6 +68,7 @@ export async function getSummary(
   const buckets = splitIntoBuckets(query, scope.weekStartsOn);
   const current = await loadFigures(db, scope, query, buckets);
   const days = await findDailyShiftTotals(db, query);
+  const { openCount, needsAttentionCount } = await countUnresolvedShifts(db, query);
   const previousRange = getPreviousRange(query);
   const previous = await loadFigures(db, scope, previousRange);
 
@@ -84,7 +86,7 @@ export async function getSummary(
     chartBucketSize: chooseBucketSize(query),
     chartSeries: buildChartSeries(current, days, buckets, scope.minorUnit),
     excludedWeeklyEntryCount: current.excludedWeeklyEntryCount,
-    excludedOpenShiftCount: sumField(days, 'openCount'),
-    needsAttentionShiftCount: sumField(days, 'needsAttentionCount'),
+    excludedOpenShiftCount: openCount,
+    needsAttentionShiftCount: needsAttentionCount,
   };
 }

@@ -1,6 +1,6 @@
 import { FROM_MEMBERS, MEMBER_COLUMNS, type MemberRow } from './repository.ts';
 import type { Member, MemberQuery } from './schemas.ts';
-import { joinConditions } from '../../db/conditions.ts';
+import { buildNumberedParameters, joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { buildShiftSelect, type ShiftRow } from '../shifts/repository.ts';
@@ -67,9 +67,7 @@ function buildSearchPatterns(search: string): string[] {
 
 function buildMemberFilter(query: MemberQuery): { condition: string; parameters: object } {
   const { search = '', status, role, store } = query;
-  const patterns = Object.fromEntries(
-    buildSearchPatterns(search).map((pattern, index) => [`pattern${index}`, pattern]),
-  );
+  const patterns = buildNumberedParameters('pattern', buildSearchPatterns(search));
   const condition = joinConditions([
     'TRUE',
     status && `${MEMBER_STATUS} = :status`,

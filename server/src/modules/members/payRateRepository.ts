@@ -1,5 +1,6 @@
 import type { OrgDatabase } from '../../db/database.ts';
 import type { PayRate } from '../../domain/payRates.ts';
+import { updateShiftTotals, type TotalledShift } from '../shifts/totalsRepository.ts';
 
 /** The `effectiveFrom` of a member's first pay rate, which covers all earlier work dates. */
 export const FIRST_RATE_DATE = '1000-01-01';
@@ -90,9 +91,23 @@ export async function hasShifts(db: OrgDatabase, memberId: string): Promise<bool
 
 /** Stores on each of the member's shifts the pay rate of its work date. Requires the member lock. */
 export async function updateShiftRates(db: OrgDatabase, memberId: string): Promise<void> {
-  await db.executeWrite(
-    `UPDATE shifts SET hourly_rate = ${RATE_ON_WORK_DATE}
-     WHERE org_id = :orgId AND member_id = :memberId`,
+  const shifts = await db.queryRows<TotalledShift & { id: string; newRate: string }>(
+    `SELECT id, member_id AS memberId, store_id AS storeId, work_date AS workDate, status,
+            duration_minutes AS durationMinutes, hourly_rate AS hourlyRate,
+            ${RATE_ON_WORK_DATE} AS newRate
+     FROM shifts
+     WHERE org_id = :orgId AND member_id = :memberId AND hourly_rate <> ${RATE_ON_WORK_DATE}`,
     { memberId },
   );
+  if (shifts.length === 0) return;
+
+  await db.executeWrite(
+    `UPDATE shifts SET hourly_rate = ${RATE_ON_WORK_DATE}
+     WHERE org_id = :orgId AND id IN (:shiftIds)`,
+    { memberId, shiftIds: shifts.map(({ id }) => id) },
+  );
+  await updateShiftTotals(db, {
+    before: shifts,
+    after: shifts.map((shift) => ({ ...shift, hourlyRate: shift.newRate })),
+  });
 }

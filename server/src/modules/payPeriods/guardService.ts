@@ -1,4 +1,4 @@
-import { findPayPeriodPage } from './repository.ts';
+import { findClosedPayPeriod } from './repository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
 
@@ -11,12 +11,7 @@ export async function assertPayPeriodOpen(
   workDate: string,
   path?: string,
 ): Promise<void> {
-  const [period] = await findPayPeriodPage(db, {
-    status: 'closed',
-    from: workDate,
-    to: workDate,
-    limit: 1,
-  });
+  const period = await findClosedPayPeriod(db, workDate);
   if (!period) return;
 
   const { id, from, to } = period;

@@ -47,6 +47,17 @@ export function findPayPeriodPage(db: OrgDatabase, query: PayPeriodQuery): Promi
   );
 }
 
+export function findClosedPayPeriod(
+  db: OrgDatabase,
+  workDate: string,
+): Promise<Pick<PayPeriodRow, 'id' | 'from' | 'to'> | undefined> {
+  return db.queryFirstRow(
+    `SELECT id, from_date AS 'from', to_date AS 'to' FROM pay_periods
+     WHERE org_id = :orgId AND status = 'closed' AND from_date <= :workDate AND to_date >= :workDate`,
+    { workDate },
+  );
+}
+
 /** Requires the organisation lock. */
 export async function insertPayPeriod(
   db: OrgDatabase,

@@ -6,17 +6,18 @@ import {
 } from './exportService.ts';
 import { findAttendanceDays } from './repository.ts';
 import type { AttendanceQuery, AttendanceReport } from './schemas.ts';
+import { addShiftNames, loadNameIndex } from './shiftNameService.ts';
 import { sumField } from '../../domain/collections.ts';
 import { formatHours } from '../../domain/wages.ts';
 import { CsvFile, type CsvColumn, type CsvRows } from '../../http/csvFile.ts';
 import type { CallerContext } from '../auth/callerService.ts';
-import { findShiftPage } from '../shifts/listRepository.ts';
+import { findStoredShiftPage } from '../shifts/listRepository.ts';
 import type { Shift } from '../shifts/schemas.ts';
 import { serializeShift } from '../shifts/serializer.ts';
 import { listShifts } from '../shifts/service.ts';
 import { getManagedStore } from '../stores/service.ts';
 
-const SHIFTS_PER_BATCH = 500;
+const SHIFTS_PER_BATCH = 1000;
 
 const STATUS_LABELS: Record<Shift['status'], string> = {
   open: 'Clocked in',
@@ -48,12 +49,17 @@ const COLUMNS: CsvColumn<Shift>[] = [
   { header: 'Own station', getValue: (shift) => formatFlag(shift.ownStation) },
 ];
 
-function startShiftExport(context: CallerContext, query: AttendanceQuery): Promise<CsvRows<Shift>> {
+async function startShiftExport(
+  context: CallerContext,
+  query: AttendanceQuery,
+): Promise<CsvRows<Shift>> {
   const { caller, now } = context;
   const limit = SHIFTS_PER_BATCH;
+  const nameIndex = await loadNameIndex(context.db);
   return startBatchedExport<Shift, AttendanceQuery['cursor']>(context, {
     async loadBatch(db, cursor) {
-      const shifts = await findShiftPage(db, caller, { ...query, cursor, limit }, now);
+      const page = await findStoredShiftPage(db, caller, { ...query, cursor, limit }, now);
+      const shifts = await addShiftNames(db, page, nameIndex);
       // The page's extra row is exported too. If it exists, the next batch starts after it.
       const rows = shifts.map((shift) => serializeShift(shift, context));
       return { rows, nextCursor: shifts[limit] };

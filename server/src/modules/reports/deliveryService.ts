@@ -11,6 +11,7 @@ import { CsvFile, type CsvColumn, type CsvRows } from '../../http/csvFile.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { findLinesOfDeliveries } from '../deliveries/lineRepository.ts';
 import { findDeliveryPage } from '../deliveries/listRepository.ts';
+import type { DeliveryRow } from '../deliveries/repository.ts';
 import type { DeliveryLine, DeliverySummary } from '../deliveries/schemas.ts';
 import { serializeDeliveryLine, serializeDeliverySummary } from '../deliveries/serializer.ts';
 import { listDeliveries } from '../deliveries/service.ts';
@@ -21,7 +22,8 @@ interface LineRecord {
   line: DeliveryLine;
 }
 
-const DELIVERIES_PER_BATCH = 50;
+const DELIVERIES_PER_BATCH = 200;
+const LINES_PER_BATCH = 2000;
 
 const STATUS_LABELS: Record<DeliverySummary['status'], string> = {
   submitted: 'Submitted',
@@ -48,6 +50,16 @@ const COLUMNS: CsvColumn<LineRecord>[] = [
   { header: 'Delivery note', getValue: ({ delivery }) => delivery.note },
 ];
 
+/** Returns the first of `deliveries`, up to the one with which the batch has enough lines. */
+function limitBatchLines(deliveries: DeliveryRow[]): DeliveryRow[] {
+  let lineCount = 0;
+  const lastIndex = deliveries.findIndex((delivery) => {
+    lineCount += delivery.lineCount;
+    return lineCount >= LINES_PER_BATCH;
+  });
+  return lastIndex === -1 ? deliveries : deliveries.slice(0, lastIndex + 1);
+}
+
 function startLineExport(
   context: CallerContext,
   query: DeliveryReportQuery,
@@ -56,7 +68,8 @@ function startLineExport(
   const limit = DELIVERIES_PER_BATCH;
   return startBatchedExport<LineRecord, DeliveryReportQuery['cursor']>(context, {
     async loadBatch(db, cursor) {
-      const deliveries = await findDeliveryPage(db, caller, { ...query, cursor, limit });
+      const page = await findDeliveryPage(db, caller, { ...query, cursor, limit });
+      const deliveries = limitBatchLines(page);
       const lines = await findLinesOfDeliveries(db, deliveries);
       const linesByDeliveryId = groupByKey(lines, (line) => line.deliveryId);
       const rows = deliveries.flatMap((deliveryRow) => {
@@ -64,7 +77,8 @@ function startLineExport(
         const deliveryLines = linesByDeliveryId.get(delivery.id) ?? [];
         return deliveryLines.map((line) => ({ delivery, line: serializeDeliveryLine(line) }));
       });
-      return { rows, nextCursor: deliveries[limit] };
+      const isLastBatch = page.length <= limit && deliveries.length === page.length;
+      return { rows, nextCursor: isLastBatch ? undefined : deliveries.at(-1) };
     },
     countRowsAfter: async (db, cursor) =>
       (await getDeliveryTotals(db, caller, { ...query, cursor })).lineCount,

@@ -5,9 +5,9 @@ import { CsvFile, type CsvColumn } from '../../http/csvFile.ts';
 import { buildPage } from '../../http/pagination.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import {
-  findMemberNames,
+  findMemberContacts,
   type FinanceStoreRow,
-  type MemberNameRow,
+  type MemberContactRow,
 } from '../finance/figureRepository.ts';
 import { loadFinanceScope, loadWages, type MemberStoreWages } from '../finance/figureService.ts';
 import { serializeWages } from '../finance/serializer.ts';
@@ -38,7 +38,7 @@ const COLUMNS: CsvColumn<PayrollRecord>[] = [
 ];
 
 function serializePayrollMember(
-  member: MemberNameRow,
+  member: MemberContactRow,
   wages: MemberStoreWages[],
   stores: FinanceStoreRow[],
 ): PayrollMember {
@@ -60,9 +60,9 @@ export async function getPayrollReport(
   const scope = await loadFinanceScope(db, query.store);
   const wages = await loadWages(db, scope, query);
   const wagesByMemberId = groupByKey(wages, ({ memberId }) => memberId);
-  const members = await findMemberNames(db);
-  const hasWages = ({ memberId }: MemberNameRow): boolean => wagesByMemberId.has(memberId);
-  const serializeMember = (member: MemberNameRow): PayrollMember =>
+  const members = await findMemberContacts(db);
+  const hasWages = ({ memberId }: MemberContactRow): boolean => wagesByMemberId.has(memberId);
+  const serializeMember = (member: MemberContactRow): PayrollMember =>
     serializePayrollMember(member, wagesByMemberId.get(member.memberId) ?? [], scope.stores);
 
   if (query.format === 'csv') {

@@ -18,30 +18,71 @@ function buildConfirmerCondition({ role, storeIds }: Caller): string | undefined
     : 'FALSE';
 }
 
+/** Returns disjoint conditions that together match the report's shifts, each with its own index. */
+function buildShiftPartitions(storeIds: string[], includesOwnShifts: boolean): string[] {
+  const alternatives = [
+    ...(storeIds.length > 0
+      ? ['store_id IN (:storeIds)', 'clock_out_store_id IN (:storeIds)']
+      : []),
+    ...(includesOwnShifts ? ['member_id = :callerId'] : []),
+  ];
+  return alternatives.map((alternative, index) =>
+    joinConditions([
+      alternative,
+      ...alternatives.slice(0, index).map((previous) => `(${previous}) IS NOT TRUE`),
+    ]),
+  );
+}
+
+/** The rollup leaves out open shifts and ignores confirmation, so the status index supplies both. */
+const ORGANISATION_DAY_SELECTS = [
+  `SELECT work_date, SUM(shift_count) AS shift_count, SUM(duration_minutes) AS duration_minutes,
+          0 AS open_count, 0 AS unconfirmed_count, 0 AS confirmable_count
+   FROM daily_store_totals
+   WHERE org_id = :orgId AND work_date BETWEEN :from AND :to AND shift_count > 0`,
+  `SELECT work_date, SUM(status = 'open'), 0, SUM(status = 'open'), SUM(status = 'closed'),
+          SUM(status = 'closed')
+   FROM shifts_by_status
+   WHERE org_id = :orgId AND work_date BETWEEN :from AND :to AND status IN ('open', 'closed')`,
+];
+
 /** Totals the shifts that `findShiftPage` returns for `query`, on this and all later pages. */
 export function findAttendanceDays(
   db: OrgDatabase,
   caller: Caller,
   query: AttendanceQuery,
 ): Promise<AttendanceDay[]> {
+  const { store, cursor } = query;
   const { condition, parameters } = buildShiftFilter(caller, query);
-  const storeCondition = query.store && '(store_id = :store OR clock_out_store_id = :store)';
   const confirmableCondition = joinConditions([
     "status = 'closed'",
-    query.store && 'store_id = :store',
+    store && 'store_id = :store',
     buildConfirmerCondition(caller),
   ]);
+  const buildDaySelect = (view: string, partition?: string): string =>
+    `SELECT work_date, COUNT(*) AS shift_count, SUM(duration_minutes) AS duration_minutes,
+            SUM(status = 'open') AS open_count, SUM(status = 'closed') AS unconfirmed_count,
+            SUM(${confirmableCondition}) AS confirmable_count
+     FROM ${view} shift
+     WHERE ${joinConditions([condition, partition])}`;
+
+  const storeIds = store ? [store] : caller.storeIds;
+  let daySelects = cursor ? [buildDaySelect('shifts_by_date')] : ORGANISATION_DAY_SELECTS;
+  if (store || caller.role !== 'owner') {
+    const partitions = buildShiftPartitions(storeIds, !store);
+    daySelects = partitions.map((partition) => buildDaySelect('shifts', partition));
+  }
+
   return db.queryRows(
-    `SELECT work_date AS workDate, COUNT(*) AS shiftCount,
+    `SELECT work_date AS workDate, CAST(SUM(shift_count) AS UNSIGNED) AS shiftCount,
             CAST(COALESCE(SUM(duration_minutes), 0) AS UNSIGNED) AS durationMinutes,
-            COUNT(*) - COUNT(duration_minutes) AS openCount,
-            COUNT(IF(status = 'closed', 1, NULL)) AS unconfirmedCount,
-            COUNT(IF(${confirmableCondition}, 1, NULL)) AS confirmableCount
-     FROM shifts_for_totals shift
-     WHERE ${joinConditions([condition, storeCondition])}
+            CAST(SUM(open_count) AS UNSIGNED) AS openCount,
+            CAST(SUM(unconfirmed_count) AS UNSIGNED) AS unconfirmedCount,
+            CAST(SUM(confirmable_count) AS UNSIGNED) AS confirmableCount
+     FROM (${daySelects.map((select) => `${select} GROUP BY work_date`).join(' UNION ALL ')}) days
      GROUP BY work_date
      ORDER BY work_date DESC`,
-    { ...parameters, store: query.store },
+    { ...parameters, store, storeIds },
   );
 }
 

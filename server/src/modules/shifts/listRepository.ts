@@ -1,6 +1,6 @@
-import { buildShiftSelect, type ShiftRow } from './repository.ts';
+import { buildShiftSelect, SHIFT_COLUMNS, type ShiftRow, type StoredShift } from './repository.ts';
 import type { ShiftQuery, WorkDay, WorkDayQuery } from './schemas.ts';
-import { joinConditions } from '../../db/conditions.ts';
+import { buildNumberedParameters, joinConditions, joinQueries } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
 import { STALE_SHIFT_AGE_MS } from '../../domain/shiftTimes.ts';
@@ -22,10 +22,11 @@ function buildVisibilityCondition({ role, storeIds }: Caller): string | undefine
     : 'shift.member_id = :callerId';
 }
 
-/** Selects the shifts whose ids any of `idQueries` returns. Each query can use its own index. */
+/** Selects the shifts whose ids any of `idQueries` returns. */
 function buildUnionSelect(idQueries: string[]): string {
-  const union = idQueries.map((idQuery) => `(${idQuery})`).join(' UNION ');
-  return buildShiftSelect(`(${union}) matches JOIN shifts shift ON shift.id = matches.id`);
+  return buildShiftSelect(
+    `(${joinQueries(idQueries)}) matches JOIN shifts shift ON shift.id = matches.id`,
+  );
 }
 
 /** Restricts the alias `shift` to the shifts that match `filter` and that `caller` may read. */
@@ -67,9 +68,7 @@ function buildIndexedAlternatives(
   const isManagerList = role === 'manager' && !store && !member;
   if (!store && !isManagerList) return { conditions: [undefined], parameters: {} };
 
-  const parameters = Object.fromEntries(
-    (store ? [store] : storeIds).map((storeId, index) => [`storeId${index}`, storeId]),
-  );
+  const parameters = buildNumberedParameters('storeId', store ? [store] : storeIds);
   const conditions = Object.keys(parameters).flatMap((name) => [
     `shift.store_id = :${name}`,
     `shift.clock_out_store_id = :${name}`,
@@ -84,13 +83,13 @@ function selectShiftView({ role }: Caller, query: ShiftQuery): string {
   return query.status ? 'shifts_by_status' : 'shifts_by_date';
 }
 
-/** Returns up to `limit + 1` of the shifts that `caller` may read, newest first. */
-export function findShiftPage(
-  db: OrgDatabase,
+/** Returns queries for `columns`, whose union starts with the page of `query`. */
+function buildPageQueries(
+  columns: string,
   caller: Caller,
   query: ShiftQuery,
   now: Date,
-): Promise<ShiftRow[]> {
+): { queries: string[]; parameters: object } {
   const { needsAttention, limit } = query;
   const { condition, parameters } = buildShiftFilter(caller, query);
   const conditions = [
@@ -99,21 +98,50 @@ export function findShiftPage(
   ];
   const alternatives = buildIndexedAlternatives(caller, query);
   const attentionConditions = needsAttention ? ATTENTION_CONDITIONS : [undefined];
-  const idQueries = alternatives.conditions.flatMap((alternative) =>
+  const queries = alternatives.conditions.flatMap((alternative) =>
     attentionConditions.map(
       (attentionCondition) =>
-        `SELECT shift.id FROM ${selectShiftView(caller, query)} shift
+        `SELECT ${columns} FROM ${selectShiftView(caller, query)} shift
          WHERE ${joinConditions([...conditions, alternative, attentionCondition])}
          ${NEWEST_FIRST} LIMIT :rowCount`,
     ),
   );
 
-  return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST} LIMIT :rowCount`, {
-    ...parameters,
-    ...alternatives.parameters,
-    staleBefore: new Date(now.getTime() - STALE_SHIFT_AGE_MS),
-    rowCount: limit + 1,
-  });
+  return {
+    queries,
+    parameters: {
+      ...parameters,
+      ...alternatives.parameters,
+      staleBefore: new Date(now.getTime() - STALE_SHIFT_AGE_MS),
+      rowCount: limit + 1,
+    },
+  };
+}
+
+/** Returns up to `limit + 1` of the shifts that `caller` may read, newest first. */
+export function findShiftPage(
+  db: OrgDatabase,
+  caller: Caller,
+  query: ShiftQuery,
+  now: Date,
+): Promise<ShiftRow[]> {
+  const { queries, parameters } = buildPageQueries('shift.id', caller, query, now);
+  return db.queryRows(`${buildUnionSelect(queries)} ${NEWEST_FIRST} LIMIT :rowCount`, parameters);
+}
+
+/** Returns the rows of `findShiftPage` without names, whose joins take most of a long page's time. */
+export function findStoredShiftPage(
+  db: OrgDatabase,
+  caller: Caller,
+  query: ShiftQuery,
+  now: Date,
+): Promise<StoredShift[]> {
+  const { queries, parameters } = buildPageQueries(SHIFT_COLUMNS, caller, query, now);
+  const unionOrder = 'ORDER BY workDate DESC, clockIn DESC, id DESC LIMIT :rowCount';
+  return db.queryRows(
+    `${joinQueries(queries)} ${queries.length > 1 ? unionOrder : ''}`,
+    parameters,
+  );
 }
 
 /** Returns the store's shifts that are open, or that ended there or elsewhere since `dayStart`. */

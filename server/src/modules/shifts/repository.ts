@@ -1,4 +1,5 @@
 import type { Shift } from './schemas.ts';
+import { updateShiftTotals } from './totalsRepository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
@@ -22,8 +23,11 @@ export interface ShiftFields {
   confirmedAt: Date | null;
 }
 
-export interface ShiftRow extends ShiftFields {
+export interface StoredShift extends ShiftFields {
   id: string;
+}
+
+export interface ShiftRow extends StoredShift {
   memberName: string;
   storeName: string;
   /** The zone of the clock-in store. */
@@ -47,6 +51,15 @@ export type NewShift = Omit<ShiftFields, keyof typeof NEW_SHIFT_DEFAULTS> & Part
 
 export type ShiftChanges = Partial<Omit<ShiftFields, 'memberId' | 'source'>>;
 
+/** The columns of StoredShift, for a query that defines the alias `shift`. */
+export const SHIFT_COLUMNS = `
+  shift.id, shift.member_id AS memberId, shift.store_id AS storeId,
+  shift.clock_out_store_id AS clockOutStoreId, shift.clock_in AS clockIn,
+  shift.clock_out AS clockOut, shift.work_date AS workDate,
+  shift.duration_minutes AS durationMinutes, shift.hourly_rate AS hourlyRate, shift.source,
+  shift.status, shift.own_station AS ownStation, shift.closed_stale AS closedStale,
+  shift.edited, shift.confirmed_by AS confirmedBy, shift.confirmed_at AS confirmedAt`;
+
 /**
  * Selects ShiftRow from `shiftSource`, a table expression that defines the alias `shift`.
  * STRAIGHT_JOIN keeps the optimizer from starting at the smaller tables and sorting all shifts.
@@ -54,12 +67,7 @@ export type ShiftChanges = Partial<Omit<ShiftFields, 'memberId' | 'source'>>;
 export function buildShiftSelect(shiftSource = 'shifts shift'): string {
   return `
     SELECT STRAIGHT_JOIN
-      shift.id, shift.member_id AS memberId, shift.store_id AS storeId,
-      shift.clock_out_store_id AS clockOutStoreId, shift.clock_in AS clockIn,
-      shift.clock_out AS clockOut, shift.work_date AS workDate,
-      shift.duration_minutes AS durationMinutes, shift.hourly_rate AS hourlyRate, shift.source,
-      shift.status, shift.own_station AS ownStation, shift.closed_stale AS closedStale,
-      shift.edited, shift.confirmed_by AS confirmedBy, shift.confirmed_at AS confirmedAt,
+      ${SHIFT_COLUMNS},
       members.display_name AS memberName, store.name AS storeName, store.timezone,
       clock_out_store.name AS clockOutStoreName, confirmer.display_name AS confirmedByName
     FROM ${shiftSource}
@@ -108,24 +116,24 @@ export async function findNextShift(
   return nextShift?.id === excludedId ? undefined : nextShift;
 }
 
-/** Returns the latest of `instant` and the times of the member's shifts. */
-export async function getLatestShiftTime(
+/** Returns the member's shifts that are open or end after `instant`. */
+export function findShiftsEndingAfter(
   db: OrgDatabase,
   memberId: string,
   instant: Date,
-): Promise<Date> {
-  const rows = await db.queryRows<{ shiftTime: Date }>(
-    `SELECT COALESCE(clock_out, clock_in) AS shiftTime FROM shifts
+): Promise<StoredShift[]> {
+  return db.queryRows(
+    `SELECT ${SHIFT_COLUMNS} FROM shifts shift
      WHERE org_id = :orgId AND member_id = :memberId AND status <> 'void'
        AND (clock_out IS NULL OR clock_out > :instant)`,
     { memberId, instant },
   );
-  return new Date(Math.max(instant.getTime(), ...rows.map(({ shiftTime }) => shiftTime.getTime())));
 }
 
 /** Requires the member lock. */
 export async function insertShift(db: OrgDatabase, shift: NewShift): Promise<ShiftRow> {
   const id = generateId();
+  const fields = { ...NEW_SHIFT_DEFAULTS, ...shift };
   await db.executeWrite(
     `INSERT INTO shifts (
        org_id, id, member_id, store_id, clock_out_store_id, clock_in, clock_out, work_date,
@@ -136,17 +144,19 @@ export async function insertShift(db: OrgDatabase, shift: NewShift): Promise<Shi
        :durationMinutes, :hourlyRate, :source, :status, :ownStation, :closedStale, :edited,
        :confirmedBy, :confirmedAt
      )`,
-    { ...NEW_SHIFT_DEFAULTS, ...shift, id },
+    { ...fields, id },
   );
+  await updateShiftTotals(db, { before: [], after: [fields] });
   return getShift(db, id);
 }
 
 /** Requires the member lock, and a `shift` that was read after the lock was taken. */
 export async function updateShift(
   db: OrgDatabase,
-  shift: ShiftRow,
+  shift: StoredShift,
   changes: ShiftChanges,
 ): Promise<ShiftRow> {
+  const fields = { ...shift, ...changes };
   await db.executeWrite(
     `UPDATE shifts
      SET store_id = :storeId, clock_out_store_id = :clockOutStoreId, clock_in = :clockIn,
@@ -155,7 +165,8 @@ export async function updateShift(
          closed_stale = :closedStale, edited = :edited, confirmed_by = :confirmedBy,
          confirmed_at = :confirmedAt
      WHERE org_id = :orgId AND id = :id`,
-    { ...shift, ...changes },
+    fields,
   );
+  await updateShiftTotals(db, { before: [shift], after: [fields] });
   return getShift(db, shift.id);
 }
