@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { Avatar } from '@/components/icons/Avatar';
 import { Icon } from '@/components/icons/Icon';
-import { IconTile } from '@/components/icons/IconTile';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -42,7 +41,9 @@ export function LastScanCard({ scan, variant = 'compact' }: LastScanCardProps): 
       {scan ? (
         <Avatar name={scan.memberName} variant={sizes.leading} />
       ) : (
-        <IconTile icon="qrcode-scan" tone="neutral" />
+        <View style={styles.placeholder}>
+          <Icon name="qrcode-scan" size={40} color="textMuted" />
+        </View>
       )}
       <View style={styles.text}>
         <AppText variant={sizes.title} numberOfLines={1}>
@@ -60,6 +61,13 @@ export function LastScanCard({ scan, variant = 'compact' }: LastScanCardProps): 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   compact: { paddingVertical: SPACING.md },
-  large: { flex: 1, gap: SPACING.lg, borderRadius: RADIUS.gradientCard },
+  large: {
+    flex: 1,
+    minHeight: 90,
+    paddingVertical: SPACING.sm,
+    gap: SPACING.lg,
+    borderRadius: RADIUS.gradientCard,
+  },
+  placeholder: { padding: 14 },
   text: { flex: 1 },
 });

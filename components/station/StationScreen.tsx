@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { MIN_TABLET_SIZE, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import type { RotatingCode } from '@/hooks/clock/useRotatingCode';
 import { useScreenWakeLock } from '@/hooks/useScreenWakeLock';
 
@@ -11,6 +11,8 @@ import { TabletStationLayout } from './TabletStationLayout';
 
 /** On a shorter phone, the last scan replaces the countdown. */
 const MIN_TALL_PHONE_HEIGHT = 680;
+/** Fits the countdown beside the last scan. */
+const MIN_TABLET_LAYOUT_WIDTH = 700;
 
 interface StationScreenProps {
   code: RotatingCode;
@@ -23,7 +25,7 @@ interface StationScreenProps {
 /** Shows the time, the code, its countdown and the last scan, and keeps the display on. */
 export function StationScreen({ code, header, action }: StationScreenProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const isTablet = width >= MIN_TABLET_SIZE;
+  const isTablet = width >= MIN_TABLET_LAYOUT_WIDTH;
   useScreenWakeLock();
 
   return (

@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/cards/Card';
-import { GradientCard } from '@/components/cards/GradientCard';
 import { AppText } from '@/components/text/AppText';
+import { GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { RotatingCode } from '@/hooks/clock/useRotatingCode';
 import { formatDate, formatTime } from '@/utils/dateFormat';
@@ -19,24 +20,7 @@ interface TabletStationLayoutProps {
   isLandscape: boolean;
 }
 
-function ClockCard({ serverTime }: { serverTime: string }): ReactNode {
-  const textProps = { color: 'onGradient', align: 'center' } as const;
-  return (
-    <GradientCard gradient="brand">
-      <View style={styles.clock}>
-        <AppText {...textProps} variant="figure">
-          {formatDate(serverTime, 'full')}
-        </AppText>
-        <AppText {...textProps} variant="clock" numberOfLines={1} adjustsFontSizeToFit>
-          {formatTime(serverTime)}
-        </AppText>
-        <AppText {...textProps} variant="figure">
-          {t('station.instruction')}
-        </AppText>
-      </View>
-    </GradientCard>
-  );
-}
+const CLOCK_TEXT_PROPS = { color: 'onGradient', align: 'center' } as const;
 
 /** Large enough to read from across a room. */
 export function TabletStationLayout({
@@ -46,13 +30,29 @@ export function TabletStationLayout({
 }: TabletStationLayoutProps): ReactNode {
   if (code.status !== 'current') return <CodeCard code={code} />;
 
-  const clock = <ClockCard serverTime={code.station.serverTime} />;
+  const { serverTime, lastScan } = code.station;
+  const clock = (
+    <LinearGradient
+      colors={GRADIENTS.brand}
+      style={[styles.clock, isLandscape ? styles.landscapeClock : styles.portraitClock]}
+    >
+      <AppText {...CLOCK_TEXT_PROPS} variant="figure">
+        {formatDate(serverTime, 'full')}
+      </AppText>
+      <AppText {...CLOCK_TEXT_PROPS} variant="clock" numberOfLines={1} adjustsFontSizeToFit>
+        {formatTime(serverTime)}
+      </AppText>
+      <AppText {...CLOCK_TEXT_PROPS} variant="figure">
+        {t('station.instruction')}
+      </AppText>
+    </LinearGradient>
+  );
   const statusCards = (
     <>
       <Card style={styles.countdown}>
         <CountdownRing refreshAtMs={code.refreshAtMs} />
       </Card>
-      <LastScanCard scan={code.station.lastScan} variant="large" />
+      <LastScanCard scan={lastScan} variant="large" />
     </>
   );
 
@@ -78,8 +78,17 @@ export function TabletStationLayout({
 }
 
 const styles = StyleSheet.create({
-  clock: { paddingVertical: SPACING.sm },
-  countdown: { flex: 1, justifyContent: 'center', borderRadius: RADIUS.gradientCard },
+  clock: { justifyContent: 'center', paddingHorizontal: SPACING.lg, borderRadius: RADIUS.sheet },
+  portraitClock: { paddingVertical: SPACING.xl },
+  landscapeClock: { flex: 3 },
+  countdown: {
+    flex: 1,
+    minHeight: 90,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.gradientCard,
+  },
   landscape: { flex: 1, justifyContent: 'center' },
   // Two squares and the gap between them.
   columns: {
@@ -91,5 +100,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
   },
   column: { flex: 1, gap: SPACING.md },
-  statusRow: { flexDirection: 'row', gap: SPACING.lg },
+  statusRow: { minHeight: 106, flexDirection: 'row', gap: SPACING.lg },
 });

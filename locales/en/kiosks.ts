@@ -21,7 +21,7 @@ export const kiosks = {
   setUp: 'Use this device as a kiosk',
   nameTitle: 'Name this kiosk',
   name: 'Kiosk name',
-  namePlaceholder: 'Such as Staff room tablet',
+  namePlaceholder: 'For example, Staff room tablet',
   nameRequired: 'Enter a name, so you can tell your kiosks apart.',
   signOutWarning:
     "You'll be signed out on this device. It will show only the code for %{storeName}.",
