@@ -54,5 +54,5 @@ test('Owner Home shows a clock-in live', async ({ openApp, business }) => {
   const { token } = (await manager.get(`/clock-sessions/${store.id}/token`)).body;
   await employee.post('/clock/scan', { token });
 
-  await expect(getFigure(page, /^High Street 1 in now Maya/)).toBeVisible({ timeout: 3000 });
+  await expect(getFigure(page, /^High Street 1 in now · Maya/)).toBeVisible({ timeout: 3000 });
 });

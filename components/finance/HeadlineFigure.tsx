@@ -49,6 +49,12 @@ export function HeadlineFigure({
 }
 
 const styles = StyleSheet.create({
-  figure: { flexShrink: 1, padding: SPACING.xs, margin: -SPACING.xs, borderRadius: RADIUS.tile },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    padding: SPACING.xs,
+    margin: -SPACING.xs,
+    borderRadius: RADIUS.tile,
+  },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
