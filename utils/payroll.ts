@@ -2,7 +2,7 @@ import type { PayPeriodChecklist } from '@/types/api';
 import type { DateRange } from '@/types/dates';
 
 import { sumValues } from './collections';
-import { addDaysToDate, countDaysBetween } from './wallClock';
+import { countDaysBetween } from './wallClock';
 
 export type PayrollStatus = 'closed' | 'partlyClosed' | 'inProgress' | 'unresolved' | 'ready';
 

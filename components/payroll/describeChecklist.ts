@@ -24,18 +24,23 @@ function describeRecord(record: Shift | CorrectionRequest): string {
   );
 }
 
-/** Lists the items that prevent closing before those that only warn. */
+function describeShift(shift: Shift): ChecklistItem {
+  return {
+    id: shift.id,
+    icon: shift.needsAttention ? 'clock-alert-outline' : 'clock-outline',
+    tone: shift.needsAttention ? 'warning' : 'info',
+    title: t(shift.clockOut ? 'payroll.checklist.attentionShift' : 'payroll.checklist.openShift'),
+    subtitle: describeRecord(shift),
+    href: `/shifts/${shift.id}`,
+  };
+}
+
+/** Ordinary open shifts come last, because they end without the owner. */
 export function describeChecklist(checklist: PayPeriodChecklist): ChecklistItem[] {
   const { openShifts, attentionShifts, pendingRequests, zeroRateMembers } = checklist;
   return [
-    ...[...openShifts, ...attentionShifts].map<ChecklistItem>((shift) => ({
-      id: shift.id,
-      icon: shift.needsAttention ? 'clock-alert-outline' : 'clock-outline',
-      tone: shift.needsAttention ? 'warning' : 'info',
-      title: t(shift.clockOut ? 'payroll.checklist.attentionShift' : 'payroll.checklist.openShift'),
-      subtitle: describeRecord(shift),
-      href: `/shifts/${shift.id}`,
-    })),
+    ...openShifts.filter((shift) => shift.needsAttention).map(describeShift),
+    ...attentionShifts.map(describeShift),
     ...pendingRequests.map<ChecklistItem>((request) => ({
       id: request.id,
       icon: 'clock-edit-outline',
@@ -58,5 +63,6 @@ export function describeChecklist(checklist: PayPeriodChecklist): ChecklistItem[
       ),
       href: `/team/${member.memberId}`,
     })),
+    ...openShifts.filter((shift) => !shift.needsAttention).map(describeShift),
   ];
 }

@@ -41,20 +41,21 @@ export function useReportExport(request: ExportRequest): ReportExport {
     );
   }
 
-  const exportReport = useEffectEvent(async (signal: AbortSignal) => {
+  const exportReport = useEffectEvent((signal: AbortSignal) => {
     const onProgress = (byteCount: number): void =>
       setState((current) =>
         current.status === 'downloading' ? { ...current, byteCount } : current,
       );
-    const { file, failure } = await dispatch(downloadReport(request, { signal, onProgress }));
-    if (signal.aborted) return;
-    if (file) shareFile(file);
-    else setState({ status: 'failed', failureMessage: describeFailure(failure) });
+    void dispatch(downloadReport(request, { signal, onProgress })).then(({ file, failure }) => {
+      if (signal.aborted) return;
+      if (file) shareFile(file);
+      else setState({ status: 'failed', failureMessage: describeFailure(failure) });
+    });
   });
 
   useEffect(() => {
     const controller = new AbortController();
-    void exportReport(controller.signal);
+    exportReport(controller.signal);
     return () => controller.abort();
   }, [retryCount]);
 

@@ -7,6 +7,7 @@ export const payroll = {
   people: 'People',
   byPerson: 'By person',
   byStore: 'By store',
+  timeAtRate: '%{duration} at %{rate}/h',
   storeCount: { one: '1 store', other: '%{count} stores' },
   seeShifts: 'See shifts',
   exportPayroll: 'Export payroll',

@@ -23,7 +23,7 @@ describe('Payroll', () => {
 
     const row = await screen.findByRole('button', { name: /Maya Reyes/ });
 
-    expect(row).toHaveTextContent(/7h 30m at £12\.50 an hour£93\.75/);
+    expect(row).toHaveTextContent(/7h 30m at £12\.50\/h£93\.75/);
   });
 
   test('falls back to last week when the link has an invalid date', async () => {
@@ -115,10 +115,10 @@ describe('describeChecklist', () => {
     });
 
     expect(items.map(({ href }) => href)).toEqual([
-      '/shifts/open',
       '/shifts/long',
       '/corrections/request',
       '/team/member',
+      '/shifts/open',
     ]);
   });
 });
