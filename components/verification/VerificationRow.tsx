@@ -73,7 +73,7 @@ export const VerificationRow = memo(function VerificationRow({
   const difference = isCounted && describeDifference(qtySent, qtyReceived);
 
   return (
-    <View style={isHighlighted && { backgroundColor: colors.primaryContainer }}>
+    <View style={isHighlighted && { backgroundColor: colors.infoContainer }}>
       <View style={styles.row}>
         {hasDiscrepancy(line) ? (
           <View style={styles.indicator}>
