@@ -51,8 +51,12 @@ test('Acceptance check 8: Isolation', async ({ openApp, server, business }) => {
   expect((await business.owner.get(`/deliveries/${delivery.id}`)).status).toBe(200);
 });
 
-test('a scan scrolls to its line in a delivery of 1,000 lines', async ({ openApp, business }) => {
-  const products = Array.from({ length: 1000 }, (_, index) => ({ barcode: `SKU-${index}` }));
+test('a scan jumps to its line in a delivery of 1,000 lines', async ({ openApp, business }) => {
+  const products = Array.from({ length: 1000 }, (_, index) => ({
+    barcode: `SKU-${index}`,
+    // Names that wrap make the row heights differ from the list's estimate.
+    productName: index % 3 === 1 ? 'Organic wholegrain stoneground spelt flour 1.5 kg' : null,
+  }));
   const delivery = await createDelivery(business, products);
   const page = await openApp(business.manager, { path: `/deliveries/${delivery.id}/verify` });
   await pressButton(page, 'Scan an item');

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
@@ -20,10 +20,6 @@ export interface ListGroup<Item> {
   /** A group without items is hidden. */
   items: Item[];
   outlineColor?: ColorName;
-}
-
-export interface GroupedListHandle {
-  scrollToItem: (itemId: string) => void;
 }
 
 type ListCell<Item> =
@@ -48,7 +44,6 @@ interface GroupedListProps<Item> {
   footer?: ReactNode;
   emptyState: ReactNode;
   skeleton?: ReactNode;
-  ref?: Ref<GroupedListHandle>;
 }
 
 function buildCells<Item extends { id: string }>({
@@ -77,20 +72,11 @@ export function GroupedList<Item extends { id: string }>({
   footer,
   emptyState,
   skeleton,
-  ref,
 }: GroupedListProps<Item>): ReactNode {
   const colors = useColors();
   const refreshProps = usePullToRefresh(query?.refetch);
   const refreshControl = query && <RefreshControl {...refreshProps} />;
   const cells = groups.flatMap(buildCells);
-  const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
-
-  useImperativeHandle(ref, () => ({
-    scrollToItem: (itemId) => {
-      const index = cells.findIndex((cell) => cell.type === 'item' && cell.item.id === itemId);
-      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    },
-  }));
 
   function loadNextPage(): void {
     if (query?.hasNextPage && !query.isFetching) query.fetchNextPage?.();
@@ -138,7 +124,6 @@ export function GroupedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      ref={listRef}
       data={cells}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}

@@ -1,15 +1,11 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { BarcodeCameraCard } from '@/components/barcodes/BarcodeCameraCard';
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/inputs/SearchField';
 import { Screen } from '@/components/layout/Screen';
-import {
-  GroupedList,
-  type GroupedListHandle,
-  type ListGroup,
-} from '@/components/lists/GroupedList';
+import { GroupedList, type ListGroup } from '@/components/lists/GroupedList';
 import { AppText } from '@/components/text/AppText';
 import { useLineFinder } from '@/hooks/deliveries/useLineFinder';
 import { useVerification } from '@/hooks/deliveries/useVerification';
@@ -46,8 +42,8 @@ interface VerificationEditorProps {
   onConfirmed: (delivery: Delivery) => void;
 }
 
-/** Gives each differing line an outlined card. With one key for all groups, a row keeps its own. */
-function groupLines(lines: VerificationLine[]): ListGroup<VerificationLine>[] {
+/** Gives each differing line an outlined card. The groups share a key, so row keys are stable. */
+function groupLines(lines: VerificationLine[], title?: string): ListGroup<VerificationLine>[] {
   const groups: ListGroup<VerificationLine>[] = [];
   for (const line of lines) {
     const lastGroup = groups.at(-1);
@@ -55,14 +51,14 @@ function groupLines(lines: VerificationLine[]): ListGroup<VerificationLine>[] {
     else if (lastGroup && !lastGroup.outlineColor) lastGroup.items.push(line);
     else groups.push({ key: 'lines', items: [line] });
   }
+  if (title && groups[0]) groups[0].header = { title };
   return groups;
 }
 
 export function VerificationEditor({ delivery, onConfirmed }: VerificationEditorProps): ReactNode {
   const verification = useVerification(delivery);
   const { lines } = verification;
-  const listRef = useRef<GroupedListHandle>(null);
-  const finder = useLineFinder(lines, (lineId) => listRef.current?.scrollToItem(lineId));
+  const finder = useLineFinder(lines);
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = (): void => setSheet(undefined);
   const editLine = useCallback(
@@ -122,9 +118,12 @@ export function VerificationEditor({ delivery, onConfirmed }: VerificationEditor
       }
     >
       <GroupedList
-        ref={listRef}
+        key={finder.listKey}
         header={finder.mode === 'camera' && progressCard}
-        groups={groupLines(finder.visibleLines)}
+        groups={[
+          ...groupLines(finder.leadingLines),
+          ...groupLines(finder.earlierLines, t('deliveries.verify.earlierLines')),
+        ]}
         renderItem={(line) => (
           <VerificationRow
             {...line}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { searchLines, type VerificationLine } from '@/utils/verification';
 
@@ -10,26 +10,28 @@ export interface LineFinder {
   toggleMode: (mode: FinderMode) => void;
   searchText: string;
   setSearchText: (text: string) => void;
-  visibleLines: VerificationLine[];
   highlightedLineId: string | undefined;
   showLine: (lineId: string) => void;
+  /** The matching lines from the highlighted one onwards. */
+  leadingLines: VerificationLine[];
+  /** The matching lines before the highlighted one. */
+  earlierLines: VerificationLine[];
+  /** Changes whenever the list must return to its top. */
+  listKey: string;
 }
 
-/** The ways in which the verifier gets to one of `lines`: by scanning, searching or jumping. */
-export function useLineFinder(
-  lines: VerificationLine[],
-  scrollToLine: (lineId: string) => void,
-): LineFinder {
+/**
+ * Finds one of `lines` by a search or a jump. A jump starts the list at its line, because a virtual
+ * list only estimates the offset of a distant row, and scrolling to it misses.
+ */
+export function useLineFinder(lines: VerificationLine[]): LineFinder {
   const [mode, setMode] = useState<FinderMode>();
   const [searchText, setSearchText] = useState('');
-  // An object, so that a second jump to the same line scrolls again.
-  const [highlight, setHighlight] = useState<{ lineId: string }>();
-
-  // A line that is new, or that the search hid, is in the list only after the next render.
-  const handleHighlight = useEffectEvent(scrollToLine);
-  useEffect(() => {
-    if (highlight) handleHighlight(highlight.lineId);
-  }, [highlight]);
+  const [highlightedLineId, setHighlightedLineId] = useState<string>();
+  const [jumpCount, setJumpCount] = useState(0);
+  const matchingLines = searchLines(lines, searchText);
+  const highlightedIndex = matchingLines.findIndex(({ id }) => id === highlightedLineId);
+  const startIndex = Math.max(0, highlightedIndex);
 
   return {
     mode,
@@ -39,11 +41,14 @@ export function useLineFinder(
     },
     searchText,
     setSearchText,
-    visibleLines: searchLines(lines, searchText),
-    highlightedLineId: highlight?.lineId,
+    highlightedLineId,
     showLine: (lineId) => {
       setSearchText('');
-      setHighlight({ lineId });
+      setHighlightedLineId(lineId);
+      setJumpCount((count) => count + 1);
     },
+    leadingLines: matchingLines.slice(startIndex),
+    earlierLines: matchingLines.slice(0, startIndex),
+    listKey: `${jumpCount}/${searchText}`,
   };
 }

@@ -73,6 +73,7 @@ export const deliveries = {
     restAsSent: 'Rest as sent',
     undo: 'Undo',
     uncountedCount: '%{lineCount} to count',
+    earlierLines: 'Earlier lines',
     arrivedAsSent: '%{product} arrived as sent',
     receivedProduct: '%{product} received',
     received: 'Received quantity',
