@@ -10,7 +10,7 @@ import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Section } from '../lists/Section';
 
-const COLLAPSED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 3;
 
 const APPEARANCE_BY_TYPE: Record<AttentionItem['type'], Required<StatusAppearance>> = {
   staleShift: { icon: 'clock-alert-outline', tone: 'warning' },

@@ -13,7 +13,7 @@ import {
 } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { getShiftMinutes } from '@/utils/shifts';
-import { joinDetails } from '@/utils/text';
+import { getFirstName, joinDetails } from '@/utils/text';
 
 const MAX_NAMED_STORE_COUNT = 3;
 
@@ -44,7 +44,7 @@ function describeCorrectionRequest(request: CorrectionRequest, today: string): A
     request.kind === 'missed_shift' ? 'home.missedShiftRequest' : 'home.correctionRequest';
   return {
     type: 'correctionRequest',
-    title: t(titleKey, { name: request.memberName }),
+    title: t(titleKey, { name: getFirstName(request.memberName) }),
     subtitle: joinDetails(request.storeName, formatDayHeading(request.workDate, today)),
     href: `/corrections/${request.id}`,
   };

@@ -59,7 +59,7 @@ describe('Owner Home', () => {
     );
     renderRoute('/', backend.owner);
 
-    await pressButton(/Maya Reyes asked for a correction/);
+    await pressButton(/Maya asked for a correction/);
 
     expect(await screen.findByText(/My phone was flat/)).toBeVisible();
   });
