@@ -35,6 +35,12 @@ export function AttendanceSummaryCard({
   const ownShifts = shifts.filter((shift) => shift.storeId === storeId && shift.workDate === today);
   const totalMinutes = sumValues(ownShifts, (shift) => getShiftMinutes(shift, nowMs));
 
+  function openDeliveries(): void {
+    // From a screen above the tabs, `navigate` alone would push a second tab navigator.
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(`/deliveries?store=${storeId}&status=submitted`);
+  }
+
   return (
     <GradientCard
       gradient="brand"
@@ -44,7 +50,7 @@ export function AttendanceSummaryCard({
         {
           label: t('shifts.toVerify'),
           value: pendingCounts ? t('shifts.deliveryCount', { count: deliveryCount }) : '–',
-          onPress: () => router.navigate(`/deliveries?store=${storeId}&status=submitted`),
+          onPress: openDeliveries,
         },
       ]}
     >
