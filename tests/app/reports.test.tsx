@@ -49,7 +49,6 @@ describe('Reports', () => {
   });
 
   test('confirms a day for the selected store only', async () => {
-    backend.handlers.confirmDay = () => ({ confirmedCount: 1 });
     addClosedShift('2026-11-05');
     renderRoute('/reports', backend.manager);
     await selectStore(/High Street/);

@@ -1,5 +1,4 @@
 import { groupByKey, sumField } from '../../../server/src/domain/collections.ts';
-import { canConfirmShift } from '../../../server/src/domain/shiftConfirmation.ts';
 import { CsvFile, csvOptionsSchema } from '../../../server/src/http/csvFile.ts';
 import { parseInput } from '../../../server/src/http/problem.ts';
 import {
@@ -43,8 +42,7 @@ export const reportHandlers: FakeHandlers = {
     }
 
     const isConfirmable = (shift: Shift): boolean =>
-      shift.storeId === (query.store ?? shift.storeId) &&
-      canConfirmShift(request.getCaller(), { ...shift, closedStale: shift.needsAttention });
+      shift.storeId === (query.store ?? shift.storeId) && shift.canConfirm;
     const sumShifts = (shifts: Shift[]): AttendanceReport['totals'] => ({
       durationMinutes: shifts.reduce((sum, shift) => sum + (shift.durationMinutes ?? 0), 0),
       shiftCount: shifts.length,

@@ -7,6 +7,7 @@ import { idParamsSchema } from '../../../server/src/http/fieldSchemas.ts';
 import { buildPage, type Page } from '../../../server/src/http/pagination.ts';
 import { parseInput } from '../../../server/src/http/problem.ts';
 import {
+  dayConfirmationBodySchema,
   shiftQuerySchema,
   workDayQuerySchema,
   type Attendance,
@@ -104,6 +105,14 @@ export const shiftHandlers: FakeHandlers = {
   getAttendance,
 
   confirmAttendance: (request) => confirmShifts(request, getAttendance(request).shifts),
+
+  confirmDay(request): ConfirmationResult {
+    const { date, storeId } = parseInput(dayConfirmationBodySchema, request.body);
+    const shifts = filterShifts(request, { from: date, to: date }).filter(
+      (shift) => !storeId || shift.storeId === storeId,
+    );
+    return confirmShifts(request, shifts);
+  },
 
   confirmShift(request): Shift {
     const shift = getRequestedShift(request);
