@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createClockToken } from '@/server/src/domain/clockToken';
 
+import { setAppState } from '../support/appState';
 import { backend, device, pressButton, renderRoute } from '../support/appTest';
 
 function getCurrentToken(store = backend.store) {
@@ -39,5 +40,149 @@ describe('Scanner', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Clocked in')).toBeVisible();
+  });
+
+  test('repeats the scanId when a scan that got no reply is scanned again', async () => {
+    renderRoute('/scan', backend.employee);
+    backend.faults.set('submitScan', { errorCode: 'SERVICE_UNAVAILABLE' });
+    await device.scanCode(getCurrentToken());
+    await pressButton('Scan again');
+    backend.faults.clear();
+
+    await device.scanCode(getCurrentToken());
+
+    await screen.findByText('Clocked in');
+    const [firstScan, secondScan] = backend.getExchanges('submitScan');
+    expect(secondScan.body.scanId).toEqual(expect.any(String));
+    expect(secondScan.body.scanId).toBe(firstScan.body.scanId);
+  });
+
+  test('sends nothing while offline', async () => {
+    renderRoute('/scan', backend.employee);
+    await screen.findByTestId('camera');
+    device.setOnline(false);
+
+    await device.scanCode(getCurrentToken());
+
+    expect(await screen.findByText("Your scan wasn't recorded")).toBeVisible();
+    expect(backend.getExchanges('submitScan')).toEqual([]);
+  });
+
+  test('names both stores after a clock-out elsewhere', async () => {
+    backend.addShift({ clockIn: '2026-11-06T09:02:00Z' });
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode(getCurrentToken(backend.otherStore));
+
+    expect(
+      await screen.findByText('High Street → Riverside · 12:43\nYou worked 3h 41m, since 09:02.'),
+    ).toBeVisible();
+  });
+
+  test("says clocked out, and since when, for the previous day's open shift", async () => {
+    backend.addShift({ clockIn: '2026-11-02T09:00:00Z' });
+    backend.timeSource.setTime('2026-11-03T08:55:00Z');
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode(getCurrentToken());
+
+    expect(await screen.findByText('Clocked out')).toBeVisible();
+    expect(screen.getByText(/You worked 23h 55m, since Mon 09:00/)).toBeVisible();
+    expect(screen.getByText(/more than 16 hours/)).toBeVisible();
+  });
+
+  test('refuses a code that is 30 s old', async () => {
+    const token = getCurrentToken();
+    backend.timeSource.advanceClock(30_000);
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode(token);
+
+    expect(await screen.findByText('Code expired, scan again')).toBeVisible();
+    expect(device.adapters.playHaptic.mock.calls).toEqual([['error']]);
+  });
+
+  test.each([
+    ['5012345678900', "That isn't a clock-in code"],
+    [
+      'awning:store:STORE0',
+      "This is the store's label. Scan the live code on the manager's screen.",
+    ],
+    ['0199c0de-0000-7000-8000-000000000000.1.hmac', 'Not your organisation'],
+  ])('refuses %s with "%s"', async (text, expectedMessage) => {
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode(text);
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+  });
+
+  test.each([
+    ['Already clocked in at 09:02', 'DOUBLE_SCAN', 'clock_in'],
+    ['Already clocked out at 09:02', 'DOUBLE_SCAN', 'clock_out'],
+    ['This store is archived', 'STORE_ARCHIVED', undefined],
+  ])('shows "%s" for %s', async (expectedTitle, errorCode, action) => {
+    const details = { action, scannedAt: '2026-11-06T09:02:00+00:00' };
+    backend.faults.set('submitScan', { errorCode, details });
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode(getCurrentToken());
+
+    expect(await screen.findByText(expectedTitle)).toBeVisible();
+  });
+});
+
+describe('Camera access', () => {
+  function openScanner(permission) {
+    device.adapters.getCameraPermission.mockReturnValue(permission);
+    renderRoute('/scan', backend.employee);
+  }
+
+  test('starts the camera once the permission is granted', async () => {
+    openScanner('undetermined');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByTestId('camera')).toBeVisible();
+  });
+
+  test('offers the settings once the permission is refused', async () => {
+    device.adapters.requestCameraPermission.mockResolvedValue('denied');
+    openScanner('undetermined');
+    await pressButton('Continue');
+    await screen.findByText('No camera permission');
+
+    await pressButton('Open settings');
+
+    expect(device.adapters.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('starts the camera on returning from the settings with the permission', async () => {
+    openScanner('denied');
+    await screen.findByText('No camera permission');
+    device.adapters.getCameraPermission.mockReturnValue('granted');
+
+    await setAppState('active');
+
+    expect(await screen.findByTestId('camera')).toBeVisible();
+  });
+
+  test('restarts a camera that failed', async () => {
+    openScanner('granted');
+    fireEvent(await screen.findByTestId('camera'), 'error', new Error('The camera is in use'));
+    await screen.findByText("The camera didn't start");
+
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('camera')).toBeVisible();
+  });
+
+  test('stops the camera in the background', async () => {
+    openScanner('granted');
+    await screen.findByTestId('camera');
+
+    await setAppState('background');
+
+    expect(screen.queryByTestId('camera')).toBeNull();
   });
 });
