@@ -6,7 +6,7 @@ export const FONTS = {
 
 /** `maxScale` limits the system's font scaling: text that is large already grows less. */
 export const TEXT_VARIANTS = {
-  clock: { fontFamily: FONTS.bold, fontSize: 96, lineHeight: 112, maxScale: 1 },
+  clock: { fontFamily: FONTS.bold, fontSize: 88, lineHeight: 96, maxScale: 1 },
   display: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, maxScale: 1.2 },
   title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, maxScale: 1.4 },
   headline: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30, maxScale: 1.5 },
