@@ -34,7 +34,7 @@ CREATE TABLE base_deliveries (
   -- Each list index ends with the other filter columns, so that a page's ids come from it alone.
   KEY deliveries_by_date
     (org_id, delivery_date, number, store_id, created_by, status, line_count, discrepancy_count),
-  KEY deliveries_by_store (org_id, store_id, delivery_date, number, created_by, status),
+  KEY deliveries_by_store (org_id, store_id, delivery_date, number, created_by, status, line_count),
   KEY deliveries_by_creator (org_id, created_by, delivery_date, number, store_id, status),
   KEY deliveries_by_status (org_id, status, delivery_date, number, store_id, created_by),
   FOREIGN KEY (org_id, store_id) REFERENCES base_stores (org_id, id),
@@ -78,6 +78,11 @@ CREATE VIEW delivery_counters AS SELECT * FROM base_delivery_counters
   WITH CHECK OPTION;
 
 CREATE VIEW deliveries AS SELECT * FROM base_deliveries
+  WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
+  WITH CHECK OPTION;
+
+-- Without the hint, the optimizer skip-scans another index and sorts all rows after a deep page.
+CREATE VIEW deliveries_by_date AS SELECT * FROM base_deliveries FORCE INDEX (deliveries_by_date)
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
 

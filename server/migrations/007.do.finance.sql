@@ -11,9 +11,11 @@ CREATE TABLE base_finance_entries (
   created_by CHAR(36) COLLATE ascii_bin NOT NULL,
   created_at DATETIME(3) NOT NULL,
   PRIMARY KEY (org_id, id),
-  -- Both date indexes end with the columns that totals read.
-  KEY finance_entries_by_date (org_id, period_start, id, store_id, kind, period, amount),
-  KEY finance_entries_by_store (org_id, store_id, period_start, id, kind, period, amount),
+  KEY finance_entries_by_date (org_id, period_start, id, store_id, kind, period),
+  KEY finance_entries_by_store (org_id, store_id, period_start, id, kind, period),
+  -- The totals indexes are in grouping order, so that a sum needs no temporary table.
+  KEY finance_entries_for_store_totals (org_id, period, store_id, kind, period_start, amount),
+  KEY finance_entries_for_date_totals (org_id, period, period_start, kind, store_id, amount),
   KEY finance_entries_by_category (org_id, kind, category, created_at),
   FOREIGN KEY (org_id, store_id) REFERENCES base_stores (org_id, id),
   FOREIGN KEY (org_id, created_by) REFERENCES base_members (org_id, id)
@@ -23,9 +25,14 @@ CREATE VIEW finance_entries AS SELECT * FROM base_finance_entries
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
 
--- Without the hint, the optimizer reads all of an organisation's entries for a long range.
-CREATE VIEW finance_entries_by_date AS
-  SELECT * FROM base_finance_entries FORCE INDEX (finance_entries_by_date)
+-- Without the hints, the optimizer reads all of an organisation's entries for a long range.
+CREATE VIEW finance_entries_for_store_totals AS
+  SELECT * FROM base_finance_entries FORCE INDEX (finance_entries_for_store_totals)
+  WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
+  WITH CHECK OPTION;
+
+CREATE VIEW finance_entries_for_date_totals AS
+  SELECT * FROM base_finance_entries FORCE INDEX (finance_entries_for_date_totals)
   WHERE org_id = (SELECT org_id FROM connection_scope WHERE connection_id = CONNECTION_ID())
   WITH CHECK OPTION;
 

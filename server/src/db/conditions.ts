@@ -12,3 +12,14 @@ export function buildNumberedParameters(prefix: string, values: string[]): Recor
 export function joinQueries(queries: string[]): string {
   return queries.map((query) => `(${query})`).join(' UNION ');
 }
+
+/** Excludes from each condition the rows of the earlier ones, so that their totals can be added. */
+export function buildDisjointConditions(conditions: (string | false)[]): string[] {
+  const alternatives = conditions.filter(Boolean);
+  return alternatives.map((alternative, index) =>
+    joinConditions([
+      alternative,
+      ...alternatives.slice(0, index).map((previous) => `(${previous}) IS NOT TRUE`),
+    ]),
+  );
+}

@@ -1,5 +1,5 @@
 import { addToDate } from './storeTime.ts';
-import { MS_PER_DAY } from './zone.ts';
+import { MS_PER_DAY } from './timeUnits.ts';
 
 export const DAYS_PER_WEEK = 7;
 /** The number of bar pairs that fit across a phone. */

@@ -93,13 +93,13 @@ export function assertCanAddLines(lines: LineProduct[], unlistedLines: LineProdu
 }
 
 /** Returns received minus sent, which is negative for a shortage. */
-export function calculateDifference(qtySent: string, qtyReceived: string): Decimal {
+export function calculateDifference(qtySent: Decimal.Value, qtyReceived: Decimal.Value): Decimal {
   return Decimal.sub(qtyReceived, qtySent);
 }
 
 export function hasDiscrepancy(line: {
-  qtySent: string;
-  qtyReceived: string | null;
+  qtySent: Decimal.Value;
+  qtyReceived: Decimal.Value | null;
   flagged: boolean;
 }): boolean {
   const { qtySent, qtyReceived, flagged } = line;

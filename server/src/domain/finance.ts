@@ -70,9 +70,9 @@ export function calculateFigures(
   range: DateRange,
   minorUnit: Decimal,
 ): Figures {
-  const earliestStart = { day: range.from, week: getEarliestWeekStart(range.from) };
-  const entriesInRange = entries.filter(
-    ({ period, periodStart }) => periodStart >= earliestStart[period] && periodStart <= range.to,
+  const { from, to } = range;
+  const entriesInRange = entries.filter((entry) =>
+    entry.periodStart < from ? coversDate(entry, from) : entry.periodStart <= to,
   );
   const sumKind = (kind: EntryAmount['kind']): Decimal =>
     sumAmounts(

@@ -1,7 +1,6 @@
 import { createFieldError } from './apiError.ts';
+import { MS_PER_HOUR, MS_PER_MINUTE } from './timeUnits.ts';
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 const MAX_SHIFT_HOURS = 24;
 export const STALE_SHIFT_AGE_MS = 16 * MS_PER_HOUR;
 

@@ -1,5 +1,6 @@
 import { DateTime, type DurationLike } from 'luxon';
 
+import { MS_PER_MINUTE } from './timeUnits.ts';
 import { getZone } from './zone.ts';
 
 function requireValidDateTime(dateTime: DateTime<true> | DateTime<false>): DateTime<true> {
@@ -15,6 +16,23 @@ function convertToZone(instant: Date, timezone: string): DateTime<true> {
 /** Returns ISO 8601 with the offset of `timezone`, such as `2026-07-01T09:02:00+01:00`. */
 export function formatInstant(instant: Date, timezone: string): string {
   return convertToZone(instant, timezone).toISO({ suppressMilliseconds: true });
+}
+
+function padNumber(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+/**
+ * Returns `2026-07-01 09:02`, which spreadsheets read as a date and time. An export calls this for
+ * every row, so it avoids the cost of a DateTime.
+ */
+export function formatLocalTime(instant: Date | null, timezone: string): string | null {
+  if (!instant) return null;
+  const offsetMs = getZone(timezone).offset(instant.getTime()) * MS_PER_MINUTE;
+  const local = new Date(instant.getTime() + offsetMs);
+  const monthAndDay = `${padNumber(local.getUTCMonth() + 1)}-${padNumber(local.getUTCDate())}`;
+  const time = `${padNumber(local.getUTCHours())}:${padNumber(local.getUTCMinutes())}`;
+  return `${local.getUTCFullYear()}-${monthAndDay} ${time}`;
 }
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timezone`. */

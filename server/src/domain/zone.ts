@@ -1,6 +1,7 @@
 import { IANAZone } from 'luxon';
 
-export const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY } from './timeUnits.ts';
+
 /** Bounds each zone's cache, and exceeds the longest range that a report can have. */
 const MAX_CACHED_DAY_COUNT = 2000;
 

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 
-import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import { z } from 'zod';
 
@@ -9,6 +9,13 @@ const STALLED_CLIENT_TIMEOUT_MS = 60_000;
 /** In code points, of up to 4 bytes each. File systems limit a name to 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 60;
 
+const ROWS_PER_CHUNK = 100;
+
+const DELIMITERS = { comma: ',', semicolon: ';' };
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Matches most cells, which need no escaping in any dialect. */
+const PLAIN_TEXT_PATTERN = /^(?:\w[\w :-]*)?$/;
+
 export const csvOptionsSchema = z.object({
   format: z.enum(['json', 'csv']).default('json').describe('csv returns all rows as a file'),
   delimiter: z.enum(['comma', 'semicolon']).default('comma'),
@@ -16,11 +23,13 @@ export const csvOptionsSchema = z.object({
 });
 type CsvOptions = z.infer<typeof csvOptionsSchema>;
 
+type CsvValue = string | number | null;
+
 export interface CsvColumn<Row> {
   header: string;
   /** A numeric cell takes the decimal separator. Any other cell is escaped as text. */
   isNumeric?: boolean;
-  getValue(row: Row): string | number | null;
+  getValue(row: Row): CsvValue;
 }
 
 export interface CsvRows<Row> {
@@ -34,14 +43,30 @@ interface CsvTable<Row> extends CsvRows<Row> {
   columns: CsvColumn<Row>[];
 }
 
-function formatCell<Row>(column: CsvColumn<Row>, row: Row, options: CsvOptions): string {
-  const text = String(column.getValue(row) ?? '');
-  if (column.isNumeric) {
-    return options.decimalSeparator === 'comma' ? text.replaceAll('.', ',') : text;
-  }
-  // The apostrophe keeps a spreadsheet from evaluating the text. CRLF is reserved for record ends,
-  // so that a client can count records without parsing them.
+/**
+ * The apostrophe keeps a spreadsheet from evaluating the text. CRLF is reserved for record ends,
+ * so that a client can count records without parsing them.
+ */
+function escapeText(text: string): string {
   return text.replace(/^[=+\-@\t\r＝＋－＠]/, "'$&").replace(/\r\n?/g, '\n');
+}
+
+function formatNumber(text: string, { decimalSeparator }: CsvOptions): string {
+  return decimalSeparator === 'comma' ? text.replaceAll('.', ',') : text;
+}
+
+/** Quotes as RFC 4180 requires. */
+function formatCell(value: CsvValue, options: CsvOptions, isNumeric = false): string {
+  const rawText = String(value ?? '');
+  if (PLAIN_TEXT_PATTERN.test(rawText)) return rawText;
+
+  const text = isNumeric ? formatNumber(rawText, options) : escapeText(rawText);
+  const needsQuotes = text.includes(DELIMITERS[options.delimiter]) || /["\n]/.test(text);
+  return needsQuotes ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+function formatRecord(cells: string[], { delimiter }: CsvOptions): string {
+  return `${cells.join(DELIMITERS[delimiter])}\r\n`;
 }
 
 function buildFileName(title: string): string {
@@ -53,20 +78,25 @@ async function* generateChunks<Row>(
   { columns, rowCount, batches }: CsvTable<Row>,
   options: CsvOptions,
 ): AsyncGenerator<string> {
-  const dialect = {
-    delimiter: options.delimiter === 'semicolon' ? ';' : ',',
-    record_delimiter: '\r\n',
-    quoted_match: '\n',
-  };
-  yield stringify([columns.map(({ header }) => header)], { ...dialect, bom: true });
+  const formatRow = (row: Row): string =>
+    formatRecord(
+      columns.map((column) => formatCell(column.getValue(row), options, column.isNumeric)),
+      options,
+    );
+  const headers = columns.map(({ header }) => formatCell(header, options));
+  yield BYTE_ORDER_MARK + formatRecord(headers, options);
 
   let sentRowCount = 0;
   for await (const rows of batches) {
     sentRowCount += rows.length;
-    yield stringify(
-      rows.map((row) => columns.map((column) => formatCell(column, row, options))),
-      dialect,
-    );
+    for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
+      // Other requests, and the query of the next batch, proceed between chunks.
+      await setImmediate();
+      yield rows
+        .slice(index, index + ROWS_PER_CHUNK)
+        .map(formatRow)
+        .join('');
+    }
   }
   if (sentRowCount !== rowCount) {
     throw new Error(`Rows changed during the export: sent ${sentRowCount}, expected ${rowCount}`);

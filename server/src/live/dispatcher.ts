@@ -64,10 +64,13 @@ export async function dispatchLiveEvents(
   const versions = await findLiveEventVersions(createDatabase(pool), [
     ...subscribersByOrgId.keys(),
   ]);
-  for (const { orgId, version } of versions) {
-    const outdatedSubscribers = subscribersByOrgId
-      .get(orgId)
-      ?.filter((subscriber) => subscriber.version < version);
-    if (outdatedSubscribers?.length) await dispatchOrgEvents(pool, orgId, outdatedSubscribers);
-  }
+  // One after another, each organisation would wait its turn for a pool connection again.
+  await Promise.all(
+    versions.map(async ({ orgId, version }) => {
+      const outdatedSubscribers = subscribersByOrgId
+        .get(orgId)
+        ?.filter((subscriber) => subscriber.version < version);
+      if (outdatedSubscribers?.length) await dispatchOrgEvents(pool, orgId, outdatedSubscribers);
+    }),
+  );
 }

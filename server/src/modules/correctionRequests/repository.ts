@@ -36,6 +36,7 @@ export interface CorrectionReview extends Pick<
   reviewedAt: Date;
 }
 
+/** The shift is joined first, so that a date filter rejects rows before the other joins. */
 const SELECT_REQUESTS = `
   SELECT STRAIGHT_JOIN
     request.id, request.kind, request.shift_id AS shiftId, request.member_id AS memberId,
@@ -45,11 +46,11 @@ const SELECT_REQUESTS = `
     request.created_at AS createdAt, members.display_name AS memberName, store.name AS storeName,
     store.timezone, reviewer.display_name AS reviewedByName
   FROM correction_requests request
+  LEFT JOIN shifts shift ON shift.org_id = request.org_id AND shift.id = request.shift_id
   JOIN members ON members.org_id = request.org_id AND members.id = request.member_id
   JOIN stores store ON store.org_id = request.org_id AND store.id = request.store_id
   LEFT JOIN members reviewer
     ON reviewer.org_id = request.org_id AND reviewer.id = request.reviewed_by
-  LEFT JOIN shifts shift ON shift.org_id = request.org_id AND shift.id = request.shift_id
   WHERE request.org_id = :orgId`;
 
 export async function getCorrectionRequest(

@@ -40,6 +40,14 @@ export function buildDeliveryFilter(
   };
 }
 
+/** A query that only dates restrict needs a view with an index hint. */
+export function selectDeliveryView(
+  { role }: Caller,
+  { store, member, status }: Omit<DeliveryQuery, 'limit'>,
+): string {
+  return role !== 'owner' || store || member || status ? 'deliveries' : 'deliveries_by_date';
+}
+
 /** Returns up to `limit + 1` of the deliveries that `caller` may read, newest first. */
 export function findDeliveryPage(
   db: OrgDatabase,
@@ -58,7 +66,8 @@ export function findDeliveryPage(
       : [undefined];
   const idQueries = alternatives.map(
     (alternative) =>
-      `SELECT delivery.id FROM deliveries delivery WHERE ${joinConditions([condition, alternative])}
+      `SELECT delivery.id FROM ${selectDeliveryView(caller, filter)} delivery
+       WHERE ${joinConditions([condition, alternative])}
        ${NEWEST_FIRST} LIMIT :rowCount`,
   );
   const deliverySource = `(${joinQueries(idQueries)}) matches

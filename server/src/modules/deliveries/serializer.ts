@@ -1,3 +1,5 @@
+import { Decimal } from 'decimal.js';
+
 import type { DeliveryLineRow } from './lineRepository.ts';
 import type { DeliveryRow } from './repository.ts';
 import type { DeliveryLine, DeliverySummary } from './schemas.ts';
@@ -35,12 +37,19 @@ export function serializeDeliverySummary(delivery: DeliveryRow, caller: Caller):
 }
 
 export function serializeDeliveryLine(line: DeliveryLineRow): DeliveryLine {
-  const { qtySent, qtyReceived } = line;
+  const { flagged } = line;
+  const qtySent = new Decimal(line.qtySent);
+  const qtyReceived = line.qtyReceived === null ? null : new Decimal(line.qtyReceived);
   return {
-    ...line,
+    id: line.id,
+    barcode: line.barcode,
+    productName: line.productName,
+    unit: line.unit,
     qtySent: formatQuantity(qtySent),
     qtyReceived: qtyReceived && formatQuantity(qtyReceived),
+    flagged,
+    flagNote: line.flagNote,
     qtyDifference: qtyReceived && formatQuantity(calculateDifference(qtySent, qtyReceived)),
-    hasDiscrepancy: hasDiscrepancy(line),
+    hasDiscrepancy: hasDiscrepancy({ qtySent, qtyReceived, flagged }),
   };
 }

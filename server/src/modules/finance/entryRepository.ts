@@ -2,15 +2,10 @@ import type { EntryFields, EntryQuery, FinanceEntry } from './entrySchemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
-import { countDays, DAYS_PER_WEEK, type DateRange } from '../../domain/dateRange.ts';
-import { getEarliestWeekStart, type EntryAmount } from '../../domain/finance.ts';
+import { getEarliestWeekStart } from '../../domain/finance.ts';
 
 export type EntryRow = Omit<FinanceEntry, 'periodEnd'>;
 export type StoredEntryFields = EntryFields & { id: string };
-
-export interface EntryAmountRow extends EntryAmount {
-  storeId: string;
-}
 
 interface EntryFilter extends EntryQuery {
   category?: string;
@@ -18,9 +13,6 @@ interface EntryFilter extends EntryQuery {
 }
 
 const MAX_CATEGORY_COUNT = 100;
-
-const ENDS_ON_OR_AFTER_FROM =
-  "period_start >= :earliestWeekStart AND (period = 'week' OR period_start >= :from)";
 
 const SELECT_ENTRIES = `
   SELECT STRAIGHT_JOIN
@@ -52,7 +44,7 @@ export function findEntryPage(db: OrgDatabase, filter: EntryFilter): Promise<Ent
     kind && 'kind = :kind',
     category && 'category = :category',
     excludeId && 'entry.id <> :excludeId',
-    from && ENDS_ON_OR_AFTER_FROM,
+    from && "period_start >= :earliestWeekStart AND (period = 'week' OR period_start >= :from)",
     to && 'period_start <= :to',
     cursor && 'period_start <= :periodStart AND (period_start, entry.id) < (:periodStart, :id)',
   ];
@@ -65,38 +57,6 @@ export function findEntryPage(db: OrgDatabase, filter: EntryFilter): Promise<Ent
       ...cursor,
       earliestWeekStart: from && getEarliestWeekStart(from),
       rowCount: limit + 1,
-    },
-  );
-}
-
-/**
- * Returns the entries that cover a day of the range, summed by store, kind, period and bucket, which
- * gives the same figures from far fewer rows. A weekly entry that crosses a bucket's edge is rounded
- * on its own, and therefore keeps its own row.
- */
-export function findEntryAmounts(
-  db: OrgDatabase,
-  filter: DateRange & { store?: string },
-  buckets: DateRange[],
-): Promise<EntryAmountRow[]> {
-  const conditions = [
-    'org_id = :orgId AND period_start <= :to',
-    ENDS_ON_OR_AFTER_FROM,
-    filter.store && 'store_id = :store',
-  ];
-  const buildBucketNumber = (dayIndex: number): string =>
-    `INTERVAL(TO_DAYS(period_start) - (TO_DAYS(:from) - ${dayIndex}), 0, :bucketEndOffsets)`;
-  return db.queryRows(
-    `SELECT store_id AS storeId, kind, period, MIN(period_start) AS periodStart, SUM(amount) AS amount
-     FROM ${filter.store ? 'finance_entries' : 'finance_entries_by_date'}
-     WHERE ${joinConditions(conditions)}
-     GROUP BY store_id, kind, period,
-       IF(period = 'week' AND ${buildBucketNumber(0)} <> ${buildBucketNumber(DAYS_PER_WEEK - 1)},
-          id, ${buildBucketNumber(0)})`,
-    {
-      ...filter,
-      earliestWeekStart: getEarliestWeekStart(filter.from),
-      bucketEndOffsets: buckets.map(({ to }) => countDays({ from: filter.from, to })),
     },
   );
 }

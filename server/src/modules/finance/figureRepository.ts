@@ -81,7 +81,8 @@ export function findWorkedTimes(
   const months = getWholeMonths({ from, to });
   const selects = [
     `monthly_member_totals
-     WHERE org_id = :orgId AND month_start BETWEEN :monthsFrom AND :monthsTo AND shift_count > 0`,
+     WHERE org_id = :orgId AND month_start >= :monthsFrom AND month_start <= :monthsTo
+       AND shift_count > 0`,
     `shifts_by_date
      WHERE ${buildRangeCondition({ from, to })} AND status IN (:totalledStatuses)
        AND (work_date < :monthsFrom OR work_date > :monthsTo)`,

@@ -1,6 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
-import { findEntryAmounts, type EntryAmountRow } from './entryRepository.ts';
+import { findEntryAmounts, type EntryAmountRow } from './amountRepository.ts';
 import { findAllStores, findWorkedTimes, type FinanceStoreRow } from './figureRepository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
@@ -33,7 +33,7 @@ export interface RangeFigures {
   totals: Figures;
   stores: StoreFigures[];
   wages: MemberStoreWages[];
-  entries: EntryAmountRow[];
+  weeklyEntries: EntryAmountRow[];
   excludedWeeklyEntryCount: number;
 }
 
@@ -61,17 +61,18 @@ export async function loadWages(
     );
 }
 
-/** The returned `entries` are precise enough to calculate the figures of each of `buckets`. */
+/** The returned `weeklyEntries` are precise enough to calculate the figures of each of `buckets`. */
 export async function loadFigures(
   db: OrgDatabase,
   scope: FinanceScope,
   range: DateRange,
   buckets = [range],
 ): Promise<RangeFigures> {
+  const storeIds = scope.stores.map(({ id }) => id);
   // The queries run in order, so MySQL sums the entries while this process calculates the wages.
   const [wages, allEntries] = await Promise.all([
     loadWages(db, scope, range),
-    findEntryAmounts(db, { ...range, store: scope.store }, buckets),
+    findEntryAmounts(db, storeIds, range, buckets),
   ]);
   const entries = allEntries.filter(({ period }) => period === 'day' || !isDayView(range));
 
@@ -89,7 +90,7 @@ export async function loadFigures(
     totals: mapFigures((name) => sumAmounts(stores.map(({ figures }) => figures[name]))),
     stores,
     wages,
-    entries,
+    weeklyEntries: entries.filter(({ period }) => period === 'week'),
     excludedWeeklyEntryCount: allEntries.length - entries.length,
   };
 }

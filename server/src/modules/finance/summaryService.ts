@@ -1,5 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
+import { findDailyAmounts } from './amountRepository.ts';
 import {
   countUnresolvedShifts,
   findDailyShiftTotals,
@@ -27,17 +28,20 @@ import {
   calculatePercent,
   calculateWageShare,
   mapFigures,
+  type EntryAmount,
 } from '../../domain/finance.ts';
 import { allocateByWeight, formatMoney, sumAmounts } from '../../domain/money.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 
 /** Rounding each bucket's wages would not add up, so the rounded total is shared between them. */
 function buildChartSeries(
-  { totals, entries }: RangeFigures,
+  { totals, weeklyEntries }: RangeFigures,
+  dailyEntries: EntryAmount[],
   days: DailyShiftTotals[],
   buckets: DateRange[],
   minorUnit: Decimal,
 ): ChartBucket[] {
+  const entries = [...dailyEntries, ...weeklyEntries];
   const sumRateMinutes = ({ from, to }: DateRange): Decimal =>
     sumAmounts(
       days
@@ -66,11 +70,15 @@ export async function getSummary(
 ): Promise<FinanceSummary> {
   const scope = await loadFinanceScope(db, query.store);
   const buckets = splitIntoBuckets(query, scope.weekStartsOn);
-  const current = await loadFigures(db, scope, query, buckets);
-  const days = await findDailyShiftTotals(db, query);
-  const { openCount, needsAttentionCount } = await countUnresolvedShifts(db, query);
   const previousRange = getPreviousRange(query);
-  const previous = await loadFigures(db, scope, previousRange);
+  const [current, previous, dailyEntries, days, shiftCounts, members] = await Promise.all([
+    loadFigures(db, scope, query, buckets),
+    loadFigures(db, scope, previousRange),
+    findDailyAmounts(db, query),
+    findDailyShiftTotals(db, query),
+    countUnresolvedShifts(db, query),
+    findMemberNames(db),
+  ]);
 
   return {
     totals: serializeFigures(current.totals),
@@ -82,11 +90,11 @@ export async function getSummary(
       return { amount: formatMoney(amount), percent };
     }),
     stores: current.stores.map(serializeStoreFigures),
-    memberWages: buildMemberWages(await findMemberNames(db), current.wages),
+    memberWages: buildMemberWages(members, current.wages),
     chartBucketSize: chooseBucketSize(query),
-    chartSeries: buildChartSeries(current, days, buckets, scope.minorUnit),
+    chartSeries: buildChartSeries(current, dailyEntries, days, buckets, scope.minorUnit),
     excludedWeeklyEntryCount: current.excludedWeeklyEntryCount,
-    excludedOpenShiftCount: openCount,
-    needsAttentionShiftCount: needsAttentionCount,
+    excludedOpenShiftCount: shiftCounts.openCount,
+    needsAttentionShiftCount: shiftCounts.needsAttentionCount,
   };
 }

@@ -95,8 +95,9 @@ export function findMemberPage(db: OrgDatabase, query: MemberQuery): Promise<Mem
 
 export async function countMembers(db: OrgDatabase, query: MemberQuery): Promise<number> {
   const { condition, parameters } = buildMemberFilter(query);
+  const source = query.search ? FROM_MEMBERS : 'FROM members WHERE members.org_id = :orgId';
   const row = await db.queryFirstRow<{ memberCount: number }>(
-    `SELECT STRAIGHT_JOIN COUNT(*) AS memberCount ${FROM_MEMBERS} AND ${condition}`,
+    `SELECT STRAIGHT_JOIN COUNT(*) AS memberCount ${source} AND ${condition}`,
     parameters,
   );
   return row?.memberCount ?? 0;

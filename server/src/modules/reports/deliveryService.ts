@@ -1,31 +1,29 @@
-import {
-  buildExportTitle,
-  formatFlag,
-  formatLocalTime,
-  startBatchedExport,
-} from './exportService.ts';
+import { buildExportTitle, formatFlag, startBatchedExport } from './exportService.ts';
 import { getDeliveryTotals } from './repository.ts';
 import type { DeliveryReport, DeliveryReportQuery } from './schemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
+import { formatLocalTime } from '../../domain/storeTime.ts';
 import { CsvFile, type CsvColumn, type CsvRows } from '../../http/csvFile.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { findLinesOfDeliveries } from '../deliveries/lineRepository.ts';
 import { findDeliveryPage } from '../deliveries/listRepository.ts';
 import type { DeliveryRow } from '../deliveries/repository.ts';
-import type { DeliveryLine, DeliverySummary } from '../deliveries/schemas.ts';
-import { serializeDeliveryLine, serializeDeliverySummary } from '../deliveries/serializer.ts';
+import type { DeliveryLine } from '../deliveries/schemas.ts';
+import { serializeDeliveryLine } from '../deliveries/serializer.ts';
 import { listDeliveries } from '../deliveries/service.ts';
 import { getManagedStore } from '../stores/service.ts';
 
 interface LineRecord {
-  delivery: DeliverySummary;
+  delivery: DeliveryRow;
+  submittedAt: string | null;
+  verifiedAt: string | null;
   line: DeliveryLine;
 }
 
 const DELIVERIES_PER_BATCH = 200;
 const LINES_PER_BATCH = 2000;
 
-const STATUS_LABELS: Record<DeliverySummary['status'], string> = {
+const STATUS_LABELS: Record<DeliveryRow['status'], string> = {
   submitted: 'Submitted',
   verified: 'Verified',
   discrepancy: 'Discrepancy',
@@ -36,9 +34,9 @@ const COLUMNS: CsvColumn<LineRecord>[] = [
   { header: 'Store', getValue: ({ delivery }) => delivery.storeName },
   { header: 'Status', getValue: ({ delivery }) => STATUS_LABELS[delivery.status] },
   { header: 'Submitted by', getValue: ({ delivery }) => delivery.createdByName },
-  { header: 'Submitted at', getValue: ({ delivery }) => formatLocalTime(delivery.submittedAt) },
+  { header: 'Submitted at', getValue: ({ submittedAt }) => submittedAt },
   { header: 'Verified by', getValue: ({ delivery }) => delivery.verifiedByName },
-  { header: 'Verified at', getValue: ({ delivery }) => formatLocalTime(delivery.verifiedAt) },
+  { header: 'Verified at', getValue: ({ verifiedAt }) => verifiedAt },
   { header: 'Barcode', getValue: ({ line }) => line.barcode },
   { header: 'Product', getValue: ({ line }) => line.productName },
   { header: 'Unit', getValue: ({ line }) => line.unit },
@@ -72,10 +70,16 @@ function startLineExport(
       const deliveries = limitBatchLines(page);
       const lines = await findLinesOfDeliveries(db, deliveries);
       const linesByDeliveryId = groupByKey(lines, (line) => line.deliveryId);
-      const rows = deliveries.flatMap((deliveryRow) => {
-        const delivery = serializeDeliverySummary(deliveryRow, caller);
+      const rows = deliveries.flatMap((delivery) => {
+        const submittedAt = formatLocalTime(delivery.submittedAt, delivery.timezone);
+        const verifiedAt = formatLocalTime(delivery.verifiedAt, delivery.timezone);
         const deliveryLines = linesByDeliveryId.get(delivery.id) ?? [];
-        return deliveryLines.map((line) => ({ delivery, line: serializeDeliveryLine(line) }));
+        return deliveryLines.map((line) => ({
+          delivery,
+          submittedAt,
+          verifiedAt,
+          line: serializeDeliveryLine(line),
+        }));
       });
       const isLastBatch = page.length <= limit && deliveries.length === page.length;
       return { rows, nextCursor: isLastBatch ? undefined : deliveries.at(-1) };

@@ -27,15 +27,23 @@ export async function startBatchedExport<Row, Cursor>(
   const { rows, nextCursor } = await source.loadBatch(db, undefined);
   const remainingRowCount = nextCursor ? await source.countRowsAfter(db, nextCursor) : 0;
 
+  /** MySQL reads the next batch while this process formats the current one. */
+  function prefetchBatch(cursor: Cursor | undefined): Promise<Batch<Row, Cursor>> | undefined {
+    if (!cursor) return undefined;
+    const batch = runInOrgTransaction(dependencies.pool, db.orgId, (batchDb) =>
+      source.loadBatch(batchDb, cursor),
+    );
+    // A failure is thrown where the batch is awaited, which never happens after a cancellation.
+    batch.catch(() => undefined);
+    return batch;
+  }
+
   async function* generateBatches(): AsyncGenerator<Row[]> {
-    yield rows;
-    let cursor = nextCursor;
-    while (cursor) {
-      const batch = await runInOrgTransaction(dependencies.pool, db.orgId, (batchDb) =>
-        source.loadBatch(batchDb, cursor),
-      );
+    let batch: Batch<Row, Cursor> | undefined = { rows, nextCursor };
+    while (batch) {
+      const nextBatch = prefetchBatch(batch.nextCursor);
       yield batch.rows;
-      cursor = batch.nextCursor;
+      batch = await nextBatch;
     }
   }
   return { rowCount: rows.length + remainingRowCount, batches: generateBatches() };
@@ -48,11 +56,6 @@ export function buildExportTitle(
   storeName = '',
 ): string {
   return `${reportName} ${from} to ${to} ${storeName}`;
-}
-
-/** Turns a reply's instant into `2026-07-01 09:02`, which spreadsheets read as a date and time. */
-export function formatLocalTime(instant: string | null): string | null {
-  return instant && instant.slice(0, 'YYYY-MM-DDTHH:mm'.length).replace('T', ' ');
 }
 
 export function formatFlag(isSet: boolean): string {

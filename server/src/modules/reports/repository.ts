@@ -4,10 +4,10 @@ import type {
   DeliveryReportQuery,
   DeliveryTotals,
 } from './schemas.ts';
-import { joinConditions } from '../../db/conditions.ts';
+import { buildDisjointConditions, joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
-import { buildDeliveryFilter } from '../deliveries/listRepository.ts';
+import { buildDeliveryFilter, selectDeliveryView } from '../deliveries/listRepository.ts';
 import { buildShiftFilter } from '../shifts/listRepository.ts';
 
 /** The SQL form of `findConfirmationErrorCode`, for a closed shift. An owner needs no condition. */
@@ -18,32 +18,17 @@ function buildConfirmerCondition({ role, storeIds }: Caller): string | undefined
     : 'FALSE';
 }
 
-/** Returns disjoint conditions that together match the report's shifts, each with its own index. */
-function buildShiftPartitions(storeIds: string[], includesOwnShifts: boolean): string[] {
-  const alternatives = [
-    ...(storeIds.length > 0
-      ? ['store_id IN (:storeIds)', 'clock_out_store_id IN (:storeIds)']
-      : []),
-    ...(includesOwnShifts ? ['member_id = :callerId'] : []),
-  ];
-  return alternatives.map((alternative, index) =>
-    joinConditions([
-      alternative,
-      ...alternatives.slice(0, index).map((previous) => `(${previous}) IS NOT TRUE`),
-    ]),
-  );
-}
-
 /** The rollup leaves out open shifts and ignores confirmation, so the status index supplies both. */
 const ORGANISATION_DAY_SELECTS = [
   `SELECT work_date, SUM(shift_count) AS shift_count, SUM(duration_minutes) AS duration_minutes,
           0 AS open_count, 0 AS unconfirmed_count, 0 AS confirmable_count
    FROM daily_store_totals
-   WHERE org_id = :orgId AND work_date BETWEEN :from AND :to AND shift_count > 0`,
+   WHERE org_id = :orgId AND work_date >= :from AND work_date <= :to AND shift_count > 0`,
   `SELECT work_date, SUM(status = 'open'), 0, SUM(status = 'open'), SUM(status = 'closed'),
           SUM(status = 'closed')
    FROM shifts_by_status
-   WHERE org_id = :orgId AND work_date BETWEEN :from AND :to AND status IN ('open', 'closed')`,
+   WHERE org_id = :orgId AND work_date >= :from AND work_date <= :to
+     AND status IN ('open', 'closed')`,
 ];
 
 /** Totals the shifts that `findShiftPage` returns for `query`, on this and all later pages. */
@@ -69,7 +54,11 @@ export function findAttendanceDays(
   const storeIds = store ? [store] : caller.storeIds;
   let daySelects = cursor ? [buildDaySelect('shifts_by_date')] : ORGANISATION_DAY_SELECTS;
   if (store || caller.role !== 'owner') {
-    const partitions = buildShiftPartitions(storeIds, !store);
+    const partitions = buildDisjointConditions([
+      storeIds.length > 0 && 'store_id IN (:storeIds)',
+      storeIds.length > 0 && 'clock_out_store_id IN (:storeIds)',
+      !store && 'member_id = :callerId',
+    ]);
     daySelects = partitions.map((partition) => buildDaySelect('shifts', partition));
   }
 
@@ -93,13 +82,24 @@ export async function getDeliveryTotals(
   query: DeliveryReportQuery,
 ): Promise<DeliveryTotals> {
   const { condition, parameters } = buildDeliveryFilter(caller, query);
+  const partitions =
+    caller.role === 'owner' || query.store
+      ? [undefined]
+      : buildDisjointConditions([
+          caller.storeIds.length > 0 && 'store_id IN (:callerStoreIds)',
+          'created_by = :callerId',
+        ]);
+  const selects = partitions.map(
+    (partition) =>
+      `SELECT status, line_count FROM ${selectDeliveryView(caller, query)} delivery
+       WHERE ${joinConditions([condition, partition])}`,
+  );
   const totals = await db.queryFirstRow<DeliveryTotals>(
     `SELECT COUNT(*) AS deliveryCount, COUNT(IF(status = 'submitted', 1, NULL)) AS submittedCount,
             COUNT(IF(status = 'verified', 1, NULL)) AS verifiedCount,
             COUNT(IF(status = 'discrepancy', 1, NULL)) AS discrepancyCount,
             CAST(COALESCE(SUM(line_count), 0) AS UNSIGNED) AS lineCount
-     FROM deliveries delivery
-     WHERE ${condition}`,
+     FROM (${selects.join(' UNION ALL ')}) matches`,
     parameters,
   );
   if (!totals) throw new Error('The aggregate query of deliveries returned no row');

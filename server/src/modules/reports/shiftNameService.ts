@@ -32,10 +32,16 @@ function joinNames(
     return undefined;
   }
   const { name: storeName, timezone } = store;
-  return { memberName, storeName, timezone, clockOutStoreName, confirmedByName, ...shift };
+  return Object.assign(shift, {
+    memberName,
+    storeName,
+    timezone,
+    clockOutStoreName,
+    confirmedByName,
+  });
 }
 
-/** A shift is read again if it refers to a member or store that is newer than `nameIndex`. */
+/** Extends `shifts` in place. One that refers to a record newer than `nameIndex` is read again. */
 export async function addShiftNames(
   db: OrgDatabase,
   shifts: StoredShift[],

@@ -5,6 +5,10 @@ import { isShiftStale } from '../../domain/shiftTimes.ts';
 import { formatInstant } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 
+export function needsAttention(shift: ShiftRow, now: Date): boolean {
+  return shift.status === 'open' ? isShiftStale(shift.clockIn, now) : shift.closedStale;
+}
+
 export function serializeShiftState(shift: ShiftRow): ShiftState {
   return {
     storeId: shift.storeId,
@@ -27,7 +31,7 @@ export function serializeShift(shift: ShiftRow, { caller, now }: CallerContext):
     clockOutStoreName: shift.clockOutStoreName,
     workDate: shift.workDate,
     source: shift.source,
-    needsAttention: shift.status === 'open' ? isShiftStale(shift.clockIn, now) : shift.closedStale,
+    needsAttention: needsAttention(shift, now),
     canConfirm: canConfirmShift(caller, shift),
     ownStation: shift.ownStation,
     edited: shift.edited,
