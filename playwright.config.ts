@@ -1,16 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
+import { BROWSER_OPTIONS } from './e2e/support/browserOptions.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -20,13 +10,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: {
-    launchOptions: { executablePath: findChromium() },
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    // A zone far from the stores' zones exposes code that converts through the phone's zone.
-    timezoneId: 'America/Los_Angeles',
-    actionTimeout: 30_000,
-    screenshot: 'only-on-failure',
-  },
+  use: BROWSER_OPTIONS,
 });

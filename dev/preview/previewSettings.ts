@@ -6,6 +6,7 @@ import { DEV_PORTS } from '../ports';
 export const PREVIEW_KEYS = {
   apiUrl: 'preview.apiUrl',
   cameraPermission: 'preview.cameraPermission',
+  fontScale: 'preview.fontScale',
 };
 
 export function getApiUrl(): string {
@@ -16,4 +17,8 @@ export function getApiUrl(): string {
 
 export function getCameraPermission(): CameraPermission {
   return (localStorage.getItem(PREVIEW_KEYS.cameraPermission) ?? 'granted') as CameraPermission;
+}
+
+export function getFontScale(): number {
+  return Number(localStorage.getItem(PREVIEW_KEYS.fontScale) ?? 1);
 }
