@@ -49,3 +49,6 @@ export const en = {
   team,
   validation,
 };
+
+/** The keys that every language must define. */
+export type Messages = typeof en;

@@ -12,5 +12,5 @@ export const manage = {
   payroll: { title: 'Payroll', hint: 'Gross pay and pay periods' },
   station: { title: 'Clock Station', hint: 'Show the live code for a store' },
   myClock: { title: 'My Clock', hint: 'Your own hours and history' },
-  settings: { title: 'Settings', hint: 'Business, password and appearance' },
+  settings: { title: 'Settings', hint: 'Business, password and language' },
 };

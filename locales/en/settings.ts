@@ -2,6 +2,9 @@ export const settings = {
   title: 'Settings',
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  /** Each language is named in itself, so that its speakers can find it. */
+  languages: { system: 'System', en: 'English', es: 'Español' },
   business: 'Business',
   businessName: 'Business name',
   businessNameRequired: 'Enter a name for the business.',
