@@ -20,3 +20,6 @@ export const TEXT_VARIANTS = {
   chip: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16, maxScale: 2 },
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** For bars and cards that do not scroll, whose text would otherwise displace the content. */
+export const FIXED_TEXT_PROPS = { maxFontSizeMultiplier: 1.3 } as const;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
-import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { FilterChip } from '@/components/buttons/FilterChip';
 import { ScanButton } from '@/components/clock/ScanButton';
 import { RecentCorrections } from '@/components/corrections/CorrectionSections';
@@ -86,7 +86,7 @@ export default function HistoryScreen(): ReactNode {
       header={
         <>
           {screenHeader}
-          <ChipRow>
+          <FilterBar>
             <DateRangeFilter
               range={range}
               onChange={setRange}
@@ -100,7 +100,7 @@ export default function HistoryScreen(): ReactNode {
                 onPress={() => setShowsVoid(!showsVoid)}
               />
             )}
-          </ChipRow>
+          </FilterBar>
         </>
       }
       footer={<MissedShiftButton />}

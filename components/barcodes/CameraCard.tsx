@@ -9,6 +9,7 @@ import { Card } from '@/components/cards/Card';
 import { IconTile } from '@/components/icons/IconTile';
 import { AppText } from '@/components/text/AppText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import type { CodeScannerProps } from '@/services/device/types';
@@ -41,8 +42,10 @@ export function CameraCard({ hint, ...scannerProps }: CameraCardProps): ReactNod
         )}
         <View style={styles.promptBody}>
           <View>
-            <AppText variant="bodyMedium">{t(`scanner.${status}.title`)}</AppText>
-            <AppText variant="caption" color="textMuted">
+            <AppText {...FIXED_TEXT_PROPS} variant="bodyMedium">
+              {t(`scanner.${status}.title`)}
+            </AppText>
+            <AppText {...FIXED_TEXT_PROPS} variant="caption" color="textMuted">
               {t(`scanner.${status}.message`)}
             </AppText>
           </View>
@@ -62,7 +65,7 @@ export function CameraCard({ hint, ...scannerProps }: CameraCardProps): ReactNod
       <View style={styles.overlay}>
         <Viewfinder width={Math.round(width)} height={Math.round(height)} />
         <View style={[styles.hint, { backgroundColor: colors.cameraControl }]}>
-          <AppText variant="caption" color="onGradient" align="center">
+          <AppText {...FIXED_TEXT_PROPS} variant="caption" color="onGradient" align="center">
             {hint}
           </AppText>
         </View>

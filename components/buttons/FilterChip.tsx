@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import type { IconName } from '@/types/icons';
 
@@ -41,7 +42,13 @@ export function FilterChip({
     >
       <View style={styles.content}>
         {icon && <Icon name={icon} size={17} color={foreground} />}
-        <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+        <AppText
+          {...FIXED_TEXT_PROPS}
+          variant="label"
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {hasMenu && <Icon name="chevron-down" size={18} color={foreground} />}
@@ -51,7 +58,7 @@ export function FilterChip({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, maxWidth: '100%', borderRadius: RADIUS.full, borderWidth: 1 },
+  chip: { flexShrink: 1, maxWidth: 260, borderRadius: RADIUS.full, borderWidth: 1 },
   content: {
     minHeight: 36,
     flexDirection: 'row',

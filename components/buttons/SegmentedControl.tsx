@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 
 import { Touchable } from './Touchable';
@@ -42,6 +43,7 @@ export function SegmentedControl<Value extends string>({
           style={[styles.segment, option === value && { backgroundColor: colors.surface }]}
         >
           <AppText
+            {...FIXED_TEXT_PROPS}
             variant="label"
             color={option === value ? 'text' : 'textMuted'}
             align="center"
@@ -59,7 +61,8 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADIUS.full },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

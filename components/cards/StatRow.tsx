@@ -34,6 +34,8 @@ export function StatRow({ stats, isOnGradient = false }: StatRowProps): ReactNod
             <AppText
               variant={isOnGradient ? 'figure' : 'heading'}
               color={isOnGradient ? 'onGradient' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {value}
             </AppText>
@@ -54,7 +56,7 @@ export function StatRow({ stats, isOnGradient = false }: StatRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { flexGrow: 1, padding: SPACING.xs, borderRadius: RADIUS.tile },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, margin: -SPACING.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs, borderRadius: RADIUS.tile },
   valueFirst: { flexDirection: 'column-reverse' },
 });

@@ -72,6 +72,6 @@ export function ClockStatusCard({ today, nowMs, minutesToday }: ClockStatusCardP
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', gap: SPACING.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   statusText: { flex: 1 },
 });

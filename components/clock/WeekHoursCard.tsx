@@ -62,7 +62,12 @@ export function WeekHoursCard({ days, today }: { days: DayMinutes[]; today: stri
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    justifyContent: 'space-between',
+  },
   bars: { flexDirection: 'row', gap: SPACING.md },
   day: { flex: 1, gap: SPACING.xs },
   track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/lists/ListRow';
 import type { DeliverySummary } from '@/types/api';
@@ -9,9 +8,6 @@ import { t } from '@/utils/locale';
 import { getFirstName, joinDetails } from '@/utils/text';
 
 import { DeliveryStatusChip, DeliveryStatusTile } from './DeliveryStatusChip';
-
-/** In a narrower window the tile is omitted and the number moves to the subtitle. */
-const MIN_FULL_ROW_WIDTH = 360;
 
 interface DeliveryRowProps {
   delivery: DeliverySummary;
@@ -30,18 +26,15 @@ export function DeliveryRow({
   onPress = () => router.navigate(`/deliveries/${delivery.id}`),
 }: DeliveryRowProps): ReactNode {
   const { storeName, number, status, lineCount, createdByName, submittedAt } = delivery;
-  const isNarrow = useWindowDimensions().width < MIN_FULL_ROW_WIDTH;
-  const numberText = t('deliveries.number', { number });
   const details = joinDetails(
-    isNarrow && numberText,
     t('deliveries.lineCount', { count: lineCount }),
     getFirstName(createdByName),
     formatRecentTime(submittedAt, today),
   );
   return (
     <ListRow
-      leading={!isNarrow && <DeliveryStatusTile status={status} />}
-      title={joinDetails(storeName, !isNarrow && numberText)}
+      leading={<DeliveryStatusTile status={status} />}
+      title={joinDetails(storeName, t('deliveries.number', { number }))}
       subtitle={remark ? `${details}\n${remark}` : details}
       trailing={<DeliveryStatusChip status={status} />}
       onPress={onPress}

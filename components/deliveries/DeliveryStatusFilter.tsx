@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { FilterChip } from '@/components/buttons/FilterChip';
-import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import type { DeliveryFilters, StatusOption } from '@/hooks/deliveries/useDeliveryFilters';
 import { useRole } from '@/hooks/useProfile';
 import { t } from '@/utils/locale';
@@ -17,12 +16,7 @@ export function DeliveryStatusFilter({ filters }: { filters: DeliveryFilters }):
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.viewport}
-      contentContainerStyle={styles.chips}
-    >
+    <FilterBar>
       {filters.statusOptions.map((status) => (
         <FilterChip
           key={status}
@@ -31,12 +25,6 @@ export function DeliveryStatusFilter({ filters }: { filters: DeliveryFilters }):
           onPress={() => filters.updateFilters({ status })}
         />
       ))}
-    </ScrollView>
+    </FilterBar>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the edges of the screen, and their touch areas are not clipped.
-  viewport: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -SPACING.xs },
-  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
-});

@@ -2,6 +2,7 @@ import { Decimal } from 'decimal.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldHint } from '@/components/inputs/FieldHint';
 import { useDailySalesForm } from '@/hooks/finance/useDailySalesForm';
 import { useProfile } from '@/hooks/useProfile';
 import {
@@ -21,7 +22,6 @@ import { FormActions } from '../inputs/FormActions';
 import { TextField } from '../inputs/TextField';
 import { Screen } from '../layout/Screen';
 import { Section } from '../lists/Section';
-import { AppText } from '../text/AppText';
 
 const MAX_STORED_SALE_COUNT = 200;
 
@@ -111,9 +111,7 @@ export function DailySalesFormScreen({
           />
         ))}
       </Section>
-      <AppText variant="caption" color="textMuted" align="center">
-        {t('finance.dailySales.help')}
-      </AppText>
+      <FieldHint text={t('finance.dailySales.help')} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { FilterBar } from '@/components/buttons/FilterBar';
 import type { FinanceFilterControls } from '@/hooks/finance/useFinanceFilter';
 import { useStores } from '@/hooks/useStores';
 
-import { ChipRow } from '../buttons/ChipRow';
 import { DateRangeFilter } from '../dates/DateRangeFilter';
 import { StoreFilter } from '../stores/StoreFilter';
 
@@ -14,7 +14,7 @@ export function FinanceFilterChips({
 }: FinanceFilterControls): ReactNode {
   const stores = useStores();
   return (
-    <ChipRow>
+    <FilterBar>
       <StoreFilter
         stores={stores}
         storeId={filter.store}
@@ -22,6 +22,6 @@ export function FinanceFilterChips({
         onClear={() => setStoreId(undefined)}
       />
       <DateRangeFilter range={{ from: filter.from, to: filter.to }} onChange={setRange} />
-    </ChipRow>
+    </FilterBar>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FieldHint } from '@/components/inputs/FieldHint';
 import type { Form } from '@/hooks/useForm';
 import { useCalendar } from '@/hooks/useTime';
 import type { FinanceEntryChanges, FinanceEntryPeriod } from '@/types/api';
@@ -14,7 +15,6 @@ import { SegmentedControl } from '../buttons/SegmentedControl';
 import { DateTimeField } from '../inputs/DateTimeField';
 import { FieldGroup } from '../inputs/FieldGroup';
 import { SectionHeader } from '../lists/SectionHeader';
-import { AppText } from '../text/AppText';
 
 const PERIODS = ['day', 'week'] as const;
 
@@ -53,9 +53,7 @@ export function PeriodFields({ form }: { form: Form<Required<FinanceEntryChanges
         <DateTimeField {...startField} mode="date" label={t(`finance.periodStarts.${period}`)} />
       </FieldGroup>
       {period === 'week' && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {t('finance.weekCoverage', { dates: formatDateRange(week, today) })}
-        </AppText>
+        <FieldHint text={t('finance.weekCoverage', { dates: formatDateRange(week, today) })} />
       )}
     </>
   );

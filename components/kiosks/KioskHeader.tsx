@@ -6,6 +6,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { AppText } from '@/components/text/AppText';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { KioskIdentity } from '@/services/http/tokenStore';
 import { useAppDispatch } from '@/store/hooks';
@@ -30,10 +31,10 @@ export function KioskHeader({ kiosk }: { kiosk: KioskIdentity }): ReactNode {
     <>
       <Image aria-hidden source={logoImage} style={styles.logo} />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
+        <AppText {...FIXED_TEXT_PROPS} role="heading" variant="heading" numberOfLines={1}>
           {kiosk.storeName}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText {...FIXED_TEXT_PROPS} variant="caption" color="textMuted" numberOfLines={1}>
           {kiosk.kioskName}
         </AppText>
       </View>

@@ -24,7 +24,7 @@ export function KioskRow({ kiosk, onRevoke }: { kiosk: Kiosk; onRevoke: () => vo
       }
       title={name}
       subtitle={`${status}\n${t('kiosks.createdBy', { name: createdByName })}`}
-      trailing={
+      accessory={
         <IconButton icon="power" label={t('kiosks.revokeLabel', { name })} onPress={onRevoke} />
       }
     />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { t } from '@/utils/locale';
 import { navigateBack } from '@/utils/navigation';
 
@@ -28,16 +29,17 @@ export function ScreenHeader({
       {!isTab && <IconButton icon="chevron-left" label={t('common.back')} onPress={navigateBack} />}
       <View style={[styles.text, isTab && styles.subtitleFirst]}>
         <AppText
+          {...FIXED_TEXT_PROPS}
           role="heading"
           variant={isTab ? 'title' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          minimumFontScale={0.75}
+          minimumFontScale={0.6}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText {...FIXED_TEXT_PROPS} variant="caption" color="textMuted" numberOfLines={1}>
             {subtitle}
           </AppText>
         ) : null}

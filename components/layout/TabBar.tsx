@@ -8,6 +8,7 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TAB_ICONS, type TabName } from '@/constants/tabs';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { t } from '@/utils/locale';
 
@@ -71,7 +72,13 @@ export function TabBar({
                 <Icon name={TAB_ICONS[tabName]} color={color} />
                 {hasBadge && <CountBadge count={pendingDeliveryCount} />}
               </View>
-              <AppText variant="chip" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                {...FIXED_TEXT_PROPS}
+                variant="chip"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {t(`tabs.${tabName}`)}
               </AppText>
             </View>
@@ -85,7 +92,13 @@ export function TabBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
   tab: { flex: 1, maxWidth: 160, borderRadius: RADIUS.card },
-  tabContent: { alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  tabContent: {
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   badge: {
     position: 'absolute',
     top: -SPACING.xs,

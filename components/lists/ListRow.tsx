@@ -6,6 +6,13 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+
+/** The least layout widths at which a `value` alone, or `trailing`, fits beside the text. */
+const MIN_WIDTH_FOR_VALUE = 290;
+const MIN_WIDTH_FOR_TRAILING = 350;
+/** A longer `value` is as wide as a status chip. */
+const MAX_SHORT_VALUE_LENGTH = 10;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -14,8 +21,11 @@ export interface ListRowProps extends AccessibilityProps {
   /** A figure at the end of the row, above `trailing`. */
   value?: string;
   valueColor?: ColorName;
+  /** A status. With `value`, it moves below the text where the row is too narrow. */
   trailing?: ReactNode;
-  /** Adds a chevron, unless the row has a `value` or `trailing`. */
+  /** An icon or button that always stays at the end of the row. */
+  accessory?: ReactNode;
+  /** Adds a chevron, unless the row has a `value`, `trailing` or `accessory`. */
   onPress?: () => void;
 }
 
@@ -27,30 +37,39 @@ export function ListRow({
   valueColor,
   trailing,
   onPress,
+  accessory = onPress && !value && !trailing && <Icon name="chevron-right" color="textMuted" />,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const content = (
-    <View style={styles.row}>
-      {leading}
-      <View style={styles.text}>
-        <AppText variant="bodyMedium" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
-      <View style={styles.end}>
+  const isSummaryWide = Boolean(trailing) || (value ?? '').length > MAX_SHORT_VALUE_LENGTH;
+  const isStacked =
+    useLayoutSize().width < (isSummaryWide ? MIN_WIDTH_FOR_TRAILING : MIN_WIDTH_FOR_VALUE);
+
+  const summary =
+    value || trailing ? (
+      <View style={isStacked ? styles.stackedSummary : styles.summary}>
         {value ? (
-          <AppText variant="bodyMedium" color={valueColor} align="right">
+          <AppText variant="bodyMedium" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
         ) : null}
         {trailing}
-        {onPress && !value && !trailing && <Icon name="chevron-right" color="textMuted" />}
       </View>
+    ) : null;
+
+  const content = (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyMedium">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={6}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {isStacked && summary}
+      </View>
+      {!isStacked && summary}
+      {accessory}
     </View>
   );
 
@@ -73,5 +92,13 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  end: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  summary: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  stackedSummary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
 });

@@ -32,10 +32,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
     paddingHorizontal: SPACING.xs,
     paddingTop: 6,
     paddingBottom: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -78,20 +78,22 @@ export function PayRateRow({ member, payRate }: { member: Member; payRate: PayRa
           : t('team.pay.firstRate')
       }
       trailing={
-        <View style={styles.trailing}>
-          {current && <StatusChip tone="success" label={t('team.pay.current')} />}
-          {isUpcoming && <StatusChip tone="info" label={t('team.pay.upcoming')} />}
-          {effectiveFrom && (
-            <RemoveRateButton memberId={member.id} effectiveFrom={effectiveFrom} amount={amount} />
-          )}
-        </View>
+        current ? (
+          <StatusChip tone="success" label={t('team.pay.current')} />
+        ) : (
+          isUpcoming && <StatusChip tone="info" label={t('team.pay.upcoming')} />
+        )
+      }
+      accessory={
+        effectiveFrom && (
+          <RemoveRateButton memberId={member.id} effectiveFrom={effectiveFrom} amount={amount} />
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center' },
   // Aligns the icon, rather than its touch area, with the row's edge.
   removeButton: { marginRight: -SPACING.md },
 });

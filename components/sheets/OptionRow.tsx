@@ -21,7 +21,7 @@ export function OptionRow({ role = 'radio', isSelected, ...rowProps }: OptionRow
       {...rowProps}
       role={role}
       aria-checked={isSelected}
-      trailing={
+      accessory={
         <Icon
           name={isSelected ? selected : unselected}
           color={isSelected ? 'primary' : 'textMuted'}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { DateRangeFilter } from '@/components/dates/DateRangeFilter';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useStores } from '@/hooks/useStores';
@@ -18,7 +18,7 @@ export function ShiftFilters({ filter, onChange }: ShiftFiltersProps): ReactNode
   const stores = useStores();
   const { from, to } = filter;
   return (
-    <ChipRow>
+    <FilterBar>
       <StoreFilter
         stores={stores}
         storeId={filter.store}
@@ -36,6 +36,6 @@ export function ShiftFilters({ filter, onChange }: ShiftFiltersProps): ReactNode
         onClear={() => onChange({ from: undefined, to: undefined })}
       />
       <ShiftStatusFilter status={filter.status} onChange={(status) => onChange({ status })} />
-    </ChipRow>
+    </FilterBar>
   );
 }

@@ -19,9 +19,10 @@ interface ShiftRowProps {
 }
 
 export function ShiftRow({ shift, displayedDate, remark }: ShiftRowProps): ReactNode {
+  // The times come first, where a long store name cannot split or displace them.
   const details = joinDetails(
-    formatShiftStores(shift),
     formatShiftTimes(shift, displayedDate),
+    formatShiftStores(shift),
     getShiftOriginLabel(shift),
   );
   return (

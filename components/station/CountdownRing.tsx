@@ -4,6 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { usePhoneTimeMs } from '@/hooks/useTime';
 import { t } from '@/utils/locale';
@@ -47,10 +48,10 @@ export function CountdownRing({ refreshAtMs }: { refreshAtMs: number }): ReactNo
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="bodyMedium">
+        <AppText {...FIXED_TEXT_PROPS} variant="bodyMedium">
           {t('station.countdown', { count: remainingSeconds })}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText {...FIXED_TEXT_PROPS} variant="caption" color="textMuted">
           {t('station.countdownHint')}
         </AppText>
       </View>

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { Avatar } from '@/components/icons/Avatar';
 import { Icon } from '@/components/icons/Icon';
+import { IconTile } from '@/components/icons/IconTile';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StationScan } from '@/types/api';
 import { formatTime } from '@/utils/dateFormat';
@@ -41,15 +43,19 @@ export function LastScanCard({ scan, variant = 'compact' }: LastScanCardProps): 
       {scan ? (
         <Avatar name={scan.memberName} variant={sizes.leading} />
       ) : (
-        <View style={styles.placeholder}>
-          <Icon name="qrcode-scan" size={40} color="textMuted" />
+        <View style={variant === 'large' && styles.placeholder}>
+          <IconTile icon="qrcode-scan" tone="neutral" />
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant={sizes.title} numberOfLines={1}>
+        <AppText {...FIXED_TEXT_PROPS} variant={sizes.title} numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant={sizes.subtitle} color={appearance?.color ?? 'textMuted'}>
+        <AppText
+          {...FIXED_TEXT_PROPS}
+          variant={sizes.subtitle}
+          color={appearance?.color ?? 'textMuted'}
+        >
           {subtitle}
         </AppText>
       </View>
@@ -68,6 +74,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     borderRadius: RADIUS.gradientCard,
   },
-  placeholder: { padding: 14 },
+  placeholder: { padding: SPACING.lg },
   text: { flex: 1 },
 });

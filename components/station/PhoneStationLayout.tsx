@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import type { RotatingCode } from '@/hooks/clock/useRotatingCode';
 import { formatTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
@@ -27,14 +28,20 @@ export function PhoneStationLayout({ code, action, isTall }: PhoneStationLayoutP
         <AppText variant="display" align="center">
           {formatTime(serverTime)}
         </AppText>
-        <AppText color="textMuted" align="center">
+        <AppText
+          {...FIXED_TEXT_PROPS}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          color="textMuted"
+          align="center"
+        >
           {t('station.instruction')}
         </AppText>
       </View>
       <CodeCard code={code} />
       <View style={isTall ? styles.tallStatus : styles.shortStatus}>
         {(isTall || !lastScan) && <CountdownRing refreshAtMs={code.refreshAtMs} />}
-        {lastScan && <LastScanCard scan={lastScan} />}
+        {(isTall || lastScan) && <LastScanCard scan={lastScan} />}
       </View>
       {action}
     </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Card } from '@/components/cards/Card';
 import { Banner } from '@/components/feedback/Banner';
 import { SectionHeader } from '@/components/lists/SectionHeader';
@@ -70,19 +71,18 @@ export function StoreLabelSection({ store }: { store: Store }): ReactNode {
           </View>
         </View>
         <Banner tone="danger" message={failureMessage} />
-        <View style={styles.actions}>
+        <ButtonRow>
           {(['print', 'share'] as const).map((method) => (
-            <View key={method} style={styles.action}>
-              <Button
-                label={t(`stores.label.${method}`)}
-                icon={method === 'print' ? 'printer-outline' : 'export-variant'}
-                variant="secondary"
-                isLoading={pendingMethod === method}
-                onPress={() => void exportLabel(method)}
-              />
-            </View>
+            <Button
+              key={method}
+              label={t(`stores.label.${method}`)}
+              icon={method === 'print' ? 'printer-outline' : 'export-variant'}
+              variant="secondary"
+              isLoading={pendingMethod === method}
+              onPress={() => void exportLabel(method)}
+            />
           ))}
-        </View>
+        </ButtonRow>
       </Card>
     </View>
   );
@@ -92,6 +92,4 @@ const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   code: { padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.tile },
   text: { flex: 1, gap: SPACING.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
 });

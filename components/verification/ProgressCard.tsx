@@ -38,7 +38,7 @@ export function ProgressCard({ verification }: { verification: Verification }): 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: SPACING.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   track: { height: 6, flexDirection: 'row', borderRadius: RADIUS.full, overflow: 'hidden' },
 });

@@ -10,6 +10,7 @@ import { AppText } from '@/components/text/AppText';
 import { useLineFinder } from '@/hooks/deliveries/useLineFinder';
 import { useVerification } from '@/hooks/deliveries/useVerification';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { Delivery } from '@/types/api';
 import { t } from '@/utils/locale';
 import {
@@ -31,6 +32,8 @@ import { VerificationRow } from './VerificationRow';
 
 /** A longer delivery also offers a search, and a jump to its first uncounted line. */
 const MAX_SHORT_LINE_COUNT = 8;
+/** In a shorter layout, the progress card scrolls with the lines and the banners are omitted. */
+const MIN_FULL_LAYOUT_HEIGHT = 500;
 
 type OpenSheet =
   | { name: 'receipt'; line: VerificationLine; focusedField: ReceiptField }
@@ -75,6 +78,8 @@ export function VerificationEditor({ delivery, onConfirmed }: VerificationEditor
     else setSheet({ name: 'unlistedItem', scannedBarcode });
   }
 
+  const isShortLayout = useLayoutSize().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = isShortLayout || finder.mode !== undefined;
   const isLong = lines.length > MAX_SHORT_LINE_COUNT;
   const progressCard = <ProgressCard verification={verification} />;
   const addButton = (
@@ -105,13 +110,13 @@ export function VerificationEditor({ delivery, onConfirmed }: VerificationEditor
               onChange={finder.setSearchText}
             />
           )}
-          {!finder.mode && progressCard}
+          {!isCompact && progressCard}
         </>
       }
       footer={
         <VerificationFooter
           lines={lines}
-          isCompact={finder.mode !== undefined}
+          isCompact={isCompact}
           onShowLine={isLong ? finder.showLine : undefined}
           onConfirm={() => setSheet({ name: 'summary' })}
         />
@@ -119,7 +124,7 @@ export function VerificationEditor({ delivery, onConfirmed }: VerificationEditor
     >
       <GroupedList
         key={finder.listKey}
-        header={finder.mode === 'camera' && progressCard}
+        header={isCompact && finder.mode !== 'search' && progressCard}
         groups={[
           ...groupLines(finder.leadingLines),
           ...groupLines(finder.earlierLines, t('deliveries.verify.earlierLines')),

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { CompactQuantityStepper } from '@/components/inputs/QuantityStepper';
 import { AppText } from '@/components/text/AppText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
-import { FONTS } from '@/constants/typography';
+import { FONTS, TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { formatDecimalInput } from '@/utils/decimalInput';
 import { readDecimal } from '@/utils/fieldSchemas';
@@ -22,6 +22,8 @@ import {
 } from '@/utils/verification';
 
 import type { ReceiptField } from './ReceiptForm';
+
+const MIN_PRODUCT_WIDTH = 96;
 
 interface VerificationRowProps extends VerificationLine {
   isHighlighted: boolean;
@@ -66,6 +68,7 @@ export const VerificationRow = memo(function VerificationRow({
   ...line
 }: VerificationRowProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { id, qtySent, qtyReceived, flagNote } = line;
   const product = getLineTitle(line);
   const rules = getQuantityRules(line);
@@ -96,7 +99,12 @@ export const VerificationRow = memo(function VerificationRow({
         <Touchable
           aria-selected={isHighlighted}
           onPress={() => onEdit(line, 'quantity')}
-          style={styles.product}
+          style={[
+            styles.fill,
+            {
+              minWidth: MIN_PRODUCT_WIDTH * Math.min(fontScale, TEXT_VARIANTS.bodyMedium.maxScale),
+            },
+          ]}
         >
           <View style={styles.text}>
             <AppText variant="bodyMedium" numberOfLines={3}>
@@ -148,7 +156,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
   },
   fill: { flex: 1 },
-  product: { flex: 1, minWidth: 96 },
   text: { paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
   difference: { fontFamily: FONTS.bold },
   note: {

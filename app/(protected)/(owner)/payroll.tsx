@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { FilterChip } from '@/components/buttons/FilterChip';
 import { IconButton } from '@/components/buttons/IconButton';
 import { DateRangeFilter } from '@/components/dates/DateRangeFilter';
@@ -43,14 +43,14 @@ export default function PayrollScreen(): ReactNode {
               onPress={startExport}
             />
           </ScreenHeader>
-          <ChipRow>
+          <FilterBar>
             <DateRangeFilter range={range} onChange={selectRange} />
             <FilterChip
               icon="history"
               label={t('payroll.periods.open')}
               onPress={() => router.navigate('/pay-periods')}
             />
-          </ChipRow>
+          </FilterBar>
         </>
       }
       footer={

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { AddEntryButton } from '@/components/finance/AddEntryButton';
@@ -17,6 +16,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useFinanceFilter } from '@/hooks/finance/useFinanceFilter';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useStores } from '@/hooks/useStores';
 import { useGetFinanceSummaryQuery, useListFinanceEntriesQuery } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';
@@ -27,8 +27,7 @@ const MIN_FULL_HEADER_WIDTH = 375;
 
 export default function FinanceScreen(): ReactNode {
   const stores = useStores();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_HEADER_WIDTH;
+  const isNarrow = useLayoutSize().width < MIN_FULL_HEADER_WIDTH;
   const { filter, setRange, setStoreId } = useFinanceFilter();
   const summaryQuery = useGetFinanceSummaryQuery(filter);
   const entryQuery = useListFinanceEntriesQuery({ ...filter, limit: PREVIEW_ROW_COUNT });
@@ -59,7 +58,7 @@ export default function FinanceScreen(): ReactNode {
         </>
       }
     >
-      {isNarrow && <ChipRow>{storeFilter}</ChipRow>}
+      {isNarrow && <FilterBar>{storeFilter}</FilterBar>}
       <FinanceSummaryCard
         summary={summaryQuery.currentData}
         filter={filter}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { FilterChip } from '@/components/buttons/FilterChip';
 import { IconButton } from '@/components/buttons/IconButton';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
@@ -52,7 +52,7 @@ export default function ReportsScreen(): ReactNode {
         value={view.name}
         onChange={(name) => setView({ name })}
       />
-      <ChipRow>
+      <FilterBar>
         <StoreFilter
           stores={stores}
           storeId={scope.store}
@@ -68,7 +68,7 @@ export default function ReportsScreen(): ReactNode {
             onPress={() => setView({ name: view.name })}
           />
         )}
-      </ChipRow>
+      </FilterBar>
     </>
   );
   const emptyState = (

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
-import { ChipRow } from '@/components/buttons/ChipRow';
+import { FilterBar } from '@/components/buttons/FilterBar';
 import { FilterChip } from '@/components/buttons/FilterChip';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/inputs/SearchField';
@@ -72,7 +72,7 @@ export default function TeamScreen(): ReactNode {
       <GroupedList
         query={query}
         header={
-          <ChipRow>
+          <FilterBar>
             {STATUS_FILTERS.map((option) => (
               <FilterChip
                 key={option ?? 'all'}
@@ -81,7 +81,7 @@ export default function TeamScreen(): ReactNode {
                 onPress={() => setStatus(option)}
               />
             ))}
-          </ChipRow>
+          </FilterBar>
         }
         groups={[
           {
