@@ -19,6 +19,14 @@ const config: ExpoConfig = {
       NSCameraUsageDescription: 'Awning uses the camera only to read clock-in codes and barcodes.',
     },
   },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Awning usa la cámara solo para leer códigos QR y códigos de barras.',
+      },
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -40,7 +48,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#121212' },
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: ['en', 'es'] } }],
     './plugins/withoutMlKitTelemetry.js',
   ],
 };

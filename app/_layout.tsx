@@ -10,6 +10,7 @@ import { Dimensions } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { renderLocaleBoundary } from '@/components/layout/LocaleBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { UiProviders } from '@/components/layout/UiProviders';
 import { MIN_TABLET_SIZE } from '@/constants/layout';
@@ -60,7 +61,10 @@ export default function RootLayout(): ReactNode {
   if (!isReady) return null;
   return (
     <UiProviders>
-      <Stack screenOptions={{ headerShown: false, orientation: getOrientation() }}>
+      <Stack
+        screenLayout={renderLocaleBoundary}
+        screenOptions={{ headerShown: false, orientation: getOrientation() }}
+      >
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(protected)" />
         </Stack.Protected>

@@ -1,6 +1,6 @@
 import type { DateRange } from '@/types/dates';
 
-import { getActiveLocale, t } from './locale';
+import { getActiveLanguage, getActiveLocale, t } from './locale';
 import { convertToPhoneDate, convertToPhoneTime, countDaysBetween, getTimePart } from './wallClock';
 
 const DATE_STYLES = {
@@ -27,11 +27,22 @@ const DATE_STYLES = {
 /** A date further than this from today is shown with its year. */
 const MAX_DAYS_WITHOUT_YEAR = 183;
 
+const MONTH_FIRST_REGIONS = ['US', 'PR', 'CA', 'PH', 'CN', 'JP', 'KR', 'TW'];
+
 /** Constructing a formatter is slow on Hermes, and lists format several dates per row. */
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
+/** Returns the locale with the app's month and weekday names and the date order of the phone's region. */
+export function getDateLanguageTag(): string {
+  const language = getActiveLanguage();
+  const region = /-([A-Z]{2}|\d{3})\b/.exec(getActiveLocale().languageTag)?.[1];
+  // Intl treats English in a region for which it has no data, such as en-MX, as en-US.
+  if (language === 'en') return region && MONTH_FIRST_REGIONS.includes(region) ? 'en-US' : 'en-GB';
+  return region ? `${language}-${region}` : language;
+}
+
 function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  const { languageTag } = getActiveLocale();
+  const languageTag = getDateLanguageTag();
   const cacheKey = JSON.stringify([languageTag, options]);
   const formatter = formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(languageTag, options);
   formatterCache.set(cacheKey, formatter);
@@ -39,7 +50,10 @@ function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 }
 
 export function formatDate(dateOrInstant: string, style: keyof typeof DATE_STYLES): string {
-  return getFormatter(DATE_STYLES[style]).format(convertToPhoneDate(dateOrInstant));
+  const text = getFormatter(DATE_STYLES[style]).format(convertToPhoneDate(dateOrInstant));
+  // Spanish writes months and weekdays in lower case, except at the start of a heading.
+  const isHeading = style === 'full' || style === 'monthWithYear';
+  return isHeading ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** Formats an `HH:mm` time in the phone's 12 or 24 hour style. */

@@ -1,6 +1,13 @@
 import { I18n } from 'i18n-js';
 
 import { en } from '@/locales/en';
+import { es } from '@/locales/es';
+
+export const LANGUAGES = ['en', 'es'] as const;
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];
 
 /** The phone's regional settings. */
 export interface DeviceLocale {
@@ -22,7 +29,7 @@ type MessagePath<Messages> = {
 
 export type MessageKey = MessagePath<typeof en>;
 
-const i18n = new I18n({ en }, { enableFallback: true });
+const i18n = new I18n({ en, es });
 
 export const DEFAULT_LOCALE: DeviceLocale = {
   languageTag: 'en-GB',
@@ -33,9 +40,35 @@ export const DEFAULT_LOCALE: DeviceLocale = {
 };
 
 let activeLocale = DEFAULT_LOCALE;
+let activeLanguage: Language = 'en';
+const listeners = new Set<() => void>();
 
-export function setActiveLocale(locale: DeviceLocale): void {
+function getSystemLanguage({ languageTag }: DeviceLocale): Language {
+  return LANGUAGES.find((language) => language === languageTag.split('-')[0]) ?? 'en';
+}
+
+export function setActiveLocale(
+  locale: DeviceLocale,
+  languageSetting: LanguageSetting = 'system',
+): void {
   activeLocale = locale;
+  activeLanguage = languageSetting === 'system' ? getSystemLanguage(locale) : languageSetting;
+  for (const listener of listeners) listener();
+}
+
+/** Calls `listener` after each `setActiveLocale`. Returns the function that unsubscribes it. */
+export function subscribeToLocale(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function getActiveLanguage(): Language {
+  return activeLanguage;
+}
+
+/** Identifies the settings that affect text. The time zone does not, as times are the store's. */
+export function getLocaleKey(): string {
+  return JSON.stringify({ ...activeLocale, timezone: undefined, activeLanguage });
 }
 
 export function getActiveLocale(): DeviceLocale {
@@ -44,5 +77,5 @@ export function getActiveLocale(): DeviceLocale {
 
 /** Translates `key`. A `count` in `values` selects the plural form. */
 export function t(key: MessageKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values);
+  return i18n.t(key, { ...values, locale: activeLanguage });
 }

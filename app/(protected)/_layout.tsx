@@ -4,10 +4,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
+import { renderLocaleBoundary } from '@/components/layout/LocaleBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useDraftSync } from '@/hooks/drafts/useDraftSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useLanguageSync } from '@/hooks/useLocale';
 import { useGetProfileQuery, useListProductsQuery } from '@/store/api/generatedApi';
 import { useListAllStoresQuery } from '@/store/api/storesApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -26,6 +28,7 @@ function ProfileGate({ children }: PropsWithChildren): ReactNode {
   useListProductsQuery({ limit: RECENT_PRODUCT_COUNT });
   useLiveUpdates();
   useDraftSync();
+  useLanguageSync();
 
   if (isCached) return children;
 
@@ -62,7 +65,7 @@ export default function ProtectedLayout(): ReactNode {
   // The key discards the previous auth session's screen state and socket.
   return (
     <ProfileGate key={authSessionId}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenLayout={renderLocaleBoundary} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="scan" options={{ animation: 'slide_from_bottom' }} />
       </Stack>

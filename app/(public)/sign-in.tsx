@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 
 import { BrandHeading } from '@/components/auth/BrandHeading';
@@ -11,8 +11,10 @@ import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FormActions } from '@/components/inputs/FormActions';
 import { PasswordField } from '@/components/inputs/PasswordField';
 import { Screen } from '@/components/layout/Screen';
+import { LanguageMenu } from '@/components/settings/LanguageMenu';
 import { AppText } from '@/components/text/AppText';
 import { useForm } from '@/hooks/useForm';
+import { useLocaleKey } from '@/hooks/useLocale';
 import { useSignInMutation } from '@/store/api/generatedApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { startAuthSession } from '@/store/thunks/authThunks';
@@ -22,6 +24,7 @@ import { t } from '@/utils/locale';
 const schema = object({ email: emailSchema, password: passwordSchema });
 
 export default function SignInScreen(): ReactNode {
+  useLocaleKey();
   const dispatch = useAppDispatch();
   const signOutReason = useAppSelector((state) => state.auth.signOutReason);
   const [signIn, { isUninitialized }] = useSignInMutation();
@@ -34,6 +37,9 @@ export default function SignInScreen(): ReactNode {
 
   return (
     <Screen>
+      <View style={styles.languageMenu}>
+        <LanguageMenu />
+      </View>
       <BrandHeading title={t('common.appName')} message={t('auth.tagline')} />
       {signOutReason && isUninitialized && (
         <Banner tone="warning" message={t(`errors.${signOutReason}`)} />
@@ -64,5 +70,6 @@ export default function SignInScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  languageMenu: { alignSelf: 'flex-end' },
   footnote: { marginTop: 'auto' },
 });

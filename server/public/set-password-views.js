@@ -1,95 +1,91 @@
-// The user text of each view. `state` selects the visible elements; see set-password.css.
+// The content of each view. `state` selects the visible elements; see set-password.css.
+import { MESSAGES_BY_LANGUAGE } from './set-password-messages.js';
 
-const PASSWORD_LENGTH_HINT = 'Use 8 to 128 characters.';
-const WRONG_PASSWORD_TEXT = "That isn't the password of this account.";
+const linkLanguage = new URLSearchParams(location.search).get('lang');
+
+/** The link names the language, so that it is also known once the token has expired. */
+export const LANGUAGE = Object.keys(MESSAGES_BY_LANGUAGE).includes(linkLanguage)
+  ? linkLanguage
+  : 'en';
+
+export const MESSAGES = MESSAGES_BY_LANGUAGE[LANGUAGE];
 
 const NEW_PASSWORD_FIELD = {
-  label: 'New password',
+  label: MESSAGES.newPassword,
   autocomplete: 'new-password',
-  hint: PASSWORD_LENGTH_HINT,
-  errorsByCode: { VALIDATION_FAILED: PASSWORD_LENGTH_HINT },
+  hint: MESSAGES.passwordLength,
+  errorsByCode: { VALIDATION_FAILED: MESSAGES.passwordLength },
 };
 
 const CURRENT_PASSWORD_FIELD = {
-  label: 'Your Awning password',
+  label: MESSAGES.currentPassword,
   autocomplete: 'current-password',
-  hint: "Can't remember it? Choose “Forgot password” in the app, then open this link again.",
+  hint: MESSAGES.currentPasswordHint,
   errorsByCode: {
-    VALIDATION_FAILED: WRONG_PASSWORD_TEXT,
-    INVALID_CREDENTIALS: WRONG_PASSWORD_TEXT,
+    VALIDATION_FAILED: MESSAGES.wrongPassword,
+    INVALID_CREDENTIALS: MESSAGES.wrongPassword,
   },
 };
-
-export const SAVING_LABEL = 'Saving…';
 
 export const LOADING_VIEW = { state: 'loading', heading: '', description: '' };
 
 export const UNREACHABLE_VIEW = {
   state: 'unreachable',
-  heading: "Can't reach Awning",
-  description: 'Check your connection and try again.',
+  heading: MESSAGES.unreachableHeading,
+  description: MESSAGES.unreachableDescription,
 };
 
 /** The views for the error codes after which the link cannot be used. */
 export const REJECTED_VIEWS_BY_CODE = {
   INVALID_LINK: {
     state: 'rejected',
-    heading: 'This link no longer works',
-    description:
-      'It has expired, was already used, or was replaced by a newer email. For a new link, choose “Forgot password” in the app or ask your employer to invite you again.',
+    heading: MESSAGES.invalidLinkHeading,
+    description: MESSAGES.invalidLinkDescription,
   },
   NO_BUSINESS_ACCOUNT: {
     state: 'rejected',
-    heading: 'No business account',
-    description: 'This invitation was withdrawn. Ask your employer for a new one.',
+    heading: MESSAGES.withdrawnHeading,
+    description: MESSAGES.withdrawnDescription,
   },
 };
 
 export function getBannerText(errorCode) {
-  return errorCode === 'TOO_MANY_ATTEMPTS'
-    ? 'Too many attempts. Wait 15 minutes, then try again.'
-    : "Can't reach Awning. Check your connection and try again.";
+  return errorCode === 'TOO_MANY_ATTEMPTS' ? MESSAGES.tooManyAttempts : MESSAGES.unreachable;
 }
 
 /** Returns the form for a reply of POST /auth/inspect-link, with the view that follows it. */
 export function buildFormView({ email, organisationName, requiresCurrentPassword }) {
   const formView = { state: 'form', email, passwordField: NEW_PASSWORD_FIELD };
-  const doneView = {
-    state: 'done',
-    description: `Open Awning on your phone and sign in as ${email}.`,
-  };
+  const doneView = { state: 'done', description: MESSAGES.formatSignInDescription(email) };
 
   if (organisationName === null) {
     return {
       ...formView,
       isReset: true,
-      heading: 'Choose a new password',
-      description: 'This signs you out on all your devices.',
-      submitLabel: 'Save password',
-      doneView: { ...doneView, heading: 'Password changed' },
+      heading: MESSAGES.resetHeading,
+      description: MESSAGES.resetDescription,
+      submitLabel: MESSAGES.savePassword,
+      doneView: { ...doneView, heading: MESSAGES.passwordChanged },
     };
   }
 
-  const heading = `Join ${organisationName}`;
-  const joinedView = { ...doneView, heading: `You've joined ${organisationName}` };
+  const heading = MESSAGES.formatJoinHeading(organisationName);
+  const joinedView = { ...doneView, heading: MESSAGES.formatJoinedHeading(organisationName) };
   if (requiresCurrentPassword) {
     return {
       ...formView,
       heading,
-      description: 'You already use Awning. Enter your password to add this business.',
+      description: MESSAGES.existingAccountDescription,
       passwordField: CURRENT_PASSWORD_FIELD,
-      submitLabel: 'Accept the invitation',
-      doneView: {
-        ...joinedView,
-        description: 'Open Awning on your phone. You can switch between businesses in Settings.',
-      },
+      submitLabel: MESSAGES.acceptInvitation,
+      doneView: { ...joinedView, description: MESSAGES.switchDescription },
     };
   }
   return {
     ...formView,
     heading,
-    description: 'Choose a password for your Awning account.',
-    submitLabel: 'Set password',
+    description: MESSAGES.newAccountDescription,
+    submitLabel: MESSAGES.setPassword,
     doneView: joinedView,
   };
 }

@@ -7,7 +7,7 @@
     <meta name="theme-color" content="#F6F2EE" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121212" media="(prefers-color-scheme: dark)" />
     <meta name="robots" content="noindex" />
-    <title>Set your password · Awning</title>
+    <title data-text="pageTitle">Awning</title>
     <link rel="icon" href="logo.png" />
     <link rel="stylesheet" href="theme.css" />
     <link rel="stylesheet" href="set-password.css" />
@@ -25,10 +25,13 @@
         </div>
         <h1 id="heading" tabindex="-1"></h1>
         <p id="description" role="status"></p>
-        <noscript><p>Turn on JavaScript in your browser to set your password.</p></noscript>
+        <noscript
+          ><p>Turn on JavaScript in your browser to set your password.</p>
+          <p lang="es">Activa JavaScript en tu navegador para elegir tu contraseña.</p></noscript
+        >
       </header>
 
-      <div class="skeleton" role="progressbar" aria-label="Checking your link">
+      <div class="skeleton" role="progressbar" data-label="checkingLink">
         <div class="skeleton-heading"></div>
         <div class="skeleton-description"></div>
         <div class="skeleton-fields"></div>
@@ -39,7 +42,7 @@
         <div class="field-group">
           <div class="field">
             <label>
-              Email
+              <span data-text="email"></span>
               <input id="email" type="text" autocomplete="username" readonly />
             </label>
           </div>
@@ -60,7 +63,7 @@
             <button
               id="visibility-button"
               type="button"
-              aria-label="Show password"
+              data-label="showPassword"
               aria-pressed="false"
             >
               <svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
@@ -77,12 +80,12 @@
         <p id="password-hint" class="field-message"></p>
         <p id="banner" role="alert"></p>
         <button id="submit-button" class="button"></button>
-        <a id="app-form-link" class="button text-button">Open in the app</a>
+        <a id="app-form-link" class="button text-button" data-text="openInApp"></a>
       </form>
 
-      <button id="retry-button" class="button" type="button">Try again</button>
-      <a id="app-link" class="button" href="awning://">Open Awning</a>
+      <button id="retry-button" class="button" type="button" data-text="retry"></button>
+      <a id="app-link" class="button" href="awning://" data-text="openApp"></a>
     </main>
-    <footer><b>Awning</b><br />All your shops under one roof</footer>
+    <footer><b>Awning</b><br /><span data-text="tagline"></span></footer>
   </body>
 </html>

@@ -1,9 +1,10 @@
 import {
   buildFormView,
   getBannerText,
+  LANGUAGE,
   LOADING_VIEW,
+  MESSAGES,
   REJECTED_VIEWS_BY_CODE,
-  SAVING_LABEL,
   UNREACHABLE_VIEW,
 } from './set-password-views.js';
 
@@ -31,6 +32,17 @@ async function postJson(path, body) {
   }
 }
 
+/** Fills in the text that is the same in every view. */
+function translatePage() {
+  document.documentElement.lang = LANGUAGE;
+  for (const element of document.querySelectorAll('[data-text]')) {
+    element.textContent = MESSAGES[element.dataset.text];
+  }
+  for (const element of document.querySelectorAll('[data-label]')) {
+    element.setAttribute('aria-label', MESSAGES[element.dataset.label]);
+  }
+}
+
 function showView({ state, heading, description }) {
   getElement('page').dataset.state = state;
   getElement('heading').textContent = heading;
@@ -51,7 +63,7 @@ function showErrors({ fieldError = '', bannerText = '' }) {
 async function submitPassword({ isReset, passwordField, submitLabel, doneView }) {
   // Errors stay until the reply: removing them would move the app link under a second tap.
   submitButton.disabled = true;
-  submitButton.textContent = SAVING_LABEL;
+  submitButton.textContent = MESSAGES.saving;
   const password = passwordInput.value;
   const { reply, errorCode } = await postJson('auth/set-password', { token, password });
   // Only the app uses auth sessions.
@@ -105,4 +117,5 @@ getElement('visibility-button').addEventListener('click', togglePasswordVisibili
 getElement('retry-button').addEventListener('click', inspectLink);
 // Opening another link in the same tab changes only the fragment, which does not load the page.
 window.addEventListener('hashchange', () => location.reload());
+translatePage();
 inspectLink();

@@ -27,6 +27,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      setAccountLanguage: build.mutation<
+        SetAccountLanguageApiResponse,
+        SetAccountLanguageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/language`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
       listMemberships: build.query<
         ListMembershipsApiResponse,
         ListMembershipsApiArg
@@ -752,6 +763,12 @@ export type ChangePasswordApiArg = {
     newPassword: string;
   };
 };
+export type SetAccountLanguageApiResponse = unknown;
+export type SetAccountLanguageApiArg = {
+  body: {
+    language: Language;
+  };
+};
 export type ListMembershipsApiResponse = /** status 200 Success */ {
   memberships: Membership[];
 };
@@ -1240,6 +1257,7 @@ export type Problem = {
     [key: string]: string;
   };
 };
+export type Language = "en" | "es";
 export type Role = "owner" | "manager" | "employee";
 export type Membership = {
   orgId: string;
@@ -1815,6 +1833,8 @@ export type Invitation = {
   role: Role;
   storeIds?: string[];
   hourlyRate: string;
+  /** For the mail to a new account; English if omitted. An existing account keeps its own. */
+  language?: "en" | "es";
 };
 export type MemberChanges = {
   email?: string;
@@ -2128,6 +2148,7 @@ export type LiveEvent = {
 };
 export const {
   useChangePasswordMutation,
+  useSetAccountLanguageMutation,
   useListMembershipsQuery,
   useSwitchOrganisationMutation,
   useSignInMutation,

@@ -2,12 +2,15 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { renderLocaleBoundary } from '@/components/layout/LocaleBoundary';
 import { TabBar } from '@/components/layout/TabBar';
 import { TAB_ICONS, TABS_BY_ROLE, type TabName } from '@/constants/tabs';
+import { useLocaleKey } from '@/hooks/useLocale';
 import { useRole } from '@/hooks/useProfile';
 import { useGetPendingDeliveryCountQuery } from '@/store/api/generatedApi';
 
 export default function TabsLayout(): ReactNode {
+  useLocaleKey();
   const insets = useSafeAreaInsets();
   const ownTabNames = TABS_BY_ROLE[useRole()];
   const hasTabBar = ownTabNames.length > 1;
@@ -30,9 +33,9 @@ export default function TabsLayout(): ReactNode {
           />
         )
       }
-      screenLayout={({ children }) => (
+      screenLayout={(screen) => (
         <SafeAreaInsetsContext value={hasTabBar ? { ...insets, bottom: 0 } : insets}>
-          {children}
+          {renderLocaleBoundary(screen)}
         </SafeAreaInsetsContext>
       )}
     >

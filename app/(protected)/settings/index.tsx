@@ -1,28 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
-import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { StatusChip } from '@/components/feedback/StatusChip';
+import { SegmentedField } from '@/components/inputs/SegmentedField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SectionHeader } from '@/components/lists/SectionHeader';
 import { MemberCard } from '@/components/members/MemberCard';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { OrganisationSection } from '@/components/settings/OrganisationSection';
 import { AppText } from '@/components/text/AppText';
+import { useLocaleKey } from '@/hooks/useLocale';
 import { useProfile } from '@/hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { APPEARANCES, settingsChanged } from '@/store/slices/settingsSlice';
 import { signOut } from '@/store/thunks/authThunks';
-import { t } from '@/utils/locale';
+import { LANGUAGE_SETTINGS, t } from '@/utils/locale';
 import { joinDetails } from '@/utils/text';
 
 export default function SettingsScreen(): ReactNode {
+  useLocaleKey();
   const dispatch = useAppDispatch();
   const { member, organisation, openShift } = useProfile();
-  const appearance = useAppSelector((state) => state.settings.appearance);
+  const { appearance, language } = useAppSelector((state) => state.settings);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -45,16 +46,20 @@ export default function SettingsScreen(): ReactNode {
       </MemberCard>
       {member.role === 'owner' && <OrganisationSection />}
       <AccountSection />
-      <View>
-        <SectionHeader title={t('settings.appearance')} />
-        <SegmentedControl
-          label={t('settings.appearance')}
-          options={APPEARANCES}
-          getOptionLabel={(option) => t(`settings.appearances.${option}`)}
-          value={appearance}
-          onChange={(option) => dispatch(settingsChanged({ appearance: option }))}
-        />
-      </View>
+      <SegmentedField
+        label={t('settings.language')}
+        options={LANGUAGE_SETTINGS}
+        getOptionLabel={(option) => t(`settings.languages.${option}`)}
+        value={language}
+        onChange={(option) => dispatch(settingsChanged({ language: option }))}
+      />
+      <SegmentedField
+        label={t('settings.appearance')}
+        options={APPEARANCES}
+        getOptionLabel={(option) => t(`settings.appearances.${option}`)}
+        value={appearance}
+        onChange={(option) => dispatch(settingsChanged({ appearance: option }))}
+      />
       <AppText variant="caption" color="textMuted" align="center" style={styles.footnote}>
         {t('settings.privacy')}
       </AppText>

@@ -1,6 +1,7 @@
 import { createFieldError } from '../../../server/src/domain/apiError.ts';
 import { parseInput } from '../../../server/src/http/problem.ts';
 import {
+  accountLanguageBodySchema,
   changePasswordBodySchema,
   switchOrganisationBodySchema,
   type MembershipList,
@@ -19,6 +20,11 @@ export const accountHandlers: FakeHandlers = {
   changePassword({ body }): void {
     if (parseInput(changePasswordBodySchema, body).currentPassword !== TEST_PASSWORD)
       throw createFieldError('WRONG_PASSWORD', 'currentPassword', 'currentPassword is incorrect');
+  },
+
+  /** The fake sends no mail, so it only validates the language. */
+  setAccountLanguage({ body }): void {
+    parseInput(accountLanguageBodySchema, body);
   },
 
   listMemberships({ state: { organisation }, getCaller }): MembershipList {

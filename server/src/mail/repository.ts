@@ -1,4 +1,5 @@
 import type { Database } from '../db/database.ts';
+import type { Language } from '../domain/language.ts';
 import { deleteEmailTokens, type LinkSubject } from '../modules/auth/emailTokenRepository.ts';
 
 interface MailAttemptState {
@@ -8,7 +9,8 @@ interface MailAttemptState {
   nextAttemptAt: Date;
 }
 
-export type QueuedMail = LinkSubject & MailAttemptState & { email: string; createdAt: Date };
+export type QueuedMail = LinkSubject &
+  MailAttemptState & { email: string; language: Language; createdAt: Date };
 
 /** Queues a link mail in the caller's transaction. The worker creates its token when sending. */
 export async function enqueueMail(db: Database, subject: LinkSubject, now: Date): Promise<void> {
@@ -33,7 +35,8 @@ export function lockDueMail(db: Database, now: Date): Promise<QueuedMail | undef
   return db.queryFirstRow(
     `SELECT id, kind, account_id AS accountId, org_id AS orgId, status,
             failure_count AS failureCount, next_attempt_at AS nextAttemptAt, created_at AS createdAt,
-            (SELECT email FROM accounts WHERE accounts.id = mail_queue.account_id) AS email
+            (SELECT email FROM accounts WHERE accounts.id = mail_queue.account_id) AS email,
+            (SELECT language FROM accounts WHERE accounts.id = mail_queue.account_id) AS language
      FROM mail_queue
      WHERE status = 'pending' AND next_attempt_at <= :now
      ORDER BY next_attempt_at, id

@@ -42,7 +42,13 @@ async function sendLinkMail(
     replaceEmailToken(db, mail, { tokenHash: hashToken(token), expiresAt }),
   );
   await mailer.sendMail(
-    buildLinkMessage({ to: mail.email, publicUrl: config.PUBLIC_URL, token, membership }),
+    buildLinkMessage({
+      to: mail.email,
+      language: mail.language,
+      publicUrl: config.PUBLIC_URL,
+      token,
+      membership,
+    }),
   );
   return 'sent';
 }

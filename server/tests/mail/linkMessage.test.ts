@@ -2,14 +2,19 @@ import { expect, test } from 'vitest';
 
 import { buildLinkMessage } from '../../src/mail/linkMessage.ts';
 
-const LINK_OPTIONS = { to: 'sam@example.com', publicUrl: 'https://awning.example', token: 'a-b_c' };
+const LINK_OPTIONS = {
+  to: 'sam@example.com',
+  language: 'en',
+  publicUrl: 'https://awning.example',
+  token: 'a-b_c',
+};
 const MEMBERSHIP = { displayName: '<i>Sam</i> {{token}}', organisationName: '<b>Deli</b> & Co' };
 
 test('puts the token in the fragment of the link', () => {
   const { text, html } = buildLinkMessage(LINK_OPTIONS);
 
-  expect(text).toContain('\nhttps://awning.example/set-password#token=a-b_c\n');
-  expect(html).toContain('href="https://awning.example/set-password#token=a-b_c"');
+  expect(text).toContain('\nhttps://awning.example/set-password?lang=en#token=a-b_c\n');
+  expect(html).toContain('href="https://awning.example/set-password?lang=en#token=a-b_c"');
 });
 
 test('escapes names in the HTML part', () => {

@@ -47,6 +47,7 @@ const EXPECTED_STATUSES = {
 
   getProfile: MEMBERS,
   changePassword: MEMBERS,
+  setAccountLanguage: MEMBERS,
   listMemberships: MEMBERS,
   switchOrganisation: RECORD_MEMBERS,
   editOrganisation: OWNERS,

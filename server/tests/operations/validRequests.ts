@@ -78,6 +78,7 @@ const REQUEST_BUILDERS = {
     body: { token: (await receiveInvitation(organisation)).token, password: 'new-password' },
   }),
   changePassword: () => ({ body: { currentPassword: TEST_PASSWORD, newPassword: 'new-password' } }),
+  setAccountLanguage: () => ({ body: { language: 'es' } }),
   switchOrganisation: ({ organisation }) => ({ body: { orgId: organisation.id } }),
   editOrganisation: () => ({ body: { name: 'Corner Shops' } }),
 

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactNode } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
+import { getDateLanguageTag } from '@/utils/dateFormat';
 import { getActiveLocale, t } from '@/utils/locale';
 import { convertToPhoneDate, convertToPhoneTime, serializeDate } from '@/utils/wallClock';
 
@@ -21,6 +22,8 @@ export function DateTimePicker({
       mode={mode}
       date={mode === 'date' ? convertToPhoneDate(value) : convertToPhoneTime(value)}
       maximumDate={maximumDate ? convertToPhoneDate(maximumDate) : undefined}
+      // On iOS, a locale would override the phone's 12 or 24 hour setting in the time picker.
+      locale={mode === 'date' ? getDateLanguageTag() : undefined}
       is24Hour={getActiveLocale().uses24HourClock}
       isDarkModeEnabled={isDark}
       themeVariant={isDark ? 'dark' : 'light'}

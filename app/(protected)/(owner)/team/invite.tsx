@@ -7,6 +7,7 @@ import { EmailField } from '@/components/inputs/EmailField';
 import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FieldHint } from '@/components/inputs/FieldHint';
 import { FormActions } from '@/components/inputs/FormActions';
+import { SegmentedField } from '@/components/inputs/SegmentedField';
 import { TextField } from '@/components/inputs/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -21,7 +22,7 @@ import { useStores } from '@/hooks/useStores';
 import { useInviteMemberMutation, type Invitation } from '@/store/api/generatedApi';
 import { getApiFailure } from '@/utils/apiFailure';
 import { emailSchema, readDecimal } from '@/utils/fieldSchemas';
-import { t } from '@/utils/locale';
+import { getActiveLanguage, LANGUAGES, t } from '@/utils/locale';
 import { HOURLY_RATE_RULES, hourlyRateSchema, memberNameSchema } from '@/utils/members';
 import { navigateBack } from '@/utils/navigation';
 
@@ -44,7 +45,14 @@ export default function InviteMemberScreen(): ReactNode {
   const storeIds = useDefaultStoreIds();
   const [inviteMember, { error }] = useInviteMemberMutation();
   const form = useForm<Required<Invitation>>({
-    initialValues: { displayName: '', email: '', hourlyRate: '', storeIds, role: 'employee' },
+    initialValues: {
+      displayName: '',
+      email: '',
+      hourlyRate: '',
+      storeIds,
+      role: 'employee',
+      language: getActiveLanguage(),
+    },
     schema,
     onSubmit: async (values) => {
       const hourlyRate = readDecimal(values.hourlyRate, HOURLY_RATE_RULES);
@@ -108,6 +116,12 @@ export default function InviteMemberScreen(): ReactNode {
       )}
       <RoleField {...form.getFieldProps('role')} />
       <UnassignedManagerBanner member={form.values} />
+      <SegmentedField
+        {...form.getFieldProps('language')}
+        label={t('team.invitation.language')}
+        options={LANGUAGES}
+        getOptionLabel={(language) => t(`settings.languages.${language}`)}
+      />
     </Screen>
   );
 }

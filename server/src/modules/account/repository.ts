@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
 import { ApiError } from '../../domain/apiError.ts';
+import type { Language } from '../../domain/language.ts';
 
 interface SessionAccount {
   email: string;
@@ -33,4 +34,15 @@ export async function deleteOtherAuthSessions(
     'DELETE FROM auth_sessions WHERE account_id = :accountId AND id <> :authSessionId',
     { accountId, authSessionId },
   );
+}
+
+export async function updateAccountLanguage(
+  db: Database,
+  accountId: string,
+  language: Language,
+): Promise<void> {
+  await db.executeWrite('UPDATE accounts SET language = :language WHERE id = :accountId', {
+    accountId,
+    language,
+  });
 }

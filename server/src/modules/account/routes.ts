@@ -1,9 +1,15 @@
 import {
+  accountLanguageBodySchema,
   changePasswordBodySchema,
   membershipListSchema,
   switchOrganisationBodySchema,
 } from './schemas.ts';
-import { changePassword, listMemberships, switchOrganisation } from './service.ts';
+import {
+  changePassword,
+  listMemberships,
+  setAccountLanguage,
+  switchOrganisation,
+} from './service.ts';
 import { ALL_ROLES } from '../../domain/access.ts';
 import { defineAccountRoute, defineRoute } from '../../http/defineRoute.ts';
 import { authTokensSchema } from '../auth/schemas.ts';
@@ -16,6 +22,14 @@ export const accountRoutes = [
     path: '/me/password',
     body: changePasswordBodySchema,
     handleRequest: (context, { body, clientIp }) => changePassword(context, body, clientIp),
+  }),
+  defineAccountRoute({
+    operationId: 'setAccountLanguage',
+    summary: "Sets the language of the mail to the caller's account",
+    method: 'post',
+    path: '/me/language',
+    body: accountLanguageBodySchema,
+    handleRequest: (context, { body }) => setAccountLanguage(context, body.language),
   }),
   defineRoute({
     operationId: 'listMemberships',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../../http/fieldSchemas.ts';
 import { newPasswordSchema, passwordSchema } from '../auth/schemas.ts';
-import { roleSchema } from '../members/schemas.ts';
+import { languageSchema, roleSchema } from '../members/schemas.ts';
 
 export const changePasswordBodySchema = z.object({
   currentPassword: passwordSchema,
@@ -23,3 +23,5 @@ export const membershipListSchema = z.object({ memberships: z.array(membershipSc
 export type MembershipList = z.infer<typeof membershipListSchema>;
 
 export const switchOrganisationBodySchema = z.object({ orgId: idSchema });
+
+export const accountLanguageBodySchema = z.object({ language: languageSchema });

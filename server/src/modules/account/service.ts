@@ -1,8 +1,13 @@
-import { deleteOtherAuthSessions, lockSessionAccount } from './repository.ts';
+import {
+  deleteOtherAuthSessions,
+  lockSessionAccount,
+  updateAccountLanguage,
+} from './repository.ts';
 import type { ChangePasswordBody, MembershipList } from './schemas.ts';
 import type { Database } from '../../db/database.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
+import type { Language } from '../../domain/language.ts';
 import { cancelLinkMail } from '../../mail/repository.ts';
 import { updatePasswordHash } from '../auth/accountRepository.ts';
 import { limitPasswordAttempts } from '../auth/attemptLimits.ts';
@@ -40,6 +45,15 @@ export async function changePassword(
   );
   await limitPasswordAttempts(dependencies, { email, clientIp }, () =>
     replacePassword(context, body),
+  );
+}
+
+export function setAccountLanguage(
+  { caller, dependencies }: AccountContext,
+  language: Language,
+): Promise<void> {
+  return runInTransaction(dependencies.pool, (db) =>
+    updateAccountLanguage(db, caller.accountId, language),
   );
 }
 

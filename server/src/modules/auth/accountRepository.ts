@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
+import { DEFAULT_LANGUAGE, type Language } from '../../domain/language.ts';
 
 export interface Account {
   id: string;
@@ -14,12 +15,17 @@ export function findAccountByEmail(db: Database, email: string): Promise<Account
   );
 }
 
-/** Returns the account of `email`, which is created without a password if it does not exist. */
-export async function upsertAccount(db: Database, email: string, now: Date): Promise<Account> {
+/** Returns the account of `email`, which is created with `language` and no password if it is new. */
+export async function upsertAccount(
+  db: Database,
+  email: string,
+  now: Date,
+  language: Language = DEFAULT_LANGUAGE,
+): Promise<Account> {
   await db.executeWrite(
-    `INSERT INTO accounts (id, email, created_at) VALUES (:id, :email, :now)
+    `INSERT INTO accounts (id, email, language, created_at) VALUES (:id, :email, :language, :now)
      ON DUPLICATE KEY UPDATE id = id`,
-    { id: generateId(), email, now },
+    { id: generateId(), email, language, now },
   );
   const account = await findAccountByEmail(db, email);
   if (!account) throw new Error('The upserted account row is missing');

@@ -3,14 +3,19 @@ import { FIRST_RATE_DATE, insertPayRate } from './payRateRepository.ts';
 import { findMemberByAccount, insertMember, updateMember, type MemberRow } from './repository.ts';
 import type { Invitation } from './schemas.ts';
 import { createFieldError } from '../../domain/apiError.ts';
+import { DEFAULT_LANGUAGE, type Language } from '../../domain/language.ts';
 import { cancelLinkMail, enqueueMail } from '../../mail/repository.ts';
 import { upsertAccount } from '../auth/accountRepository.ts';
 import type { OrgContext } from '../auth/callerService.ts';
 
 /** Returns the id of the account of `email`, which must not be a member of the organisation yet. */
-async function resolveInvitedAccount({ db, now }: OrgContext, email: string): Promise<string> {
+async function resolveInvitedAccount(
+  { db, now }: OrgContext,
+  email: string,
+  language: Language,
+): Promise<string> {
   // The upsert locks the account row, so concurrent invitations of one address serialize.
-  const account = await upsertAccount(db, email, now);
+  const account = await upsertAccount(db, email, now, language);
   const member = await findMemberByAccount(db, account.id);
   if (member) {
     throw createFieldError(
@@ -40,11 +45,11 @@ export async function enqueueInvitation({ db, now }: OrgContext, accountId: stri
 /** Creates the membership, queues its invitation mail and returns the member id. */
 export async function inviteMember(
   context: OrgContext,
-  { email, displayName, role, storeIds = [], hourlyRate }: Invitation,
+  { email, displayName, role, storeIds = [], hourlyRate, language = DEFAULT_LANGUAGE }: Invitation,
 ): Promise<string> {
   const { db, now } = context;
-  const accountId = await resolveInvitedAccount(context, email);
-  const memberId = await insertMember(db, { accountId, displayName, role }, now);
+  const accountId = await resolveInvitedAccount(context, email, language);
+  const memberId = await insertMember(db, { accountId, displayName, role }, now, language);
   await replaceStoreAssignments(db, memberId, storeIds);
   await insertPayRate(db, { memberId, effectiveFrom: FIRST_RATE_DATE, hourlyRate });
   await enqueueInvitation(context, accountId);
@@ -62,7 +67,7 @@ export async function correctInvitedEmail(
 ): Promise<MemberRow> {
   const { db } = context;
   assertNotAccepted(member);
-  const accountId = await resolveInvitedAccount(context, email);
+  const accountId = await resolveInvitedAccount(context, email, member.invitationLanguage);
   await cancelLinkMail(db, { kind: 'invitation', accountId: member.accountId, orgId: db.orgId });
   return updateMember(db, member, { accountId });
 }

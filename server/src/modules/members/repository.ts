@@ -2,6 +2,7 @@ import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import type { Role } from '../../domain/access.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+import { DEFAULT_LANGUAGE, type Language } from '../../domain/language.ts';
 
 export interface MemberRow {
   id: string;
@@ -11,12 +12,14 @@ export interface MemberRow {
   role: Role;
   active: boolean;
   acceptedAt: Date | null;
+  invitationLanguage: Language;
 }
 
 /** The columns of MemberRow, for a query that joins `members` and `accounts`. */
 export const MEMBER_COLUMNS = `
   members.id, members.account_id AS accountId, accounts.email, members.display_name AS displayName,
-  members.role, members.active, members.accepted_at AS acceptedAt`;
+  members.role, members.active, members.accepted_at AS acceptedAt,
+  members.invitation_language AS invitationLanguage`;
 
 export const FROM_MEMBERS = `
   FROM members
@@ -73,12 +76,13 @@ export async function insertMember(
   db: OrgDatabase,
   member: Pick<MemberRow, 'accountId' | 'displayName' | 'role'>,
   now: Date,
+  invitationLanguage: Language = DEFAULT_LANGUAGE,
 ): Promise<string> {
   const id = generateId();
   await db.executeWrite(
-    `INSERT INTO members (org_id, id, account_id, display_name, role, created_at)
-     VALUES (:orgId, :id, :accountId, :displayName, :role, :now)`,
-    { ...member, id, now },
+    `INSERT INTO members (org_id, id, account_id, display_name, role, invitation_language, created_at)
+     VALUES (:orgId, :id, :accountId, :displayName, :role, :invitationLanguage, :now)`,
+    { ...member, id, invitationLanguage, now },
   );
   return id;
 }

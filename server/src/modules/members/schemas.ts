@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ALL_ROLES } from '../../domain/access.ts';
+import { LANGUAGES } from '../../domain/language.ts';
 import { MAX_NAME_LENGTH } from '../../domain/limits.ts';
 import { createDecimalSchema } from '../../http/decimalSchema.ts';
 import {
@@ -89,8 +90,17 @@ const memberFieldsSchema = z.object({
   hourlyRate: createDecimalSchema({ maxDecimalPlaces: 2, min: 0, max: 10_000 }),
 });
 
+export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
+
 export const invitationSchema = memberFieldsSchema
   .partial({ storeIds: true })
+  .extend({
+    language: languageSchema
+      .optional()
+      .describe(
+        'For the mail to a new account; English if omitted. An existing account keeps its own.',
+      ),
+  })
   .meta({ id: 'Invitation' });
 export type Invitation = z.infer<typeof invitationSchema>;
 
