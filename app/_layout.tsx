@@ -15,6 +15,7 @@ import { Screen } from '@/components/layout/Screen';
 import { UiProviders } from '@/components/layout/UiProviders';
 import { MIN_TABLET_SIZE } from '@/constants/layout';
 import { useDeviceStateListeners } from '@/hooks/useDeviceState';
+import { useLocaleSettings } from '@/hooks/useLocale';
 import { useAppSelector } from '@/store/hooks';
 import { t } from '@/utils/locale';
 
@@ -53,6 +54,7 @@ export default function RootLayout(): ReactNode {
   const isSignedIn = useAppSelector((state) => state.auth.identity !== null);
   const isKiosk = useAppSelector((state) => state.auth.kiosk !== null);
   useDeviceStateListeners();
+  useLocaleSettings();
 
   useEffect(() => {
     if (isReady) void hideAsync();

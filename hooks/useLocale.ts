@@ -1,9 +1,28 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
 
+import { useDevice } from '@/context/DeviceContext';
 import { useSetAccountLanguageMutation } from '@/store/api/generatedApi';
-import { getActiveLanguage, getLocaleKey, subscribeToLocale, type Language } from '@/utils/locale';
+import { useAppSelector } from '@/store/hooks';
+import {
+  getActiveLanguage,
+  getLocaleKey,
+  setActiveLocale,
+  subscribeToLocale,
+  type Language,
+} from '@/utils/locale';
 
-import { useIsOnline } from './useDeviceState';
+import { useIsForeground, useIsOnline } from './useDeviceState';
+
+/** Applies the language setting, and reads the phone's settings again on return to the foreground. */
+export function useLocaleSettings(): void {
+  const { getLocale } = useDevice();
+  const languageSetting = useAppSelector((state) => state.settings.language);
+  const isForeground = useIsForeground();
+
+  useLayoutEffect(() => {
+    setActiveLocale(getLocale(), languageSetting);
+  }, [getLocale, isForeground, languageSetting]);
+}
 
 /** Renders the caller again when the language or a regional format changes. */
 export function useLocaleKey(): string {
