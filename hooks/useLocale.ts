@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/context/DeviceContext';
 import { useSetAccountLanguageMutation } from '@/store/api/generatedApi';
@@ -38,8 +38,13 @@ export function useLanguageSync(): void {
   const language = useLanguage();
   const isOnline = useIsOnline();
   const [setAccountLanguage] = useSetAccountLanguageMutation();
+  const lastRequest = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
-    if (isOnline) void setAccountLanguage({ body: { language } });
+    if (!isOnline) return;
+    // Concurrent requests could arrive out of order and store the earlier language.
+    lastRequest.current = lastRequest.current.then(() =>
+      setAccountLanguage({ body: { language } }),
+    );
   }, [isOnline, language, setAccountLanguage]);
 }
