@@ -12,6 +12,7 @@ import { createTokenStore } from '@/services/http/tokenStore';
 import { setActiveLocale } from '@/utils/locale';
 
 import { baseApi } from './api/baseApi';
+import { refusedQueryMiddleware } from './api/refusedQueryMiddleware';
 import { createPersistenceMiddleware, loadPersistedState } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
 import type { StoreServices } from './storeServices';
@@ -42,7 +43,11 @@ export function createReduxStore(adapters: DeviceAdapters): ReduxStore {
       })
         // Listeners run after the rest of the chain, so a draft is saved before it is sent.
         .prepend(createListenerMiddleware().middleware)
-        .concat(baseApi.middleware, createPersistenceMiddleware(adapters.storage)),
+        .concat(
+          baseApi.middleware,
+          refusedQueryMiddleware,
+          createPersistenceMiddleware(adapters.storage),
+        ),
   });
 
   setActiveLocale(adapters.getLocale());

@@ -18,10 +18,16 @@ export function clearApiCache(): AppThunk {
 
 /** Resumes the auth session or the kiosk mode that the device has stored. */
 export function restoreSession(): AppThunk {
-  return (dispatch, _getState, { tokenStore }) => {
+  return (dispatch, getState, { tokenStore }) => {
     const tokens = tokenStore.getTokens();
     const kioskSession = tokenStore.getKioskSession();
-    if (tokens) dispatch(signedIn(decodeIdentity(tokens.accessToken)));
+    if (tokens) {
+      const identity = decodeIdentity(tokens.accessToken);
+      const cachedMember = getState().offlineCache.profile?.member;
+      // The stored token can predate a role change that the cached profile already has.
+      const { role } = cachedMember?.id === identity.memberId ? cachedMember : identity;
+      dispatch(signedIn({ ...identity, role }));
+    }
     if (kioskSession) dispatch(kioskModeEntered(kioskSession.kiosk));
   };
 }

@@ -12,8 +12,8 @@ const BATCH_WINDOW_MS = 400;
 const TAGS_BY_EVENT_TYPE: Record<LiveEvent['type'], CacheTag[]> = {
   'shift.changed': ['Shift'],
   'delivery.changed': ['Delivery'],
-  // A member can be assigned to a store that is newer than the cached list.
-  'member.changed': ['Member', 'Store'],
+  // A member's role and stores decide which stores, shifts and deliveries their screens show.
+  'member.changed': ['Member', 'Store', 'Shift', 'Delivery'],
   'correctionRequest.changed': ['CorrectionRequest'],
 };
 

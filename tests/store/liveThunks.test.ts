@@ -140,13 +140,13 @@ test('refetches three times for a burst of 100 events in one second', () => {
   expect(invalidations).toEqual([['Shift'], ['Shift'], ['Shift']]);
 });
 
-test('refetches the stores too when a member changes', () => {
+test('refetches stores, shifts and deliveries too when a member changes', () => {
   acceptSocket();
 
   receiveMessage('member.changed');
   jest.advanceTimersByTime(400);
 
-  expect(invalidations).toEqual([['Member', 'Store']]);
+  expect(invalidations).toEqual([['Member', 'Store', 'Shift', 'Delivery']]);
 });
 
 test('invalidates no tag for an unknown event type', () => {
