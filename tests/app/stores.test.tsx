@@ -42,6 +42,20 @@ describe('New Store', () => {
     expect(backend.state.stores.at(-1).timezone).toBe('Europe/Berlin');
   });
 
+  test('adds one store when a save is repeated after a lost reply', async () => {
+    backend.faults.set('createStore', { disconnect: 'after' });
+    renderRoute('/stores/new', backend.owner);
+    await fillField('Store name', 'Quay');
+    await pressButton('Add store');
+    await screen.findByText(/Can't reach Awning/);
+    backend.faults.clear();
+
+    await pressButton('Add store');
+
+    await screen.findByRole('heading', { name: 'Quay' });
+    expect(backend.state.stores.filter(({ name }) => name === 'Quay')).toHaveLength(1);
+  });
+
   test('warns about a name that another store has', async () => {
     renderRoute('/stores/new', backend.owner);
 

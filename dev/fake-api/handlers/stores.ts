@@ -35,15 +35,17 @@ export const storeHandlers: FakeHandlers = {
   },
 
   createStore({ state, now, body }): Store {
-    const { name, address = '', timezone } = parseInput(newStoreSchema, body);
+    const { id = randomUUID(), name, address = '', timezone } = parseInput(newStoreSchema, body);
     const store = {
-      id: randomUUID(),
+      id,
       name,
       address,
       ...buildTimezoneFields(timezone, now),
       storeCode: `STORE${state.stores.length}`,
       archived: false,
     };
+    const storedStore = state.stores.find((candidate) => candidate.id === id);
+    if (storedStore) return Object.assign(storedStore, store, { storeCode: storedStore.storeCode });
     state.stores.push(store);
     return store;
   },

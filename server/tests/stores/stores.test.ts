@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect } from 'vitest';
 
 import { test } from '../support/apiTest.ts';
@@ -18,6 +20,22 @@ describe('POST /stores', () => {
       storeCode: expect.stringMatching(/^[0-9A-F]{16}$/),
       utcOffsetMinutes: 60,
     });
+  });
+
+  test('adds one store for concurrent requests with one id', async ({ owner }) => {
+    const body = { ...NEW_STORE, id: randomUUID() };
+
+    const responses = await Promise.all([1, 2, 3].map(() => owner.post('/stores', body)));
+
+    expect(responses.map((response) => response.body.id)).toEqual([body.id, body.id, body.id]);
+  });
+
+  test('applies a name that was corrected before the retry', async ({ owner }) => {
+    const { body: store } = await owner.post('/stores', { ...NEW_STORE, id: randomUUID() });
+
+    const response = await owner.post('/stores', { ...NEW_STORE, id: store.id, name: 'Quay' });
+
+    expect(response.body).toEqual({ ...store, name: 'Quay' });
   });
 
   test('stores an empty address when none is given', async ({ owner }) => {

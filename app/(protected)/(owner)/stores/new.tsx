@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { StoreFormScreen } from '@/components/stores/StoreFormScreen';
+import { useDevice } from '@/context/DeviceContext';
 import { useShowToast } from '@/context/ToastContext';
 import { useCreateStoreMutation, type NewStore } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';
@@ -9,9 +10,11 @@ import { t } from '@/utils/locale';
 export default function NewStoreScreen(): ReactNode {
   const showToast = useShowToast();
   const [createStore] = useCreateStoreMutation();
+  // A retry after a lost reply repeats the id, so the store is added once.
+  const [id] = useState(useDevice().generateId);
 
-  async function saveStore(newStore: NewStore): Promise<void> {
-    const { id, name } = await createStore({ newStore }).unwrap();
+  async function saveStore(fields: NewStore): Promise<void> {
+    const { name } = await createStore({ newStore: { ...fields, id } }).unwrap();
     showToast(t('stores.created', { name }));
     router.replace(`/stores/${id}`);
   }

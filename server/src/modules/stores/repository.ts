@@ -48,8 +48,8 @@ export async function insertStore(
   db: OrgDatabase,
   store: Pick<StoreRow, 'name' | 'address' | 'timezone'>,
   now: Date,
+  id = generateId(),
 ): Promise<string> {
-  const id = generateId();
   const storeCode = randomBytes(STORE_CODE_BYTE_COUNT).toString('hex').toUpperCase();
   await db.executeWrite(
     `INSERT INTO stores (org_id, id, name, address, timezone, store_code, created_at)

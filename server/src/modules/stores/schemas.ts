@@ -30,7 +30,10 @@ const storeFieldsSchema = z.object({
   timezone: nameSchema.describe('A name or an alias from GET /time-zones'),
 });
 
-export const newStoreSchema = storeFieldsSchema.partial({ address: true }).meta({ id: 'NewStore' });
+export const newStoreSchema = storeFieldsSchema
+  .extend({ id: idSchema.describe('Idempotency key: a repeat updates the stored store') })
+  .partial({ id: true, address: true })
+  .meta({ id: 'NewStore' });
 export type NewStore = z.infer<typeof newStoreSchema>;
 
 export const storeChangesSchema = storeFieldsSchema

@@ -1,10 +1,19 @@
-import { findStorePage, getStore, insertStore, updateStore, type StoreRow } from './repository.ts';
+import {
+  findStore,
+  findStorePage,
+  getStore,
+  insertStore,
+  updateStore,
+  type StoreRow,
+} from './repository.ts';
 import type { NewStore, Store, StoreChanges, StoreQuery } from './schemas.ts';
 import { resolveTimezone } from './timezoneService.ts';
+import { generateId } from '../../db/ids.ts';
 import { assertCanManageStore } from '../../domain/access.ts';
 import { getUtcOffsetMinutes } from '../../domain/storeTime.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import type { CallerContext } from '../auth/callerService.ts';
+import { lockOrganisation } from '../organisations/repository.ts';
 
 function serializeStore(store: StoreRow, now: Date): Store {
   return { ...store, utcOffsetMinutes: getUtcOffsetMinutes(now, store.timezone) };
@@ -27,12 +36,17 @@ export async function getStoreDetail({ db, now }: CallerContext, storeId: string
   return serializeStore(await getStore(db, storeId), now);
 }
 
+/** A store cannot be deleted, so a retry with the same `id` must not add a second one. */
 export async function createStore(
   context: CallerContext,
-  { name, address = '', timezone }: NewStore,
+  { id = generateId(), name, address = '', timezone }: NewStore,
 ): Promise<Store> {
+  const { db, now } = context;
   const store = { name, address, timezone: resolveTimezone(timezone) };
-  return getStoreDetail(context, await insertStore(context.db, store, context.now));
+  await lockOrganisation(db);
+  if (await findStore(db, id)) await updateStore(db, id, store);
+  else await insertStore(db, store, now, id);
+  return getStoreDetail(context, id);
 }
 
 export async function editStore(
