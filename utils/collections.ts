@@ -17,3 +17,15 @@ export function groupItems<Item>(
 export function sumValues<Item>(items: Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+/** Returns the fields of `values` that are not identical to those of `initialValues`. */
+export function getChangedFields<Values extends object>(
+  initialValues: Values,
+  values: Values,
+): Partial<Values> {
+  const changedFields: Partial<Values> = {};
+  for (const name in values) {
+    if (values[name] !== initialValues[name]) changedFields[name] = values[name];
+  }
+  return changedFields;
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { object } from 'yup';
 
 import { Banner } from '@/components/feedback/Banner';
@@ -11,6 +11,7 @@ import { useShowToast } from '@/context/ToastContext';
 import { useForm } from '@/hooks/useForm';
 import { useProfile } from '@/hooks/useProfile';
 import { useEditMemberMutation, type Member } from '@/store/api/generatedApi';
+import { getChangedFields } from '@/utils/collections';
 import { t } from '@/utils/locale';
 import { memberNameSchema } from '@/utils/members';
 import { navigateBack } from '@/utils/navigation';
@@ -26,10 +27,13 @@ export function EditMemberForm({ member }: { member: Member }): ReactNode {
   const showToast = useShowToast();
   const isOwnMembership = useProfile().member.id === id;
   const [editMember] = useEditMemberMutation();
+  const [initialValues] = useState({ displayName, role, storeIds });
   const form = useForm({
-    initialValues: { displayName, role, storeIds },
+    initialValues,
     schema,
-    onSubmit: async (memberChanges) => {
+    onSubmit: async (values) => {
+      // An untouched field would undo another owner's change, such as a demotion.
+      const memberChanges = getChangedFields(initialValues, values);
       await editMember({ id, memberChanges }).unwrap();
       showToast(t('common.changesSaved'));
       navigateBack();

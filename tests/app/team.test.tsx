@@ -108,6 +108,17 @@ describe('Member', () => {
     );
   });
 
+  test('keeps a demotion that happened while the name was being edited', async () => {
+    renderRoute(`/team/${backend.manager.id}/edit`, backend.owner);
+    await fillField('Full name', 'Priya Rao');
+    backend.manager.role = 'employee';
+
+    await pressButton('Save');
+
+    await screen.findByText('Your changes are saved.');
+    expect(backend.manager).toMatchObject({ displayName: 'Priya Rao', role: 'employee' });
+  });
+
   test('explains why the last owner cannot be demoted', async () => {
     renderRoute(`/team/${backend.owner.id}/edit`, backend.owner);
     await pressControl('radio', /^Employee/);
