@@ -34,6 +34,22 @@ test("splits a person's gross pay by store, to the penny", async ({ openApp, bus
   await expect(page.getByRole('dialog')).toContainText(/High Street.*£91\.67.*Riverside.*£91\.66/);
 });
 
+test('a rate entered from the zero-rate warning pays the unpaid shifts', async ({
+  openApp,
+  business,
+}) => {
+  await business.owner.patch(`/members/${business.employee.id}`, { hourlyRate: '0' });
+  await createShift(business);
+  const page = await openApp(business.owner, { path: '/payroll' });
+  await pressButton(page, /^No pay rate/);
+  await fillField(page, 'Hourly rate', '12.50');
+
+  await pressButton(page, 'Save rate');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Gross pay: £91.67' })).toBeVisible();
+});
+
 test('exports the payroll', async ({ openApp, business }) => {
   await createShift(business);
   const page = await openApp(business.owner, { path: '/payroll' });

@@ -55,9 +55,11 @@ function RateChangeNotice({ member, date }: { member: MemberDetail; date: string
 
 export function PayRateForm({
   member,
+  initialDate,
   onSaved,
 }: {
   member: MemberDetail;
+  initialDate: string;
   onSaved: () => void;
 }): ReactNode {
   const showToast = useShowToast();
@@ -65,7 +67,7 @@ export function PayRateForm({
   const form = useForm({
     initialValues: {
       hourlyRate: formatDecimalInput(member.hourlyRate),
-      rateEffectiveFrom: member.today,
+      rateEffectiveFrom: initialDate,
     },
     schema,
     onSubmit: async (values) => {

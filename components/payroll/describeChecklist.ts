@@ -61,7 +61,7 @@ export function describeChecklist(checklist: PayPeriodChecklist): ChecklistItem[
           date: formatDate(member.firstWorkDate, 'short'),
         }),
       ),
-      href: `/team/${member.memberId}`,
+      href: `/team/${member.memberId}?rateFrom=${member.firstWorkDate}`,
     })),
     ...openShifts.filter((shift) => !shift.needsAttention).map(describeShift),
   ];

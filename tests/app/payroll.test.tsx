@@ -117,7 +117,7 @@ describe('describeChecklist', () => {
     expect(items.map(({ href }) => href)).toEqual([
       '/shifts/long',
       '/corrections/request',
-      '/team/member',
+      '/team/member?rateFrom=2026-10-27',
       '/shifts/open',
     ]);
   });
