@@ -46,6 +46,19 @@ test('an open report gains the shifts of a newly assigned store', async ({ openA
   await expect(getVisibleText(page, 'Riverside · 09:00 – 16:30')).toBeVisible();
 });
 
+test('New Delivery lists a store that was added while the app was open', async ({
+  openApp,
+  business,
+}) => {
+  const page = await openLiveReport(openApp, business);
+  await business.owner.post('/stores', { name: 'Quay', timezone: 'Europe/London' });
+  await openTab(page, 'Deliveries');
+
+  await pressButton(page, 'New Delivery');
+
+  await expect(getVisibleText(page, 'Quay')).toBeVisible();
+});
+
 test('a shift leaves the screen of a manager who loses its store', async ({
   openApp,
   business,

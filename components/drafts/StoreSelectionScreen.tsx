@@ -13,6 +13,7 @@ import { StoreTile } from '@/components/stores/StoreTile';
 import { useDrafts } from '@/hooks/drafts/useDrafts';
 import { useProfile } from '@/hooks/useProfile';
 import { useStores } from '@/hooks/useStores';
+import { useListAllStoresQuery } from '@/store/api/storesApi';
 import { t } from '@/utils/locale';
 
 import { StoreLabelScanner } from './StoreLabelScanner';
@@ -22,6 +23,8 @@ export function StoreSelectionScreen({
 }: {
   onSelect: (storeId: string) => void;
 }): ReactNode {
+  // No live event reports a store that was added or archived.
+  useListAllStoresQuery(undefined, { refetchOnMountOrArgChange: true });
   const { member, openShift } = useProfile();
   const stores = useStores().filter(({ archived }) => !archived);
   const unfinishedCount = useDrafts().filter(({ status }) => status !== 'queued').length;

@@ -13,6 +13,7 @@ import { Banner } from './Banner';
 interface ConfirmDialogProps {
   title: string;
   message: string;
+  warningMessage?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -26,6 +27,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({
   title,
   message,
+  warningMessage,
   confirmLabel,
   cancelLabel = t('common.cancel'),
   isDestructive,
@@ -55,6 +57,7 @@ export function ConfirmDialog({
           <AppText color="textMuted" align="center" style={styles.message}>
             {message}
           </AppText>
+          <Banner tone="warning" message={warningMessage} />
           <Banner tone="danger" message={failureMessage} />
           <Button
             label={confirmLabel}

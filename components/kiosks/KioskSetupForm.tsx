@@ -5,6 +5,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FormActions } from '@/components/inputs/FormActions';
 import { TextField } from '@/components/inputs/TextField';
+import { useUnsentDraftWarning } from '@/hooks/drafts/useDrafts';
 import { useForm } from '@/hooks/useForm';
 import { useAppDispatch } from '@/store/hooks';
 import { enterKioskMode } from '@/store/thunks/kioskThunks';
@@ -16,6 +17,7 @@ const schema = object({ name: createNameSchema('kiosks.nameRequired') });
 
 export function KioskSetupForm({ store }: { store: Store }): ReactNode {
   const dispatch = useAppDispatch();
+  const draftWarning = useUnsentDraftWarning();
   const form = useForm({
     initialValues: { name: '' },
     schema,
@@ -33,6 +35,7 @@ export function KioskSetupForm({ store }: { store: Store }): ReactNode {
         />
       </FieldGroup>
       <Banner tone="info" message={t('kiosks.signOutWarning', { storeName: store.name })} />
+      <Banner tone="warning" message={draftWarning} />
       <FormActions form={form} submitLabel={t('kiosks.start')} />
     </>
   );

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/icons/Avatar';
 import { OptionRow } from '@/components/sheets/OptionRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useShowToast } from '@/context/ToastContext';
+import { useUnsentDraftWarning } from '@/hooks/drafts/useDrafts';
 import { useSwitchOrganisationMutation, type Membership } from '@/store/api/generatedApi';
 import { useAppDispatch } from '@/store/hooks';
 import { startAuthSession } from '@/store/thunks/authThunks';
@@ -24,6 +25,7 @@ export function OrganisationPickerSheet({
 }: OrganisationPickerSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const draftWarning = useUnsentDraftWarning();
   const [switchOrganisation, { isLoading, error, originalArgs }] = useSwitchOrganisationMutation();
   const pendingOrgId = isLoading ? originalArgs?.body.orgId : undefined;
 
@@ -38,6 +40,7 @@ export function OrganisationPickerSheet({
 
   return (
     <Sheet title={t('account.switchBusiness')} onClose={onClose}>
+      <Banner tone="warning" message={draftWarning} />
       <Card variant="rows">
         {memberships.map((membership) => (
           <OptionRow

@@ -15,6 +15,12 @@ export function useDrafts(): Draft[] {
     .reverse();
 }
 
+/** For an action that ends the auth session, without which submitted drafts cannot be sent. */
+export function useUnsentDraftWarning(): string | undefined {
+  const count = useDrafts().filter(({ status }) => status !== 'editing').length;
+  return count > 0 ? t('drafts.unsentWarning', { count }) : undefined;
+}
+
 /** `draft` keeps its last value after the draft is removed, while its screen is closing. */
 export function useDraft(draftId: string): { draft: Draft | undefined; isSubmitted: boolean } {
   const selectDraft = (state: RootState): Draft | undefined =>

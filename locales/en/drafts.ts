@@ -80,6 +80,11 @@ export const drafts = {
     offline: "Saved on this phone. We'll send it when you reconnect.",
     retrying: "Can't reach Awning. It's saved on this phone, and we'll keep trying.",
   },
+  unsentWarning: {
+    one: "1 delivery hasn't been sent. It will wait on this device until you open this business here again.",
+    other:
+      "%{count} deliveries haven't been sent. They will wait on this device until you open this business here again.",
+  },
   retryNow: 'Try now',
   queued: 'Delivery saved',
   submitted: 'Delivery No. %{number} submitted',

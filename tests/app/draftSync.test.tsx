@@ -164,3 +164,13 @@ describe('draft ownership', () => {
     expect(readStoredDrafts()).toMatchObject([{ status: 'queued' }]);
   });
 });
+
+test('warns of a queued draft before a sign-out', async () => {
+  backend.faults.set('submitDelivery', { disconnect: 'before' });
+  storeDraft({ status: 'queued' });
+  renderRoute('/settings', backend.employee);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^1 delivery hasn't been sent/)).toBeOnTheScreen();
+});

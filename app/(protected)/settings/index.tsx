@@ -12,6 +12,7 @@ import { AccountSection } from '@/components/settings/AccountSection';
 import { OrganisationSection } from '@/components/settings/OrganisationSection';
 import { AppText } from '@/components/text/AppText';
 import { useLocaleKey } from '@/hooks/useLocale';
+import { useUnsentDraftWarning } from '@/hooks/drafts/useDrafts';
 import { useProfile } from '@/hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { APPEARANCES, settingsChanged } from '@/store/slices/settingsSlice';
@@ -24,6 +25,7 @@ export default function SettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { member, organisation, openShift } = useProfile();
   const { appearance, language } = useAppSelector((state) => state.settings);
+  const draftWarning = useUnsentDraftWarning();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -67,6 +69,7 @@ export default function SettingsScreen(): ReactNode {
         <ConfirmDialog
           title={t('settings.signOutTitle')}
           message={t(openShift ? 'settings.signOutWhileClockedIn' : 'settings.signOutMessage')}
+          warningMessage={draftWarning}
           confirmLabel={t('settings.signOut')}
           isDestructive
           onConfirm={() => dispatch(signOut())}
