@@ -46,7 +46,8 @@ export function FinanceSummaryCard({
     label: t(`finance.figures.${name}`),
     value: summary ? formatMoney(summary.totals[name], currency) : '–',
   });
-  const profitChange = summary && describeChange('profit', summary, currency);
+  const profitChange =
+    summary?.comparison && describeChange('profit', summary.comparison, currency);
 
   return (
     <>

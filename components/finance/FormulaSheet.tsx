@@ -31,11 +31,18 @@ interface FormulaSheetProps {
 
 export function FormulaSheet({ summary, onClose }: FormulaSheetProps): ReactNode {
   const { currency } = useProfile().organisation;
-  const dates = formatDateRange(summary.previousPeriod, useCalendar().today);
+  const { today } = useCalendar();
+  const { comparison } = summary;
+  const heading = comparison
+    ? t('finance.comparedDates', {
+        dates: formatDateRange(comparison.currentPeriod, today),
+        previousDates: formatDateRange(comparison.previousPeriod, today),
+      })
+    : t('finance.noComparison');
 
   return (
     <Sheet title={t('finance.formulasTitle')} onClose={onClose}>
-      <Section title={t('finance.comparedWith', { dates })}>
+      <Section title={heading}>
         {FIGURE_ROWS.map(({ name, icon, tone }) => (
           <ListRow
             key={name}
@@ -44,7 +51,7 @@ export function FormulaSheet({ summary, onClose }: FormulaSheetProps): ReactNode
             title={t(`finance.figures.${name}`)}
             subtitle={t(`finance.formulas.${name}`)}
             value={formatMoney(summary.totals[name], currency)}
-            trailing={<StatusChip {...describeChange(name, summary, currency)} />}
+            trailing={comparison && <StatusChip {...describeChange(name, comparison, currency)} />}
           />
         ))}
       </Section>

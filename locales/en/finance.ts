@@ -24,7 +24,8 @@ export const finance = {
   },
 
   formulasTitle: 'How it adds up',
-  comparedWith: 'Compared with %{dates}',
+  comparedDates: 'Changes compare %{dates} with %{previousDates}',
+  noComparison: 'Changes appear once the first day is over',
   formulas: {
     sales: 'The sales you entered',
     expenses: 'The expenses you entered',

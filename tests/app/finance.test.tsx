@@ -164,12 +164,22 @@ describe('Finance', () => {
   });
 
   test('shows the change in profit from the previous period', async () => {
-    addFinanceEntry();
-    addFinanceEntry({ periodStart: '2026-10-30', amount: '800' });
+    addFinanceEntry({ periodStart: '2026-11-05' });
+    addFinanceEntry({ periodStart: '2026-10-29', amount: '800' });
 
     renderRoute('/finance', backend.owner);
 
     expect(await screen.findByText('+25% on week before')).toBeVisible();
+  });
+
+  test('names the days that an unfinished week is compared by', async () => {
+    renderRoute('/finance', backend.owner);
+
+    await pressButton('Profit so far: £0');
+
+    expect(
+      await screen.findByText('Changes compare 2 Nov – 5 Nov with 26 Oct – 29 Oct'),
+    ).toBeVisible();
   });
 
   test('shows the formula when profit is pressed', async () => {

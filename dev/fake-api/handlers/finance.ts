@@ -1,18 +1,17 @@
 import { ApiError } from '../../../server/src/domain/apiError.ts';
 import {
   chooseBucketSize,
-  getPreviousRange,
+  findComparedRanges,
   splitIntoBuckets,
 } from '../../../server/src/domain/dateRange.ts';
 import {
   calculateAmountInRange,
-  calculatePercent,
   calculateWageShare,
   getPeriodEnd,
   isDayView,
-  mapFigures,
 } from '../../../server/src/domain/finance.ts';
 import { formatMoney, getMinorUnit } from '../../../server/src/domain/money.ts';
+import { getLocalDate } from '../../../server/src/domain/storeTime.ts';
 import { idParamsSchema } from '../../../server/src/http/fieldSchemas.ts';
 import type { Page } from '../../../server/src/http/pagination.ts';
 import { parseInput } from '../../../server/src/http/problem.ts';
@@ -28,7 +27,10 @@ import {
   type ListedEntry,
   type NewEntry,
 } from '../../../server/src/modules/finance/entrySchemas.ts';
-import { serializeFigures } from '../../../server/src/modules/finance/serializer.ts';
+import {
+  serializeComparison,
+  serializeFigures,
+} from '../../../server/src/modules/finance/serializer.ts';
 import {
   rangeQuerySchema,
   type FinanceSummary,
@@ -57,25 +59,23 @@ function getRequestedEntry({ state, params }: FakeRequest): FinanceEntry {
 }
 
 export const financeHandlers: FakeHandlers = {
-  getFinanceSummary({ state, query }): FinanceSummary {
+  getFinanceSummary({ state, query, now }): FinanceSummary {
     const range = parseInput(rangeQuerySchema, query);
-    const previousRange = getPreviousRange(range);
+    const ranges = findComparedRanges(range, getLocalDate(now, state.stores[0]?.timezone ?? 'utc'));
     const totals = buildFigures(state, range);
-    const previousTotals = buildFigures(state, { ...range, ...previousRange });
     const shifts = filterWageShifts(state, range);
     const weeklyEntries = filterEntries(state, range).filter(({ period }) => period === 'week');
 
     return {
       totals: serializeFigures(totals),
       wageSharePercent: calculateWageShare(totals),
-      previousPeriod: { ...previousRange, totals: serializeFigures(previousTotals) },
-      changes: mapFigures((name) => {
-        const amount = totals[name].minus(previousTotals[name]);
-        return {
-          amount: formatMoney(amount),
-          percent: calculatePercent(amount, previousTotals[name]),
-        };
-      }),
+      comparison: ranges
+        ? serializeComparison(
+            ranges,
+            buildFigures(state, range, ranges.current),
+            buildFigures(state, range, ranges.previous),
+          )
+        : null,
       stores: state.stores
         .filter(({ id }) => !range.store || id === range.store)
         .map(({ id, name, archived }) => {

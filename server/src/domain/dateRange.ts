@@ -14,6 +14,8 @@ export interface DateRange {
   to: string;
 }
 
+export type ComparedRanges = Record<'current' | 'previous', DateRange>;
+
 /** Includes both ends. The result is 0 or negative if `to` is before `from`. */
 export function countDays({ from, to }: DateRange): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY + 1;
@@ -56,6 +58,24 @@ export function getPreviousRange(range: DateRange): DateRange {
     ? { months: getMonthNumber(from) - getMonthNumber(to) - 1 }
     : { days: -countDays(range) };
   return { from: addToDate(from, offset), to: addToDate(from, { days: -1 }) };
+}
+
+/**
+ * Returns the parts of `range` and of its previous range that are comparable. Of a range that
+ * includes `today`, only the days that have ended count, against as many days of the previous one.
+ */
+export function findComparedRanges(range: DateRange, today: string): ComparedRanges | undefined {
+  const { from, to } = range;
+  const previous = getPreviousRange(range);
+  if (to < today) return { current: { from, to }, previous };
+  if (from >= today) return undefined;
+
+  const dayCount = Math.min(countDays({ from, to: today }) - 1, countDays(previous));
+  const takeDays = (start: string): DateRange => ({
+    from: start,
+    to: addToDate(start, { days: dayCount - 1 }),
+  });
+  return { current: takeDays(from), previous: takeDays(previous.from) };
 }
 
 export function chooseBucketSize(range: DateRange): BucketSize {

@@ -66,7 +66,7 @@ export async function loadFigures(
   db: OrgDatabase,
   scope: FinanceScope,
   range: DateRange,
-  buckets = [range],
+  { buckets = [range], excludesWeeklyEntries = isDayView(range) } = {},
 ): Promise<RangeFigures> {
   const storeIds = scope.stores.map(({ id }) => id);
   // The queries run in order, so MySQL sums the entries while this process calculates the wages.
@@ -74,7 +74,7 @@ export async function loadFigures(
     loadWages(db, scope, range),
     findEntryAmounts(db, storeIds, range, buckets),
   ]);
-  const entries = allEntries.filter(({ period }) => period === 'day' || !isDayView(range));
+  const entries = allEntries.filter(({ period }) => period === 'day' || !excludesWeeklyEntries);
 
   const wagesByStoreId = groupByKey(wages, ({ storeId }) => storeId);
   const entriesByStoreId = groupByKey(entries, ({ storeId }) => storeId);

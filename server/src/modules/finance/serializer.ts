@@ -1,12 +1,33 @@
 import type { StoreFigures } from './figureService.ts';
-import type { StoreFinance, WageDetails } from './summarySchemas.ts';
+import type { FinanceComparison, StoreFinance, WageDetails } from './summarySchemas.ts';
 import { groupByKey, sumField } from '../../domain/collections.ts';
-import { calculateWageShare, mapFigures, type Figures } from '../../domain/finance.ts';
+import type { ComparedRanges } from '../../domain/dateRange.ts';
+import {
+  calculatePercent,
+  calculateWageShare,
+  mapFigures,
+  type Figures,
+} from '../../domain/finance.ts';
 import { formatMoney } from '../../domain/money.ts';
 import { formatHours, sumWages, type StoreWages } from '../../domain/wages.ts';
 
 export function serializeFigures(figures: Figures): Figures<string> {
   return mapFigures((name) => formatMoney(figures[name]));
+}
+
+export function serializeComparison(
+  ranges: ComparedRanges,
+  current: Figures,
+  previous: Figures,
+): FinanceComparison {
+  return {
+    currentPeriod: { ...ranges.current, totals: serializeFigures(current) },
+    previousPeriod: { ...ranges.previous, totals: serializeFigures(previous) },
+    changes: mapFigures((name) => {
+      const amount = current[name].minus(previous[name]);
+      return { amount: formatMoney(amount), percent: calculatePercent(amount, previous[name]) };
+    }),
+  };
 }
 
 export function serializeStoreFigures({ store, figures }: StoreFigures): StoreFinance {

@@ -52,6 +52,17 @@ const changeSchema = z
   })
   .meta({ id: 'FigureChange' });
 
+const comparedPeriodSchema = dateRangeSchema.extend({ totals: figuresSchema });
+
+const comparisonSchema = z
+  .object({
+    currentPeriod: comparedPeriodSchema.describe('The days of the range that have ended'),
+    previousPeriod: comparedPeriodSchema.describe('The matching days of the previous range'),
+    changes: z.object(mapFigures(() => changeSchema)),
+  })
+  .meta({ id: 'FinanceComparison' });
+export type FinanceComparison = z.infer<typeof comparisonSchema>;
+
 const chartBucketSchema = dateRangeSchema.extend(figuresSchema.shape).meta({ id: 'ChartBucket' });
 export type ChartBucket = z.infer<typeof chartBucketSchema>;
 
@@ -59,8 +70,9 @@ export const summarySchema = z
   .object({
     totals: figuresSchema,
     wageSharePercent: wageShareSchema,
-    previousPeriod: dateRangeSchema.extend({ totals: figuresSchema }),
-    changes: z.object(mapFigures(() => changeSchema)),
+    comparison: comparisonSchema
+      .nullable()
+      .describe('Null until the first day of the range has ended'),
     stores: z.array(storeFinanceSchema).describe('By name. Omits archived stores without activity'),
     memberWages: z.array(memberWagesSchema).describe('By name'),
     chartBucketSize: z.enum(BUCKET_SIZES),

@@ -1,6 +1,7 @@
 import type { Decimal } from 'decimal.js';
 
 import { findDailyAmounts } from './amountRepository.ts';
+import { loadComparison } from './comparisonService.ts';
 import {
   countUnresolvedShifts,
   findDailyShiftTotals,
@@ -17,20 +18,9 @@ import {
 import { serializeFigures, serializeStoreFigures, serializeWages } from './serializer.ts';
 import type { ChartBucket, FinanceSummary, MemberWages, RangeQuery } from './summarySchemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
-import {
-  chooseBucketSize,
-  getPreviousRange,
-  splitIntoBuckets,
-  type DateRange,
-} from '../../domain/dateRange.ts';
-import {
-  calculateFigures,
-  calculatePercent,
-  calculateWageShare,
-  mapFigures,
-  type EntryAmount,
-} from '../../domain/finance.ts';
-import { allocateByWeight, formatMoney, sumAmounts } from '../../domain/money.ts';
+import { chooseBucketSize, splitIntoBuckets, type DateRange } from '../../domain/dateRange.ts';
+import { calculateFigures, calculateWageShare, type EntryAmount } from '../../domain/finance.ts';
+import { allocateByWeight, sumAmounts } from '../../domain/money.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 
 /** Rounding each bucket's wages would not add up, so the rounded total is shared between them. */
@@ -65,15 +55,14 @@ function buildMemberWages(members: MemberNameRow[], wages: MemberStoreWages[]): 
 }
 
 export async function getSummary(
-  { db }: CallerContext,
+  context: CallerContext,
   query: RangeQuery,
 ): Promise<FinanceSummary> {
+  const { db } = context;
   const scope = await loadFinanceScope(db, query.store);
   const buckets = splitIntoBuckets(query, scope.weekStartsOn);
-  const previousRange = getPreviousRange(query);
-  const [current, previous, dailyEntries, days, shiftCounts, members] = await Promise.all([
-    loadFigures(db, scope, query, buckets),
-    loadFigures(db, scope, previousRange),
+  const [current, dailyEntries, days, shiftCounts, members] = await Promise.all([
+    loadFigures(db, scope, query, { buckets }),
     findDailyAmounts(db, query),
     findDailyShiftTotals(db, query),
     countUnresolvedShifts(db, query),
@@ -83,12 +72,7 @@ export async function getSummary(
   return {
     totals: serializeFigures(current.totals),
     wageSharePercent: calculateWageShare(current.totals),
-    previousPeriod: { ...previousRange, totals: serializeFigures(previous.totals) },
-    changes: mapFigures((name) => {
-      const amount = current.totals[name].minus(previous.totals[name]);
-      const percent = calculatePercent(amount, previous.totals[name]);
-      return { amount: formatMoney(amount), percent };
-    }),
+    comparison: await loadComparison(context, scope, query, current.totals),
     stores: current.stores.map(serializeStoreFigures),
     memberWages: buildMemberWages(members, current.wages),
     chartBucketSize: chooseBucketSize(query),
