@@ -56,3 +56,16 @@ test('Owner Home shows a clock-in live', async ({ openApp, business }) => {
 
   await expect(getFigure(page, /^High Street 1 in now · Maya/)).toBeVisible({ timeout: 3000 });
 });
+
+test("Finance opens on Owner Home's week while one store is in the next week", async ({
+  openApp,
+  business,
+  server,
+}) => {
+  await business.owner.post('/stores', { name: 'Akiba', timezone: 'Asia/Tokyo' });
+  server.timeSource.setTime('2026-11-08T16:00:00Z');
+
+  const page = await openApp(business.owner, { path: '/finance' });
+
+  await expect(page.getByRole('heading', { name: '2 Nov – 8 Nov' })).toBeVisible();
+});

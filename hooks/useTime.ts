@@ -31,12 +31,21 @@ export function useServerTimeMs(tickMs = DEFAULT_TICK_MS): number {
   return usePhoneTimeMs(tickMs) + useAppSelector((state) => state.offlineCache.clockOffsetMs);
 }
 
-/** Today's date at the member's store, and the organisation's first day of the week. */
+/**
+ * Today's date at the member's store, and the organisation's first day of the week. An owner who is
+ * not clocked in gets the date that Owner Home shows: that of the store whose day ends last.
+ */
 export function useCalendar(): Calendar {
-  const { organisation, openShift } = useProfile();
+  const { member, organisation, openShift } = useProfile();
   const stores = useStores();
   const selectedStore = useSelectedStore().store;
-  const store = stores.find(({ id }) => id === openShift?.storeId) ?? selectedStore ?? stores[0];
+  const [westernmostStore] = stores
+    .filter(({ archived }) => !archived)
+    .sort((first, second) => first.utcOffsetMinutes - second.utcOffsetMinutes);
+  const store =
+    stores.find(({ id }) => id === openShift?.storeId) ??
+    (member.role === 'owner' ? undefined : selectedStore) ??
+    westernmostStore;
   return {
     today: getDatePart(getWallClock(useServerTimeMs(), store?.utcOffsetMinutes ?? 0)),
     weekStartsOn: organisation.weekStartsOn,

@@ -11,7 +11,7 @@ import {
   isDayView,
 } from '../../../server/src/domain/finance.ts';
 import { formatMoney, getMinorUnit } from '../../../server/src/domain/money.ts';
-import { getLocalDate } from '../../../server/src/domain/storeTime.ts';
+import { getOrganisationDate } from '../../../server/src/domain/storeTime.ts';
 import { idParamsSchema } from '../../../server/src/http/fieldSchemas.ts';
 import type { Page } from '../../../server/src/http/pagination.ts';
 import { parseInput } from '../../../server/src/http/problem.ts';
@@ -61,7 +61,7 @@ function getRequestedEntry({ state, params }: FakeRequest): FinanceEntry {
 export const financeHandlers: FakeHandlers = {
   getFinanceSummary({ state, query, now }): FinanceSummary {
     const range = parseInput(rangeQuerySchema, query);
-    const ranges = findComparedRanges(range, getLocalDate(now, state.stores[0]?.timezone ?? 'utc'));
+    const ranges = findComparedRanges(range, getOrganisationDate(state.stores, now));
     const totals = buildFigures(state, range);
     const shifts = filterWageShifts(state, range);
     const weeklyEntries = filterEntries(state, range).filter(({ period }) => period === 'week');

@@ -40,6 +40,18 @@ export function getLocalDate(instant: Date, timezone: string): string {
   return convertToZone(instant, timezone).toISODate();
 }
 
+/** An organisation has no zone of its own. Its day lasts until it has ended at every active store. */
+export function getOrganisationDate(
+  stores: { timezone: string; archived: boolean }[],
+  now: Date,
+): string {
+  const timezones = new Set(
+    stores.filter(({ archived }) => !archived).map(({ timezone }) => timezone),
+  );
+  const [earliestDate] = Array.from(timezones, (timezone) => getLocalDate(now, timezone)).sort();
+  return earliestDate ?? getLocalDate(now, 'utc');
+}
+
 export function getStartOfLocalDay(instant: Date, timezone: string): Date {
   return convertToZone(instant, timezone).startOf('day').toJSDate();
 }

@@ -11,7 +11,7 @@ import { groupByKey } from '../../domain/collections.ts';
 import { getWeekRange } from '../../domain/dateRange.ts';
 import { calculateWageShare } from '../../domain/finance.ts';
 import { formatMoney, ZERO } from '../../domain/money.ts';
-import { addToInstant, getLocalDate } from '../../domain/storeTime.ts';
+import { addToInstant, getOrganisationDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import type { StorePendingCount } from '../deliveries/schemas.ts';
 import { serializeDeliverySummary } from '../deliveries/serializer.ts';
@@ -22,14 +22,6 @@ import { serializeFigures } from '../finance/serializer.ts';
 import type { Shift } from '../shifts/schemas.ts';
 import { serializeShift } from '../shifts/serializer.ts';
 import { listShifts } from '../shifts/service.ts';
-
-/** An organisation has no zone of its own, so its oldest store's zone stands for it. */
-function getOrganisationDate(stores: FinanceStoreRow[], now: Date): string {
-  const [oldestStore] = stores.toSorted(
-    (first, second) => first.createdAt.getTime() - second.createdAt.getTime(),
-  );
-  return getLocalDate(now, oldestStore?.timezone ?? 'utc');
-}
 
 async function listRecentDiscrepancies({ db, caller, now }: CallerContext): Promise<DeliveryGroup> {
   const deliveries = await findDiscrepanciesSince(db, addToInstant(now, { weeks: -1 }));
@@ -70,7 +62,7 @@ export async function getDashboard(context: CallerContext): Promise<Dashboard> {
   const { db, caller, now } = context;
   const scope = await loadFinanceScope(db);
   const activeStores = scope.stores.filter(({ archived }) => !archived);
-  const date = getOrganisationDate(activeStores, now);
+  const date = getOrganisationDate(scope.stores, now);
   const week = getWeekRange(date, scope.weekStartsOn);
   const { totals, stores } = await loadFigures(db, scope, week);
 

@@ -3,17 +3,8 @@ import { serializeComparison } from './serializer.ts';
 import type { FinanceComparison } from './summarySchemas.ts';
 import { findComparedRanges, type DateRange } from '../../domain/dateRange.ts';
 import { isDayView, type Figures } from '../../domain/finance.ts';
-import { getLocalDate } from '../../domain/storeTime.ts';
+import { getOrganisationDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
-
-/** Returns the first date that has not ended at every active store of `scope`. */
-function getEarliestToday({ stores }: FinanceScope, now: Date): string {
-  const timezones = new Set(
-    stores.filter(({ archived }) => !archived).map(({ timezone }) => timezone),
-  );
-  const [earliestDate] = Array.from(timezones, (timezone) => getLocalDate(now, timezone)).sort();
-  return earliestDate ?? getLocalDate(now, 'utc');
-}
 
 /** `totals` are those of the whole of `range`, and save a query if it has ended. */
 export async function loadComparison(
@@ -22,7 +13,7 @@ export async function loadComparison(
   range: DateRange,
   totals: Figures,
 ): Promise<FinanceComparison | null> {
-  const ranges = findComparedRanges(range, getEarliestToday(scope, now));
+  const ranges = findComparedRanges(range, getOrganisationDate(scope.stores, now));
   if (!ranges) return null;
 
   const options = { excludesWeeklyEntries: isDayView(range) };
