@@ -1,6 +1,6 @@
 import { Decimal } from 'decimal.js';
 
-import type { FinanceComparison, FinanceFigures } from '@/types/api';
+import type { FinanceFigures, FinanceSummary } from '@/types/api';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
 
 import type { StatusAppearance } from '../feedback/StatusChip';
@@ -8,7 +8,7 @@ import type { StatusAppearance } from '../feedback/StatusChip';
 /** Describes a figure's change from the previous period, as a percentage or an amount. */
 export function describeChange(
   name: keyof FinanceFigures,
-  { changes }: FinanceComparison,
+  { changes }: NonNullable<FinanceSummary['comparison']>,
   currency: string,
 ): Required<StatusAppearance> & { label: string } {
   const { amount, percent } = changes[name];

@@ -85,6 +85,11 @@ export const drafts: Messages['drafts'] = {
     retrying:
       'No hay conexión con Awning. Está guardada en este teléfono y seguiremos intentándolo.',
   },
+  unsentWarning: {
+    one: 'Hay 1 entrega sin enviar. Se quedará en este dispositivo hasta que vuelvas a abrir aquí este negocio.',
+    other:
+      'Hay %{count} entregas sin enviar. Se quedarán en este dispositivo hasta que vuelvas a abrir aquí este negocio.',
+  },
   retryNow: 'Intentar ahora',
   queued: 'Entrega guardada',
   submitted: 'Entrega n.º %{number} enviada',

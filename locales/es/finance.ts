@@ -26,7 +26,8 @@ export const finance: Messages['finance'] = {
   },
 
   formulasTitle: 'Cómo se calcula',
-  comparedWith: 'Comparado con %{dates}',
+  comparedDates: 'Los cambios comparan %{dates} con %{previousDates}',
+  noComparison: 'Los cambios aparecen al terminar el primer día',
   formulas: {
     sales: 'Las ventas que registraste',
     expenses: 'Los gastos que registraste',

@@ -54,13 +54,11 @@ const changeSchema = z
 
 const comparedPeriodSchema = dateRangeSchema.extend({ totals: figuresSchema });
 
-const comparisonSchema = z
-  .object({
-    currentPeriod: comparedPeriodSchema.describe('The days of the range that have ended'),
-    previousPeriod: comparedPeriodSchema.describe('The matching days of the previous range'),
-    changes: z.object(mapFigures(() => changeSchema)),
-  })
-  .meta({ id: 'FinanceComparison' });
+const comparisonSchema = z.object({
+  currentPeriod: comparedPeriodSchema.describe('The days of the range that have ended'),
+  previousPeriod: comparedPeriodSchema.describe('The matching days of the previous range'),
+  changes: z.object(mapFigures(() => changeSchema)),
+});
 export type FinanceComparison = z.infer<typeof comparisonSchema>;
 
 const chartBucketSchema = dateRangeSchema.extend(figuresSchema.shape).meta({ id: 'ChartBucket' });
