@@ -30,7 +30,7 @@ const FROM_ASSIGNED_STORES = `
   JOIN stores ON stores.org_id = assignment.org_id AND stores.id = assignment.store_id
   WHERE assignment.org_id = :orgId`;
 
-const OLDEST_STORE = 'ORDER BY stores.archived, stores.id LIMIT 1';
+const OLDEST_STORE = 'ORDER BY stores.archived, stores.created_at, stores.id LIMIT 1';
 
 const SELECT_LIST_ROWS = `
   SELECT STRAIGHT_JOIN ${MEMBER_COLUMNS}, ${MEMBER_STATUS} AS status,

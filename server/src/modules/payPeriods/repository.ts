@@ -113,7 +113,7 @@ export function findZeroRateMembers(
 /** Returns the zones of the active stores, oldest store first, or UTC if there is none. */
 export async function findActiveTimezones(db: OrgDatabase): Promise<[string, ...string[]]> {
   const stores = await db.queryRows<{ timezone: string }>(
-    'SELECT timezone FROM stores WHERE org_id = :orgId AND NOT archived ORDER BY id',
+    'SELECT timezone FROM stores WHERE org_id = :orgId AND NOT archived ORDER BY created_at, id',
   );
   const [firstZone = 'UTC', ...otherZones] = new Set(stores.map(({ timezone }) => timezone));
   return [firstZone, ...otherZones];
