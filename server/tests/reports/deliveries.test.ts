@@ -66,6 +66,19 @@ test('exports all 13 digits of a barcode with leading zeros', async ({ business,
   expect(record.split(',')).toContain('0012345678905');
 });
 
+test.for(['', ']C1'])(
+  'exports the GTIN of a GS1-128 code with the prefix "%s"',
+  async (prefix, { business, owner }) => {
+    await createOneLineDelivery(business, {
+      barcode: `${prefix}010501234567890010AB12\u001D17270331`,
+    });
+
+    const [record] = await fetchCsvRecords(owner, PATH, NOVEMBER);
+
+    expect(record.split(',')).toContain('5012345678900');
+  },
+);
+
 test.for([
   { deliveryCount: 205, lineCount: 1, expectedCount: 205 },
   { deliveryCount: 4, lineCount: 700, expectedCount: 2800 },
