@@ -11,7 +11,7 @@ function assignManager({ owner, manager }, stores) {
   return owner.patch(`/members/${manager.id}`, { storeIds: stores.map(({ id }) => id) });
 }
 
-/** The shift is created after the report has loaded, so its row proves that the socket is ready. */
+/** The shift is added after the report has loaded, so its row shows that live updates have started. */
 async function openLiveReport(openApp, business) {
   const page = await openApp(business.manager, { path: '/reports' });
   await expect(getVisibleText(page, 'No shifts on these dates')).toBeVisible();

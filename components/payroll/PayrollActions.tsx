@@ -17,6 +17,8 @@ interface PayrollActionsProps {
 export function PayrollActions({ payroll, onExport }: PayrollActionsProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const { status, checklist } = payroll;
+  // The closing can be stored without its reply arriving, or be another owner's.
+  if (isConfirming && status === 'closed') setIsConfirming(false);
 
   return (
     <>

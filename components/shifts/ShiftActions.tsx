@@ -69,7 +69,7 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactNode {
           />
         )}
       </ButtonRow>
-      {isClockingOut && (
+      {isClockingOut && isOpen && (
         <ForceClockOutSheet shift={shift} onClose={() => setIsClockingOut(false)} />
       )}
     </>

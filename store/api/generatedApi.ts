@@ -1649,18 +1649,28 @@ export type FinanceSummary = {
   totals: FinanceFigures;
   /** Wages as a percentage of sales, such as "20.6". Null without sales */
   wageSharePercent: string | null;
-  previousPeriod: {
-    from: string;
-    to: string;
-    totals: FinanceFigures;
-  };
-  changes: {
-    sales: FigureChange;
-    expenses: FigureChange;
-    wages: FigureChange;
-    cashFlow: FigureChange;
-    profit: FigureChange;
-  };
+  /** Null until the first day of the range has ended */
+  comparison: {
+    /** The days of the range that have ended */
+    currentPeriod: {
+      from: string;
+      to: string;
+      totals: FinanceFigures;
+    };
+    /** The matching days of the previous range */
+    previousPeriod: {
+      from: string;
+      to: string;
+      totals: FinanceFigures;
+    };
+    changes: {
+      sales: FigureChange;
+      expenses: FigureChange;
+      wages: FigureChange;
+      cashFlow: FigureChange;
+      profit: FigureChange;
+    };
+  } | null;
   /** By name. Omits archived stores without activity */
   stores: StoreFinance[];
   /** By name */
@@ -2115,6 +2125,8 @@ export type NewStore = {
   address?: string;
   /** A name or an alias from GET /time-zones */
   timezone: string;
+  /** Idempotency key: a repeat updates the stored store */
+  id?: string;
 };
 export type StoreChanges = {
   name?: string;

@@ -43,7 +43,9 @@ export default function ShiftScreen(): ReactNode {
           <ShiftNotice shift={shift} />
           <ShiftCorrections shiftId={shift.id} />
           <ShiftTimeline shift={shift} />
-          {isVoiding && <VoidShiftSheet shift={shift} onClose={() => setIsVoiding(false)} />}
+          {isVoiding && shift.status !== 'void' && (
+            <VoidShiftSheet shift={shift} onClose={() => setIsVoiding(false)} />
+          )}
         </Screen>
       )}
     </ShiftLoader>
