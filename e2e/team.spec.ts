@@ -155,7 +155,7 @@ test('a password that is changed in Settings signs in on another device', async 
   await fillField(page, 'Current password', TEST_PASSWORD);
   await fillField(page, 'New password', NEW_PASSWORD);
   await pressButton(page, 'Save password');
-  await expect(getVisibleText(page, 'Your password has been changed.')).toBeVisible();
+  await expect(getVisibleText(page, 'Your password has been changed')).toBeVisible();
 
   const otherPage = await openApp();
   await signIn(otherPage, employee.email, NEW_PASSWORD);

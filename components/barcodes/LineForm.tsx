@@ -90,7 +90,7 @@ export function LineForm({
           {...form.getFieldProps('productName')}
           value={form.values.productName ?? defaultName}
           label={t('drafts.productName')}
-          placeholder={t('drafts.optional')}
+          placeholder={t('common.optional')}
           returnKeyType="next"
         />
       </FieldGroup>

@@ -85,7 +85,7 @@ export function DeliveryOverview({ delivery }: { delivery: Delivery }): ReactNod
           <ActorRow action="verifiedBy" name={verifiedByName} instant={verifiedAt} />
         )}
         {note !== '' && (
-          <FieldLayout label={t('deliveries.detail.note')}>
+          <FieldLayout label={t('common.note')}>
             <AppText>{note}</AppText>
           </FieldLayout>
         )}

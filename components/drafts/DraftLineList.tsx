@@ -28,7 +28,7 @@ export function DraftLineList({
   const highlightedLineId = onPressLine && lines.at(-1)?.id;
   const title = t('deliveries.lineCount', { count: lines.length });
   const action = onPressNote && !note && (
-    <LinkButton label={t('drafts.addNote')} onPress={onPressNote} />
+    <LinkButton label={t('common.addNote')} onPress={onPressNote} />
   );
 
   return (
@@ -44,7 +44,7 @@ export function DraftLineList({
             <Card variant="rows">
               <ListRow
                 leading={<IconTile icon="note-text-outline" tone="warning" />}
-                title={t('drafts.note')}
+                title={t('common.note')}
                 subtitle={note}
                 onPress={onPressNote}
               />

@@ -58,7 +58,7 @@ export function DraftLineSheet({ draft, initialTarget, onClose }: DraftLineSheet
     dispatch(lineDeleted({ draftId, lineId: deletedLine.id }));
     onClose();
     showToast(t('drafts.lineDeleted', { product: deletedLine.productName ?? barcode }), {
-      label: t('drafts.undo'),
+      label: t('common.undo'),
       onPress: () => dispatch(lineSaved({ draftId, line: deletedLine, lineIndex })),
     });
   }

@@ -26,7 +26,7 @@ export function DraftNoteForm({ initialNote, onSubmit }: DraftNoteFormProps): Re
       <FieldGroup>
         <TextField
           {...form.getFieldProps('note')}
-          label={t('drafts.note')}
+          label={t('common.note')}
           placeholder={t('drafts.noteHint')}
           multiline
           autoFocus

@@ -51,7 +51,7 @@ export function DraftOptions({ draft, option, onSelect, onClose }: DraftOptionsP
           <Card variant="rows">
             <ListRow
               leading={<IconTile icon="note-text-outline" tone="warning" />}
-              title={t('drafts.note')}
+              title={t('common.note')}
               subtitle={draft.note || t('drafts.noteHint')}
               onPress={() => onSelect('note')}
             />

@@ -27,7 +27,9 @@ export function ExpandableSection({
       {isCollapsible && (
         <Button
           variant="text"
-          label={isExpanded ? t('home.showFewer') : t('home.showAll', { count: children.length })}
+          label={
+            isExpanded ? t('common.showFewer') : t('common.showAll', { count: children.length })
+          }
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

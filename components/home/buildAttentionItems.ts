@@ -115,11 +115,11 @@ function describeMissingSales(missingSales: MissingSales[], today: string): Atte
       .map((store) => store.storeName);
     const storeText =
       storeNames.length > MAX_NAMED_STORE_COUNT
-        ? t('home.storeCount', { count: storeNames.length })
+        ? t('stores.storeCount', { count: storeNames.length })
         : storeNames.join(', ');
     return {
       type: 'missingSales',
-      title: t('home.missingSales'),
+      title: t('finance.noSales'),
       subtitle: joinDetails(storeText, formatDayHeading(date, today)),
       href: `/finance/daily-sales?date=${date}`,
     };

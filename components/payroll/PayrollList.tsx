@@ -50,7 +50,7 @@ export function PayrollList({ query, header, emptyState }: PayrollListProps): Re
         title={item.memberName}
         subtitle={joinDetails(
           ...describeRates(item.rates, currency),
-          item.stores.length > 1 && t('payroll.storeCount', { count: item.stores.length }),
+          item.stores.length > 1 && t('stores.storeCount', { count: item.stores.length }),
         )}
         value={formatMoney(item.amount, currency)}
         onPress={() => setSelectedMemberId(item.memberId)}
@@ -62,8 +62,8 @@ export function PayrollList({ query, header, emptyState }: PayrollListProps): Re
     <LinkButton
       label={
         isChecklistExpanded
-          ? t('payroll.checklist.showFewer')
-          : t('payroll.checklist.showAll', { count: checklistItems.length })
+          ? t('common.showFewer')
+          : t('common.showAll', { count: checklistItems.length })
       }
       onPress={() => setIsChecklistExpanded(!isChecklistExpanded)}
     />

@@ -48,17 +48,13 @@ function MemberOptions({
 
   return (
     <View style={{ minHeight, gap: SPACING.md }}>
-      <SearchField
-        label={t('shiftEditor.searchMembers')}
-        value={searchText}
-        onChange={setSearchText}
-      />
+      <SearchField label={t('team.search')} value={searchText} onChange={setSearchText} />
       <QueryContent query={{ ...query, currentData: query.data }}>
         {({ items, nextCursor }) =>
           items.length === 0 ? (
             <EmptyState
               icon="account-search-outline"
-              title={t('shiftEditor.noMembersTitle')}
+              title={t('team.noMatchesTitle')}
               message={t('shiftEditor.noMembersMessage')}
             />
           ) : (
@@ -79,7 +75,7 @@ function MemberOptions({
                     subtitle={
                       member.active
                         ? joinDetails(t(`common.roles.${member.role}`), ...member.storeNames)
-                        : t('shiftEditor.deactivated')
+                        : t('team.status.deactivated')
                     }
                     leading={<Avatar name={member.displayName} />}
                     isSelected={member.id === memberId}

@@ -49,7 +49,7 @@ export function StoreFormScreen({ store, onSubmit }: StoreFormScreenProps): Reac
         <TextField
           {...form.getFieldProps('address')}
           label={t('stores.address')}
-          placeholder={t('stores.addressPlaceholder')}
+          placeholder={t('common.optional')}
           autoComplete="street-address"
           autoCapitalize="words"
           multiline

@@ -25,9 +25,7 @@ export function ProgressCard({ verification }: { verification: Verification }): 
         {uncountedLineCount > 0 && (
           <LinkButton label={t('deliveries.verify.restAsSent')} onPress={countRestAsSent} />
         )}
-        {undoRestAsSent && (
-          <LinkButton label={t('deliveries.verify.undo')} onPress={undoRestAsSent} />
-        )}
+        {undoRestAsSent && <LinkButton label={t('common.undo')} onPress={undoRestAsSent} />}
       </View>
       <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
         <View style={{ flex: checkedCount, backgroundColor: barColor }} />

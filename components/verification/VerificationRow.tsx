@@ -45,13 +45,13 @@ function FlagNoteButton({
         {flagNote ? (
           <View style={styles.fill}>
             <AppText variant="caption" color="textMuted">
-              {t('deliveries.detail.note')}
+              {t('common.note')}
             </AppText>
             <AppText numberOfLines={3}>{flagNote}</AppText>
           </View>
         ) : (
           <AppText variant="label" color="textMuted" style={styles.fill}>
-            {t('deliveries.verify.addNote')}
+            {t('common.addNote')}
           </AppText>
         )}
         <Icon name={flagNote ? 'flag' : 'flag-outline'} color={flagNote ? 'danger' : 'textMuted'} />

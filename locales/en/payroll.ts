@@ -8,7 +8,6 @@ export const payroll = {
   byPerson: 'By person',
   byStore: 'By store',
   timeAtRate: '%{duration} at %{rate}/h',
-  storeCount: { one: '1 store', other: '%{count} stores' },
   seeShifts: 'See shifts',
   exportPayroll: 'Export payroll',
   status: {
@@ -29,8 +28,6 @@ export const payroll = {
   },
   checklist: {
     title: 'Check before you pay',
-    showAll: 'Show all %{count}',
-    showFewer: 'Show fewer',
     openShift: 'Still clocked in',
     attentionShift: 'Unusually long shift',
     pendingRequest: 'Correction request',

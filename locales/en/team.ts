@@ -36,7 +36,7 @@ export const team = {
     language: 'Language of the invitation',
     checkFields: 'Check the details at the top.',
     send: 'Send invitation',
-    sent: 'An invitation is on its way to %{email}.',
+    sent: 'An invitation is on its way to %{email}',
     view: 'View',
     openExisting: 'Open the page for %{memberName}',
     problems: { expired: 'Link expired', delayed: 'Email delayed', undeliverable: 'Email failed' },
@@ -70,13 +70,13 @@ export const team = {
     recalculatesWages: 'Wages for shifts from %{date} will be worked out again at this rate.',
     endsAtNextChange: 'It applies until %{date}, when the rate changes to %{amount}.',
     save: 'Save rate',
-    saved: 'The rate is saved.',
+    saved: 'The rate is saved',
     remove: 'Remove the rate from %{date}',
     removeTitle: 'Remove this rate?',
     removeMessage:
       'The change to %{amount} from %{date} will be undone. Shifts it covers go back to the rate before it.',
     removeConfirm: 'Remove',
-    removed: 'The rate has been removed.',
+    removed: 'The rate has been removed',
   },
   access: {
     heading: 'Access',
@@ -102,6 +102,6 @@ export const team = {
     deactivated: '%{name} is deactivated.',
     deactivatedNotice: "They can't sign in. Their hours stay in reports.",
     reactivate: 'Reactivate',
-    reactivated: '%{name} is back on the team.',
+    reactivated: '%{name} is back on the team',
   },
 };

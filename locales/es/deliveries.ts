@@ -52,7 +52,6 @@ export const deliveries: Messages['deliveries'] = {
     received: 'Recibido',
     recordedBy: 'Registrada por %{name}',
     verifiedBy: 'Verificada por %{name}',
-    note: 'Nota',
     corrects: 'Esta entrega corrige',
     corrections: 'Corregida por',
     verify: 'Verificar entrega',
@@ -73,7 +72,6 @@ export const deliveries: Messages['deliveries'] = {
       other: '%{checkedCount} de %{count} líneas revisadas',
     },
     restAsSent: 'Aceptar el resto',
-    undo: 'Deshacer',
     uncountedCount: '%{lineCount} por contar',
     earlierLines: 'Líneas anteriores',
     arrivedAsSent: '%{product} llegó como se envió',
@@ -83,7 +81,6 @@ export const deliveries: Messages['deliveries'] = {
     flagLabel: 'Señalar con una nota',
     flagPlaceholder: 'Explica el problema',
     removeFlag: 'Dejar de señalar',
-    addNote: 'Añadir una nota',
     flagReasons: { damaged: 'Dañado', outOfDate: 'Caducado', wrongItem: 'Artículo equivocado' },
     addUnlisted: 'Añadir otro artículo',
     alreadyListed:

@@ -10,7 +10,6 @@ export const payroll: Messages['payroll'] = {
   byPerson: 'Por persona',
   byStore: 'Por tienda',
   timeAtRate: '%{duration} a %{rate}/h',
-  storeCount: { one: '1 tienda', other: '%{count} tiendas' },
   seeShifts: 'Ver turnos',
   exportPayroll: 'Exportar nómina',
   status: {
@@ -31,8 +30,6 @@ export const payroll: Messages['payroll'] = {
   },
   checklist: {
     title: 'Revisa antes de pagar',
-    showAll: 'Ver los %{count}',
-    showFewer: 'Ver menos',
     openShift: 'Sigue en turno',
     attentionShift: 'Turno muy largo',
     pendingRequest: 'Solicitud de corrección',

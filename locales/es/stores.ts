@@ -14,7 +14,6 @@ export const stores: Messages['stores'] = {
   nameRequired: 'Escribe un nombre para la tienda.',
   duplicateName: 'Otra tienda ya tiene este nombre. En los informes se verán iguales.',
   address: 'Dirección',
-  addressPlaceholder: 'Opcional',
   localTime: 'Hora (%{offset})',
   activity: 'En esta tienda',
   inviteHint: 'Recibirá un correo con un enlace',
