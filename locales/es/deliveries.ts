@@ -4,7 +4,7 @@ export const deliveries: Messages['deliveries'] = {
   number: 'N.º %{number}',
   lineCount: { one: '1 línea', other: '%{count} líneas' },
   status: { submitted: 'Enviada', verified: 'Verificada', discrepancy: 'Discrepancia' },
-  units: { pcs: 'ud.', kg: 'kg', l: 'l', box: 'caja', pack: 'paq.' },
+  units: { pcs: 'ud.', kg: 'kg', l: 'l', box: 'cj.', pack: 'paq.' },
   sentQuantity: 'Enviado: %{quantity}',
   notListed: 'Fuera de lista',
   flagged: 'Señalada',

@@ -8,7 +8,7 @@ export const drafts: Messages['drafts'] = {
 
   // Choosing the store
   storeQuestion: '¿Para qué tienda es?',
-  storeLabelHint: 'Apunta a la etiqueta de la tienda',
+  storeLabelHint: 'Apunta a su etiqueta',
   ownStores: 'Tus tiendas',
   otherStores: 'Otras tiendas',
   clockedInHere: 'Estás aquí',
@@ -23,7 +23,7 @@ export const drafts: Messages['drafts'] = {
 
   // Barcodes
   barcode: 'Código de barras',
-  barcodeHint: 'Apunta a un código de barras',
+  barcodeHint: 'Apunta al código',
   typeBarcode: 'Escribir un código',
   typeFirstBarcode: 'Escribir el primer código',
   showLetterKeys: 'Escribir letras',

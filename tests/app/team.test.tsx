@@ -52,6 +52,7 @@ describe('Invitation', () => {
     expect(backend.getExchanges('inviteMember')[0].body).toEqual({
       displayName: 'Ben Carter',
       email: 'ben@example.com',
+      language: 'en',
       role: 'employee',
       storeIds: [backend.store.id],
       hourlyRate: '12.75',
