@@ -14,8 +14,8 @@ export function registerApp(
   adapters: DeviceAdapters,
   Frame: ComponentType<PropsWithChildren> = Fragment,
 ): void {
-  void preventAutoHideAsync();
   const store = createReduxStore(adapters);
+  void preventAutoHideAsync();
 
   function Root(): ReactNode {
     return (

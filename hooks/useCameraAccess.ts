@@ -23,10 +23,16 @@ export function useCameraAccess(): CameraAccess {
     return () => subscription.remove();
   }, [getCameraPermission]);
 
+  // Also asks when denied: Android keeps that status after "Ask every time" is set in Settings.
+  async function requestAccess(): Promise<void> {
+    const permission = await requestCameraPermission();
+    setStatus(permission);
+    if (status === 'denied' && permission === 'denied') openAppSettings();
+  }
+
   function resolveAccess(): void {
-    if (status === 'undetermined') void requestCameraPermission().then(setStatus);
-    else if (status === 'denied') openAppSettings();
-    else setStatus(getCameraPermission());
+    if (status === 'failed') setStatus(getCameraPermission());
+    else void requestAccess();
   }
 
   return { status, resolveAccess, reportFailure: () => setStatus('failed') };

@@ -10,7 +10,7 @@ import { encodeStoreLabel } from './scannedCodes';
 /** At 4 bytes each, these fit within the 255 bytes that file systems allow for a name. */
 const MAX_FILE_NAME_CHARACTERS = 60;
 /** Characters that have a meaning in a path or a file URI. */
-const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\p{Cc}\s]+/gu;
+const RESERVED_CHARACTERS = /[\\/:*?"<>|#%[\]^\p{Cc}\s]+/gu;
 
 // The label fits both A4 and US Letter. It uses borders for colour, because printers omit backgrounds.
 const STYLESHEET = `

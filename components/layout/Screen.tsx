@@ -39,6 +39,7 @@ export function Screen({
       style={[
         styles.fill,
         { backgroundColor, paddingTop: insets.top, paddingBottom: insets.bottom },
+        { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
       {header && <View style={styles.header}>{header}</View>}

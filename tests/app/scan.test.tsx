@@ -167,6 +167,15 @@ describe('Camera access', () => {
     expect(await screen.findByTestId('camera')).toBeVisible();
   });
 
+  test('skips the settings when a denied permission can be requested again', async () => {
+    openScanner('denied');
+
+    await pressButton('Open settings');
+
+    await screen.findByTestId('camera');
+    expect(device.adapters.openAppSettings).not.toHaveBeenCalled();
+  });
+
   test('restarts a camera that failed', async () => {
     openScanner('granted');
     fireEvent(await screen.findByTestId('camera'), 'error', new Error('The camera is in use'));

@@ -19,6 +19,7 @@ describe('buildStoreLabelFileName', () => {
   test.each([
     ['Café Süd 🍊', 'Store label - Café Süd 🍊.pdf'],
     ['<b>Deli</b>', 'Store label - b Deli b.pdf'],
+    ['Deli [2]', 'Store label - Deli 2.pdf'],
     ['../24/7', 'Store label - .. 24 7.pdf'],
     ["$& Tom's #1", "Store label - $& Tom's 1.pdf"],
   ])('makes one path segment of "%s"', (storeName, expectedFileName) => {

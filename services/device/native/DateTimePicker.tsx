@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { getDateLanguageTag } from '@/utils/dateFormat';
@@ -16,6 +17,9 @@ export function DateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
+  // On iOS the picker opens where the keyboard is.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <DateTimePickerModal
       isVisible
@@ -27,6 +31,7 @@ export function DateTimePicker({
       is24Hour={getActiveLocale().uses24HourClock}
       isDarkModeEnabled={isDark}
       themeVariant={isDark ? 'dark' : 'light'}
+      pickerStyleIOS={styles.picker}
       confirmTextIOS={t('common.done')}
       cancelTextIOS={t('common.cancel')}
       onConfirm={(date) =>
@@ -36,3 +41,8 @@ export function DateTimePicker({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The native wheels have a fixed width.
+  picker: { alignItems: 'center' },
+});

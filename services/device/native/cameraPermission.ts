@@ -13,6 +13,8 @@ export function getCameraPermission(): CameraPermission {
   return PERMISSION_BY_STATUS[VisionCamera.cameraPermissionStatus];
 }
 
+/** Android asks once more after a first refusal, so a refusal can leave it `undetermined`. */
 export async function requestCameraPermission(): Promise<CameraPermission> {
-  return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
+  await VisionCamera.requestCameraPermission();
+  return getCameraPermission();
 }

@@ -11,9 +11,11 @@ import type { CodeScannerProps } from '../types';
 
 type Formats = CodeScannerProps['formats'];
 
-interface CodeOutputOptions extends Pick<CodeScannerProps, 'formats' | 'onError'> {
+interface CodeOutputOptions {
+  formats: Formats;
   /** A value is undefined for a code that was detected but not decoded. */
   onFrame: (values: (string | undefined)[]) => void;
+  onFrameError: (error: Error) => void;
 }
 
 // The hooks recreate their output whenever the array identity changes. iOS reports UPC-A as EAN-13.
@@ -33,14 +35,14 @@ function useIosCodeOutput({ formats, onFrame }: CodeOutputOptions): CameraOutput
   });
 }
 
-function useAndroidCodeOutput({ formats, onFrame, onError }: CodeOutputOptions): CameraOutput {
+function useAndroidCodeOutput({ formats, onFrame, onFrameError }: CodeOutputOptions): CameraOutput {
   // The package is not linked on iOS (see `expo.autolinking` in package.json), where importing it throws.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const Scanner = require('react-native-vision-camera-barcode-scanner') as typeof BarcodeScanner;
   return Scanner.useBarcodeScannerOutput({
     barcodeFormats: ANDROID_FORMATS[formats],
     onBarcodeScanned: (barcodes) => onFrame(barcodes.map((barcode) => barcode.rawValue)),
-    onError,
+    onError: onFrameError,
   });
 }
 

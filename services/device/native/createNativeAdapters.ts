@@ -11,16 +11,17 @@ import { printHtml, shareCsv, shareHtmlAsPdf } from './documents';
 import { playHaptic } from './haptics';
 import { getLocale } from './locale';
 import { acquireScreenWakeLock } from './screenWakeLock';
-import { createStorage, secureStorage } from './storage';
+import { createSecureStorage, createStorage } from './storage';
 
 export function createNativeAdapters(): DeviceAdapters {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
 
+  const storage = createStorage();
   return {
     apiUrl,
-    storage: createStorage(),
-    secureStorage,
+    storage,
+    secureStorage: createSecureStorage(storage),
     generateId: randomUUID,
     getLocale,
     observeConnectivity,

@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { DateTimePicker } from '@/services/device/native/DateTimePicker';
@@ -21,6 +22,14 @@ test.each(['00:20', '23:40'])('returns the picked date when the time of day is %
   renderPicker('date', '2026-07-01').onConfirm(new Date(`2026-04-05T${time}`));
 
   expect(onConfirm).toHaveBeenCalledWith('2026-04-05');
+});
+
+test('dismisses the keyboard when it opens', () => {
+  jest.spyOn(Keyboard, 'dismiss');
+
+  renderPicker('time', '09:00');
+
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('returns the picked time as HH:mm', () => {
