@@ -3,6 +3,24 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'com.awning.app';
 const ICON_BACKGROUND = '#FFF5E1';
 
+/** Expo's template and the libraries declare these for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.WRITE_SETTINGS',
+];
+
+// Expo sets NODE_ENV whenever it bundles for a release, also when Gradle or Xcode calls it.
+const isRelease = process.env.NODE_ENV === 'production';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+if (isRelease && !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))) {
+  throw new Error(`EXPO_PUBLIC_API_URL (${apiUrl}) must be an https:// URL in a release build`);
+}
+
 const config: ExpoConfig = {
   name: 'Awning',
   slug: 'awning',
@@ -17,6 +35,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSCameraUsageDescription: 'Awning uses the camera only to read clock-in codes and barcodes.',
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !isRelease,
+      },
     },
   },
   locales: {
@@ -31,12 +53,15 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     permissions: ['android.permission.CAMERA'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: ICON_BACKGROUND,
     },
   },
   plugins: [
+    ['expo-dev-client', { addGeneratedScheme: !isRelease }],
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -48,7 +73,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#121212' },
       },
     ],
-    ['expo-localization', { supportedLocales: { ios: ['en', 'es'] } }],
+    ['expo-localization', { supportedLocales: { ios: ['en', 'es'] }, supportsRTL: false }],
+    ['./plugins/withAndroidAccentColor.js', { light: '#B54708', dark: '#FFA726' }],
     './plugins/withoutMlKitTelemetry.js',
   ],
 };

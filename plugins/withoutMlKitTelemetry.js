@@ -15,10 +15,14 @@ module.exports = function withoutMlKitTelemetry(config) {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
     for (const [tagName, classNames] of Object.entries(TRANSPORT_COMPONENTS)) {
+      // A repeated prebuild starts from the manifest that already has the removals.
+      const otherComponents = (application[tagName] ?? []).filter(
+        (component) => !component.$['android:name'].startsWith(TRANSPORT_PACKAGE),
+      );
       const removals = classNames.map((className) => ({
         $: { 'android:name': `${TRANSPORT_PACKAGE}.${className}`, 'tools:node': 'remove' },
       }));
-      application[tagName] = [...(application[tagName] ?? []), ...removals];
+      application[tagName] = [...otherComponents, ...removals];
     }
     return manifestConfig;
   });
