@@ -63,8 +63,10 @@ describe('the release bundling that Gradle and Xcode run', () => {
 
   for (const apiUrl of ['', 'http://api.example.com']) {
     test(`fails when EXPO_PUBLIC_API_URL is "${apiUrl}"`, () => {
+      // Gradle and Xcode start the command without NODE_ENV.
+      const env = { EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV: undefined };
       assert.throws(
-        () => runPackageCommand([...command, ...outputArguments], { EXPO_PUBLIC_API_URL: apiUrl }),
+        () => runPackageCommand([...command, ...outputArguments], env),
         /must be an https:\/\/ URL/,
       );
     });
