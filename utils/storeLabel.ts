@@ -4,7 +4,7 @@ import { toString as renderQrCode } from 'qrcode';
 import { LIGHT_COLORS } from '@/constants/colors';
 import type { Store } from '@/types/api';
 
-import { t } from './locale';
+import { getActiveLanguage, t } from './locale';
 import { encodeStoreLabel } from './scannedCodes';
 
 /** At 4 bytes each, these fit within the 255 bytes that file systems allow for a name. */
@@ -32,7 +32,7 @@ export async function buildStoreLabelHtml(store: Store, organisationName: string
     errorCorrectionLevel: 'Q',
   });
   return `<!doctype html>
-<html>
+<html lang="${getActiveLanguage()}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />

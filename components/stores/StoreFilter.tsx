@@ -12,7 +12,7 @@ export function StoreFilter(pickerProps: StorePickerProps): ReactNode {
     <>
       <FilterChip
         icon="storefront-outline"
-        label={store?.name ?? t('common.allStores')}
+        label={store?.name ?? t('common.allStoresChip')}
         hasMenu
         onPress={() => setIsOpen(true)}
       />

@@ -22,6 +22,8 @@ export const common = {
   refreshFailed: "Couldn't refresh. This may be out of date.",
   store: 'Store',
   allStores: 'All stores',
+  /** Must fit beside a screen's title. */
+  allStoresChip: 'All stores',
   chooseStore: 'Choose a store',
   archived: 'Archived',
   discardTitle: 'Discard your changes?',

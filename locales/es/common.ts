@@ -24,6 +24,7 @@ export const common: Messages['common'] = {
   refreshFailed: 'No se pudo actualizar. Puede haber datos más recientes.',
   store: 'Tienda',
   allStores: 'Todas las tiendas',
+  allStoresChip: 'Todas',
   chooseStore: 'Elige una tienda',
   archived: 'Archivada',
   discardTitle: '¿Descartar los cambios?',

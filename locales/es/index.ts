@@ -1,5 +1,4 @@
 import type { Messages } from '../en';
-
 import { account } from './account';
 import { auth } from './auth';
 import { clock } from './clock';
