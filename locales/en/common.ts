@@ -14,7 +14,7 @@ export const common = {
   addNote: 'Add a note',
   done: 'Done',
   save: 'Save',
-  changesSaved: 'Your changes are saved.',
+  changesSaved: 'Your changes are saved',
   retry: 'Retry',
   loading: 'Loading',
   loadFailed: "Couldn't load this",

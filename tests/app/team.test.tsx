@@ -116,7 +116,7 @@ describe('Member', () => {
 
     await pressButton('Save');
 
-    await screen.findByText('Your changes are saved.');
+    await screen.findByText('Your changes are saved');
     expect(backend.manager).toMatchObject({ displayName: 'Priya Rao', role: 'employee' });
   });
 
@@ -161,7 +161,7 @@ describe('Member', () => {
 
     await pressButton('Sign out');
 
-    await screen.findByText('Maya is signed out everywhere.');
+    await screen.findByText('Maya is signed out everywhere');
     expect(backend.getExchanges('signOutMember')).toMatchObject([
       { params: { id: backend.employee.id } },
     ]);
@@ -189,7 +189,7 @@ describe('Deactivation', () => {
 
     await deactivateEmployee();
 
-    await screen.findByText('Maya Reyes is deactivated.');
+    await screen.findByText('Maya Reyes is deactivated');
     expect(shift.status).toBe('closed');
   });
 
@@ -198,7 +198,7 @@ describe('Deactivation', () => {
 
     await deactivateEmployee();
 
-    await screen.findByText('Maya Reyes is deactivated.');
+    await screen.findByText('Maya Reyes is deactivated');
     expect(backend.getExchanges('forceClockOut')).toEqual([]);
   });
 
