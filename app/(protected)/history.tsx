@@ -110,7 +110,7 @@ export default function HistoryScreen(): ReactNode {
         header={
           <>
             {workDays && shifts.length > 0 && <HistoryTotalsCard days={workDays} />}
-            <RecentCorrections />
+            {!range && !showsVoid && <RecentCorrections />}
           </>
         }
         groups={weeks}

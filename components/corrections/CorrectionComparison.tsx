@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { CorrectionRequestDetail, Shift } from '@/types/api';
 import { formatDate, formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 
 const NO_VALUE = '–';
+/** In a narrower layout, each label moves above its two values. */
+const MIN_THREE_COLUMN_WIDTH = 300;
 const FIELD_LABELS = {
   store: 'common.store',
   date: 'shiftEditor.date',
@@ -39,9 +42,10 @@ interface ComparisonRowProps {
   label: string;
   before: string;
   after: string;
+  isStacked: boolean;
 }
 
-function ComparisonRow({ label, before, after }: ComparisonRowProps): ReactNode {
+function ComparisonRow({ label, before, after, isStacked }: ComparisonRowProps): ReactNode {
   const isChanged = before !== after;
   return (
     <View
@@ -49,7 +53,11 @@ function ComparisonRow({ label, before, after }: ComparisonRowProps): ReactNode 
       aria-label={t('corrections.comparison', { label, before, after })}
       style={styles.row}
     >
-      <AppText variant="note" color="textMuted" style={styles.cell}>
+      <AppText
+        variant="note"
+        color="textMuted"
+        style={isStacked ? styles.stackedLabel : styles.cell}
+      >
         {label}
       </AppText>
       <AppText color={isChanged ? 'textMuted' : 'text'} align="right" style={styles.cell}>
@@ -70,6 +78,7 @@ function ComparisonRow({ label, before, after }: ComparisonRowProps): ReactNode 
 /** The recorded times beside the requested ones. The store and date appear only if they change. */
 export function CorrectionComparison({ request }: { request: CorrectionRequestDetail }): ReactNode {
   const before = request.before && formatFields(request.before);
+  const isStacked = useLayoutSize().width < MIN_THREE_COLUMN_WIDTH;
   const after = formatFields(request);
   const fieldNames: FieldName[] = ['clockIn', 'clockOut', 'duration'];
   if (before && before.date !== after.date) fieldNames.unshift('date');
@@ -79,7 +88,8 @@ export function CorrectionComparison({ request }: { request: CorrectionRequestDe
   return (
     <Card variant="rows">
       <View aria-hidden style={styles.row}>
-        {['', t('corrections.recorded'), t('corrections.requested')].map((heading) => (
+        {!isStacked && <View style={styles.cell} />}
+        {[t('corrections.recorded'), t('corrections.requested')].map((heading) => (
           <AppText
             key={heading}
             variant="label"
@@ -97,6 +107,7 @@ export function CorrectionComparison({ request }: { request: CorrectionRequestDe
           label={t(FIELD_LABELS[name])}
           before={before?.[name] ?? NO_VALUE}
           after={after[name]}
+          isStacked={isStacked}
         />
       ))}
     </Card>
@@ -106,10 +117,12 @@ export function CorrectionComparison({ request }: { request: CorrectionRequestDe
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
   cell: { flex: 1 },
+  stackedLabel: { width: '100%' },
 });

@@ -28,7 +28,7 @@ export function CategoryField({ kind, ...fieldProps }: CategoryFieldProps): Reac
         autoCapitalize="sentences"
         returnKeyType="done"
       />
-      {suggestions.length > 0 && (
+      {suggestions.some((category) => !isSameCategory(category, fieldProps.value)) && (
         <View style={styles.suggestions}>
           <ChipRow>
             {suggestions.map((category) => (

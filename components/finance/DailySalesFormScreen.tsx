@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldHint } from '@/components/inputs/FieldHint';
+import { SPACING } from '@/constants/layout';
 import { useDailySalesForm } from '@/hooks/finance/useDailySalesForm';
+import { useIsNarrow } from '@/hooks/useLayoutSize';
 import { useProfile } from '@/hooks/useProfile';
 import {
   useListFinanceEntriesQuery,
@@ -32,14 +34,20 @@ interface DailySalesFormScreenProps {
   initialCategory: string;
 }
 
-function StoredSalesChip({ sales }: { sales: FinanceEntry[] }): ReactNode {
+function StoredSalesChip({
+  sales,
+  isStacked,
+}: {
+  sales: FinanceEntry[];
+  isStacked: boolean;
+}): ReactNode {
   const { currency } = useProfile().organisation;
   if (sales.length === 0) return null;
 
   const amount = formatMoney(Decimal.sum(...sales.map((sale) => sale.amount)).toFixed(), currency);
   const isWeekly = sales.some(({ period }) => period === 'week');
   return (
-    <View style={styles.chip}>
+    <View style={isStacked ? styles.stackedChip : styles.chip}>
       <StatusChip
         tone="success"
         icon="check"
@@ -71,6 +79,14 @@ export function DailySalesFormScreen({
     { refetchOnMountOrArgChange: true },
   );
 
+  const isNarrow = useIsNarrow();
+  const renderStoredSales = (storeId: string): ReactNode => (
+    <StoredSalesChip
+      sales={storedSales?.items.filter((sale) => sale.storeId === storeId) ?? []}
+      isStacked={isNarrow}
+    />
+  );
+
   return (
     <Screen
       header={header}
@@ -94,21 +110,19 @@ export function DailySalesFormScreen({
         detail={t('finance.dailySales.total', { amount: formatMoney(total, currency) })}
       >
         {rows.map(({ storeId, storeName, fieldName }, rowIndex) => (
-          <TextField
-            key={storeId}
-            {...form.getFieldProps(fieldName)}
-            label={storeName}
-            placeholder={t('finance.dailySales.placeholder', {
-              currencySign: getCurrencySign(currency),
-            })}
-            inputMode="decimal"
-            returnKeyType={rowIndex < rows.length - 1 ? 'next' : 'done'}
-            trailing={
-              <StoredSalesChip
-                sales={storedSales?.items.filter((sale) => sale.storeId === storeId) ?? []}
-              />
-            }
-          />
+          <View key={storeId}>
+            <TextField
+              {...form.getFieldProps(fieldName)}
+              label={storeName}
+              placeholder={t('finance.dailySales.placeholder', {
+                currencySign: getCurrencySign(currency),
+              })}
+              inputMode="decimal"
+              returnKeyType={rowIndex < rows.length - 1 ? 'next' : 'done'}
+              trailing={!isNarrow && renderStoredSales(storeId)}
+            />
+            {isNarrow && renderStoredSales(storeId)}
+          </View>
         ))}
       </Section>
       <FieldHint text={t('finance.dailySales.help')} />
@@ -118,4 +132,9 @@ export function DailySalesFormScreen({
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '55%' },
+  stackedChip: {
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { DiscardGuard } from '@/components/feedback/DiscardGuard';
+import { AppText } from '@/components/text/AppText';
 import type { Form } from '@/hooks/useForm';
+import { t } from '@/utils/locale';
 
 interface FormActionsProps<Values> {
   form: Form<Values>;
@@ -11,6 +13,8 @@ interface FormActionsProps<Values> {
   isDestructive?: boolean;
   /** False for a form, such as sign-in, whose input is not worth a question on leaving. */
   confirmsDiscard?: boolean;
+  /** Fields that a small phone scrolls out of view. An error in one is pointed out here. */
+  topFieldNames?: (keyof Values & string)[];
 }
 
 /** The end of every form: its failure message and its submit button. */
@@ -19,9 +23,16 @@ export function FormActions<Values>({
   submitLabel,
   isDestructive,
   confirmsDiscard = true,
+  topFieldNames = [],
 }: FormActionsProps<Values>): ReactNode {
+  const hasTopFieldError = topFieldNames.some((name) => form.getFieldProps(name).error);
   return (
     <>
+      {hasTopFieldError && (
+        <AppText variant="caption" color="danger" align="center">
+          {t('validation.checkFields')}
+        </AppText>
+      )}
       <Banner tone="danger" message={form.failureMessage} />
       <Button
         label={submitLabel}

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
-import { TEXT_VARIANTS } from '@/constants/typography';
+import { FIXED_TEXT_PROPS, TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { useDevice } from '@/context/DeviceContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -103,19 +103,30 @@ export function QuantityStepper({
         style={[styles.track, styles.fieldTrack, { backgroundColor: colors.surface, borderColor }]}
       >
         <StepButton {...stepperProps} step={-1} />
-        <BaseTextInput
-          aria-label={label}
-          value={value}
-          placeholder={BLANK_PLACEHOLDER}
-          inputMode="decimal"
-          returnKeyType="done"
-          selectTextOnFocus
-          autoFocus={autoFocus}
-          maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}
-          onChangeText={onChange}
-          onSubmitEditing={onSubmitEditing}
-          style={styles.input}
-        />
+        <View style={styles.value}>
+          <AppText
+            {...FIXED_TEXT_PROPS}
+            aria-hidden
+            variant="caption"
+            color={error ? 'danger' : 'textMuted'}
+            align="center"
+          >
+            {label}
+          </AppText>
+          <BaseTextInput
+            aria-label={label}
+            value={value}
+            placeholder={BLANK_PLACEHOLDER}
+            inputMode="decimal"
+            returnKeyType="done"
+            selectTextOnFocus
+            autoFocus={autoFocus}
+            maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}
+            onChangeText={onChange}
+            onSubmitEditing={onSubmitEditing}
+            style={styles.input}
+          />
+        </View>
         <StepButton {...stepperProps} step={1} />
       </View>
       {error && (
@@ -130,16 +141,22 @@ export function QuantityStepper({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.full },
   valueButton: {
-    minWidth: SPACING.xxl,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
   },
   field: { gap: SPACING.xs },
-  fieldTrack: { gap: SPACING.sm, padding: SPACING.sm, borderWidth: 1 },
+  fieldTrack: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+  },
+  value: { flex: 1 },
   input: {
-    flex: 1,
-    minWidth: 0,
+    width: '100%',
+    marginVertical: -SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: TEXT_VARIANTS.title.fontFamily,
     fontSize: TEXT_VARIANTS.title.fontSize,

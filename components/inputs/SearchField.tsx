@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Icon } from '@/components/icons/Icon';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { t } from '@/utils/locale';
 
@@ -22,6 +23,7 @@ export function SearchField({ label, value, autoFocus, onChange }: SearchFieldPr
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <Icon name="magnify" color="textMuted" />
       <BaseTextInput
+        {...FIXED_TEXT_PROPS}
         aria-label={label}
         placeholder={label}
         value={value}

@@ -6,13 +6,12 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useIsNarrow, useLayoutSize } from '@/hooks/useLayoutSize';
 
-/** The least layout widths at which a `value` alone, or `trailing`, fits beside the text. */
-const MIN_WIDTH_FOR_VALUE = 290;
-const MIN_WIDTH_FOR_TRAILING = 350;
-/** A longer `value` is as wide as a status chip. */
-const MAX_SHORT_VALUE_LENGTH = 10;
+/** In a narrow layout, a `value` alone stays beside a short title down to this width. */
+const MIN_INLINE_VALUE_WIDTH = 290;
+const MAX_INLINE_TITLE_LENGTH = 24;
+const MAX_INLINE_VALUE_LENGTH = 10;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -40,9 +39,12 @@ export function ListRow({
   accessory = onPress && !value && !trailing && <Icon name="chevron-right" color="textMuted" />,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const isSummaryWide = Boolean(trailing) || (value ?? '').length > MAX_SHORT_VALUE_LENGTH;
-  const isStacked =
-    useLayoutSize().width < (isSummaryWide ? MIN_WIDTH_FOR_TRAILING : MIN_WIDTH_FOR_VALUE);
+  const { width } = useLayoutSize();
+  const isShort =
+    !trailing &&
+    title.length <= MAX_INLINE_TITLE_LENGTH &&
+    (value ?? '').length <= MAX_INLINE_VALUE_LENGTH;
+  const isStacked = useIsNarrow() && !(isShort && width >= MIN_INLINE_VALUE_WIDTH);
 
   const summary =
     value || trailing ? (
@@ -78,7 +80,9 @@ export function ListRow({
       {content}
     </Touchable>
   ) : (
-    <View {...accessibilityProps}>{content}</View>
+    <View accessible={!accessory} {...accessibilityProps}>
+      {content}
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import { AppText } from '@/components/text/AppText';
 import { useProfile } from '@/hooks/useProfile';
 import { formatDecimalInput } from '@/utils/decimalInput';
 import { t } from '@/utils/locale';
+import { getCurrencySign } from '@/utils/numberFormat';
 
 export function HourlyRateField(fieldProps: Omit<TextFieldProps, 'label'>): ReactNode {
   const { currency } = useProfile().organisation;
@@ -15,7 +16,7 @@ export function HourlyRateField(fieldProps: Omit<TextFieldProps, 'label'>): Reac
       inputMode="decimal"
       trailing={
         <AppText variant="note" color="textMuted">
-          {t('team.pay.unit', { currency })}
+          {t('team.pay.unit', { currency: getCurrencySign(currency) })}
         </AppText>
       }
       {...fieldProps}

@@ -47,7 +47,7 @@ export function MemberOverview({ member }: { member: MemberDetail }): ReactNode 
           onPress={() => router.navigate(`/team/${id}/edit`)}
         />
         <ListRow
-          leading={<IconTile icon="calendar-edit" />}
+          leading={<IconTile icon="calendar-edit" tone="success" />}
           title={t('manage.shifts.title')}
           subtitle={t('team.shiftsHint')}
           onPress={() => router.navigate(`/shifts?member=${id}`)}

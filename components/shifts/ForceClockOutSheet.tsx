@@ -40,7 +40,10 @@ function ForceClockOutForm({ shift, onClose }: ForceClockOutProps): ReactNode {
   const isTimePicked = timeOption === 'picked';
 
   const baseForm = useForm({
-    initialValues: { clockOut: suggestClockOut(shift, stores, nowMs), reason: '' },
+    initialValues: {
+      clockOut: suggestClockOut(shift, stores, nowMs),
+      reason: shift.needsAttention ? t('shiftEditor.reasons.forgotToClockOut') : '',
+    },
     schema: reasonFormSchema,
     describeFailure: describeShiftFailure,
     onSubmit: async (values) => {

@@ -88,7 +88,11 @@ export function ShiftFormScreen({
       </FieldGroup>
       <ReasonFieldGroup {...form.getFieldProps('reason')} action={reasonAction} />
       <View style={styles.actions}>
-        <FormActions form={form} submitLabel={submitLabel} />
+        <FormActions
+          form={form}
+          submitLabel={submitLabel}
+          topFieldNames={['memberId', 'storeId']}
+        />
       </View>
     </Screen>
   );
@@ -96,5 +100,5 @@ export function ShiftFormScreen({
 
 const styles = StyleSheet.create({
   // Not a fixed footer: on a small phone, that would leave the required reason out of view.
-  actions: { marginTop: 'auto', gap: SPACING.sm },
+  actions: { marginTop: 'auto', marginBottom: -SPACING.sm, gap: SPACING.sm },
 });

@@ -11,6 +11,7 @@ import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ColorSchemeContext';
 import { useDevice } from '@/context/DeviceContext';
+import { useIsNarrow } from '@/hooks/useLayoutSize';
 import { useProfile } from '@/hooks/useProfile';
 import type { Store } from '@/types/api';
 import { t } from '@/utils/locale';
@@ -23,6 +24,7 @@ type ExportMethod = 'print' | 'share';
 
 export function StoreLabelSection({ store }: { store: Store }): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const { printHtml, shareHtmlAsPdf } = useDevice();
   const { organisation } = useProfile();
   const [pendingMethod, setPendingMethod] = useState<ExportMethod>();
@@ -46,7 +48,7 @@ export function StoreLabelSection({ store }: { store: Store }): ReactNode {
     <View>
       <SectionHeader title={t('stores.label.title')} />
       <Card>
-        <View style={styles.preview}>
+        <View style={[styles.preview, !isNarrow && styles.row]}>
           <View
             accessible
             role="img"
@@ -89,7 +91,8 @@ export function StoreLabelSection({ store }: { store: Store }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row' },
+  preview: { alignItems: 'center', gap: SPACING.lg },
   code: { padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.tile },
-  text: { flex: 1, gap: SPACING.xs },
+  text: { flexShrink: 1, gap: SPACING.xs },
 });

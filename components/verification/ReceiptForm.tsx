@@ -9,6 +9,7 @@ import { FormActions } from '@/components/inputs/FormActions';
 import { QuantityStepper } from '@/components/inputs/QuantityStepper';
 import { TextField } from '@/components/inputs/TextField';
 import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
 import { useForm } from '@/hooks/useForm';
 import { formatDecimalInput } from '@/utils/decimalInput';
 import { createDecimalSchema, noteSchema, readDecimal } from '@/utils/fieldSchemas';
@@ -57,7 +58,7 @@ export function ReceiptForm({ line, focusedField, onSubmit }: ReceiptFormProps):
 
   return (
     <>
-      <AppText color="textMuted" align="center">
+      <AppText variant="note" color="textMuted" align="center" style={{ marginTop: -SPACING.md }}>
         {joinDetails(describeSentQuantity(line), line.productName && line.barcode)}
       </AppText>
       <QuantityStepper

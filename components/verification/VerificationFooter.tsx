@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Banner } from '@/components/feedback/Banner';
-import { SPACING } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { t } from '@/utils/locale';
 import { hasDiscrepancy, isUncountedLine, type VerificationLine } from '@/utils/verification';
@@ -39,7 +38,7 @@ export function VerificationFooter({
           message={t('deliveries.verify.prediction', { count: discrepancyCount })}
         />
       )}
-      <View style={styles.buttons}>
+      <ButtonRow>
         {onShowLine && nextLine && (
           <Button
             label={t('deliveries.verify.uncountedCount', { lineCount: uncountedLines.length })}
@@ -47,19 +46,12 @@ export function VerificationFooter({
             onPress={() => onShowLine(nextLine.id)}
           />
         )}
-        <View style={styles.confirm}>
-          <Button
-            label={t('deliveries.verify.confirm')}
-            isDisabled={nextLine !== undefined}
-            onPress={onConfirm}
-          />
-        </View>
-      </View>
+        <Button
+          label={t('deliveries.verify.confirm')}
+          isDisabled={nextLine !== undefined}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  confirm: { flexGrow: 1 },
-});

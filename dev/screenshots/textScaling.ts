@@ -19,6 +19,7 @@ export function scaleText(fontScale) {
   }
 
   function setScale({ element, fontSize, lineHeight }, scale) {
+    element.dataset.scaled = '';
     element.style.setProperty('--font-size', `${fontSize * scale}px`);
     element.style.setProperty('--line-height', lineHeight ? `${lineHeight * scale}px` : 'normal');
   }
@@ -41,7 +42,7 @@ export function scaleText(fontScale) {
   document.head.insertAdjacentHTML(
     'beforeend',
     `<style id="text-scaling">
-      ${selector} { font-size: var(--font-size) !important; line-height: var(--line-height) !important }
+      [data-scaled] { font-size: var(--font-size) !important; line-height: var(--line-height) !important }
     </style>`,
   );
 

@@ -28,8 +28,6 @@ export const deliveries = {
     tabLabel: 'Deliveries, %{deliveryCount} to verify',
     all: 'All',
     toVerify: 'To verify',
-    newDelivery: 'New Delivery',
-    myDrafts: 'My drafts',
     emptyTitle: 'No deliveries yet',
     emptyMessage: 'Each delivery appears here as soon as someone submits it.',
     nothingToVerifyTitle: 'Nothing to verify',

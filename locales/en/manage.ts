@@ -3,7 +3,6 @@ export const manage = {
     business: 'Business',
     hours: 'Hours and pay',
     clock: 'Clocking in',
-    account: 'Account',
   },
   stores: { title: 'Stores', hint: 'Addresses, labels and kiosks' },
   team: { title: 'Team', hint: 'Invitations, roles and pay rates' },
@@ -12,5 +11,4 @@ export const manage = {
   payroll: { title: 'Payroll', hint: 'Gross pay and pay periods' },
   station: { title: 'Clock Station', hint: 'Show the live code for a store' },
   myClock: { title: 'My Clock', hint: 'Your own hours and history' },
-  settings: { title: 'Settings', hint: 'Business, password and language' },
 };

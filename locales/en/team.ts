@@ -34,7 +34,6 @@ export const team = {
     emailPlaceholder: 'name@example.com',
     emailHint: "We'll email them a link to join. It works for 7 days.",
     language: 'Language of the invitation',
-    checkFields: 'Check the details at the top.',
     send: 'Send invitation',
     sent: 'An invitation is on its way to %{email}',
     view: 'View',

@@ -1,4 +1,5 @@
 export const validation = {
+  checkFields: 'Check the details at the top.',
   emailRequired: 'Enter an email address.',
   emailInvalid: 'Enter an address like name@example.com.',
   passwordRequired: 'Enter your password.',

@@ -30,8 +30,6 @@ export const deliveries: Messages['deliveries'] = {
     tabLabel: 'Entregas, %{deliveryCount} por verificar',
     all: 'Todas',
     toVerify: 'Por verificar',
-    newDelivery: 'Nueva entrega',
-    myDrafts: 'Borradores',
     emptyTitle: 'Aún no hay entregas',
     emptyMessage: 'Cada entrega aparece aquí en cuanto alguien la envía.',
     nothingToVerifyTitle: 'Nada por verificar',

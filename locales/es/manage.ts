@@ -5,7 +5,6 @@ export const manage: Messages['manage'] = {
     business: 'Negocio',
     hours: 'Horas y pagos',
     clock: 'Entradas y salidas',
-    account: 'Cuenta',
   },
   stores: { title: 'Tiendas', hint: 'Direcciones, etiquetas y quioscos' },
   team: { title: 'Equipo', hint: 'Invitaciones, roles y tarifas' },
@@ -14,5 +13,4 @@ export const manage: Messages['manage'] = {
   payroll: { title: 'Nómina', hint: 'Pago bruto y periodos de pago' },
   station: { title: 'Estación', hint: 'Muestra el código de una tienda' },
   myClock: { title: 'Mis horas', hint: 'Tus turnos y tu historial' },
-  settings: { title: 'Ajustes', hint: 'Negocio, contraseña e idioma' },
 };

@@ -37,7 +37,6 @@ export const team: Messages['team'] = {
     emailPlaceholder: 'nombre@example.com',
     emailHint: 'Le enviaremos por correo un enlace para unirse, válido por 7 días.',
     language: 'Idioma de la invitación',
-    checkFields: 'Revisa los datos de arriba.',
     send: 'Enviar invitación',
     sent: 'Invitación en camino a %{email}',
     view: 'Ver',

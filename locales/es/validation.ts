@@ -1,6 +1,7 @@
 import type { Messages } from '../en';
 
 export const validation: Messages['validation'] = {
+  checkFields: 'Revisa los datos de arriba.',
   emailRequired: 'Escribe un correo.',
   emailInvalid: 'Escribe un correo como nombre@example.com.',
   passwordRequired: 'Escribe tu contraseña.',

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { BoardActions } from '@/components/deliveries/BoardActions';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/cards/Card';
 import { BoardEmptyState } from '@/components/deliveries/BoardEmptyState';
 import { DeliveryRow } from '@/components/deliveries/DeliveryRow';
 import { DeliveryStatusFilter } from '@/components/deliveries/DeliveryStatusFilter';
+import { MyDeliveriesRow } from '@/components/drafts/MyDeliveriesRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useDeliveryFilters } from '@/hooks/deliveries/useDeliveryFilters';
+import { useDrafts } from '@/hooks/drafts/useDrafts';
 import { useRole } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import { useListDeliveryPagesInfiniteQuery } from '@/store/api/deliveriesApi';
@@ -22,6 +25,7 @@ import { t } from '@/utils/locale';
 export default function DeliveriesBoardScreen(): ReactNode {
   const isManager = useRole() === 'manager';
   const { today } = useCalendar();
+  const hasDrafts = useDrafts().length > 0;
   const filters = useDeliveryFilters();
   const { stores, storeId, status, updateFilters } = filters;
   const query = useListDeliveryPagesInfiniteQuery({
@@ -58,12 +62,25 @@ export default function DeliveriesBoardScreen(): ReactNode {
           <DeliveryStatusFilter filters={filters} />
         </>
       }
-      footer={<BoardActions storeId={storeId} />}
+      footer={
+        <Button
+          label={t('drafts.newTitle')}
+          icon="plus"
+          onPress={() => router.navigate({ pathname: '/drafts/new', params: { store: storeId } })}
+        />
+      }
     >
       <GroupedList
         // The key resets the scroll position when a filter changes.
         key={`${storeId}/${status}`}
         query={query}
+        header={
+          hasDrafts && (
+            <Card variant="rows">
+              <MyDeliveriesRow />
+            </Card>
+          )
+        }
         groups={days.map((day) => ({
           ...day,
           header: { title: formatDayHeading(day.key, today) },

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
+import { SettingsButton } from '@/components/settings/SettingsButton';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/utils/locale';
 
@@ -32,17 +33,17 @@ const SECTIONS = [
       { name: 'myClock', href: '/my-clock', icon: 'clock-outline', tone: 'success' },
     ],
   },
-  {
-    name: 'account',
-    links: [{ name: 'settings', href: '/settings', icon: 'cog-outline', tone: 'neutral' }],
-  },
 ] as const;
 
 export default function ManageScreen(): ReactNode {
   const { organisation } = useProfile();
   return (
     <Screen
-      header={<ScreenHeader variant="tab" title={t('tabs.manage')} subtitle={organisation.name} />}
+      header={
+        <ScreenHeader variant="tab" title={t('tabs.manage')} subtitle={organisation.name}>
+          <SettingsButton />
+        </ScreenHeader>
+      }
     >
       {SECTIONS.map((section) => (
         <Section key={section.name} title={t(`manage.sections.${section.name}`)}>

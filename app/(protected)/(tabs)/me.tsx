@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
 import { ClockHomeScreen } from '@/components/clock/ClockHomeScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SettingsButton } from '@/components/settings/SettingsButton';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import { formatDate } from '@/utils/dateFormat';
@@ -21,11 +20,7 @@ export default function EmployeeHomeScreen(): ReactNode {
           title={t('clock.greeting', { name: getFirstName(member.displayName) })}
           subtitle={formatDate(today, 'full')}
         >
-          <IconButton
-            icon="cog-outline"
-            label={t('settings.title')}
-            onPress={() => router.navigate('/settings')}
-          />
+          <SettingsButton />
         </ScreenHeader>
       }
     />

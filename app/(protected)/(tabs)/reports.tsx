@@ -53,13 +53,6 @@ export default function ReportsScreen(): ReactNode {
         onChange={(name) => setView({ name })}
       />
       <FilterBar>
-        <StoreFilter
-          stores={stores}
-          storeId={scope.store}
-          onChange={setStoreId}
-          onClear={() => setStoreId(undefined)}
-        />
-        <DateRangeFilter range={{ from: scope.from, to: scope.to }} onChange={setRange} />
         {statusLabel && (
           <FilterChip
             icon="close"
@@ -68,6 +61,13 @@ export default function ReportsScreen(): ReactNode {
             onPress={() => setView({ name: view.name })}
           />
         )}
+        <StoreFilter
+          stores={stores}
+          storeId={scope.store}
+          onChange={setStoreId}
+          onClear={() => setStoreId(undefined)}
+        />
+        <DateRangeFilter range={{ from: scope.from, to: scope.to }} onChange={setRange} />
       </FilterBar>
     </>
   );

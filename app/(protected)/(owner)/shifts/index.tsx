@@ -4,9 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { GroupedList } from '@/components/lists/GroupedList';
-import { ShiftFilters } from '@/components/shifts/ShiftFilters';
+import { ShiftListHeader } from '@/components/shifts/ShiftListHeader';
 import { ShiftRow } from '@/components/shifts/ShiftRow';
 import { useShiftList } from '@/hooks/shifts/useShiftList';
 import { useCalendar } from '@/hooks/useTime';
@@ -26,13 +25,10 @@ export default function ShiftsScreen(): ReactNode {
     <Screen
       isScrollable={false}
       header={
-        <>
-          <ScreenHeader title={t('shifts.listTitle')} />
-          <ShiftFilters
-            filter={filter}
-            onChange={(changes) => setFilter({ ...filter, ...changes })}
-          />
-        </>
+        <ShiftListHeader
+          filter={filter}
+          onChange={(changes) => setFilter({ ...filter, ...changes })}
+        />
       }
       footer={
         <Button

@@ -15,7 +15,6 @@ import { HourlyRateField } from '@/components/members/HourlyRateField';
 import { RoleField } from '@/components/members/RoleField';
 import { StoreAssignmentField } from '@/components/members/StoreAssignmentField';
 import { UnassignedManagerBanner } from '@/components/members/UnassignedManagerBanner';
-import { AppText } from '@/components/text/AppText';
 import { useShowToast } from '@/context/ToastContext';
 import { useForm } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
@@ -64,30 +63,23 @@ export default function InviteMemberScreen(): ReactNode {
       navigateBack();
     },
   });
-  const nameField = form.getFieldProps('displayName');
   const emailField = form.getFieldProps('email');
-  const rateField = form.getFieldProps('hourlyRate');
-  // On a small phone, choosing the role scrolls these fields out of view.
-  const hasFieldError = [nameField, emailField, rateField].some((field) => field.error);
   const duplicate = getApiFailure(error).details;
 
   return (
     <Screen
       header={<ScreenHeader title={t('team.invitation.title')} />}
       footer={
-        <>
-          {hasFieldError && (
-            <AppText variant="caption" color="danger" align="center">
-              {t('team.invitation.checkFields')}
-            </AppText>
-          )}
-          <FormActions form={form} submitLabel={t('team.invitation.send')} />
-        </>
+        <FormActions
+          form={form}
+          submitLabel={t('team.invitation.send')}
+          topFieldNames={['displayName', 'email', 'hourlyRate']}
+        />
       }
     >
       <FieldGroup>
         <TextField
-          {...nameField}
+          {...form.getFieldProps('displayName')}
           label={t('team.name')}
           placeholder={t('team.namePlaceholder')}
           autoFocus
@@ -101,7 +93,7 @@ export default function InviteMemberScreen(): ReactNode {
           autoComplete="off"
           returnKeyType="next"
         />
-        <HourlyRateField {...rateField} />
+        <HourlyRateField {...form.getFieldProps('hourlyRate')} />
         <StoreAssignmentField {...form.getFieldProps('storeIds')} />
       </FieldGroup>
       {emailField.error && duplicate?.memberId ? (
