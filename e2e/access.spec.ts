@@ -43,7 +43,7 @@ test('an open report gains the shifts of a newly assigned store', async ({ openA
 
   await assignManager(business, [business.store, business.otherStore]);
 
-  await expect(getVisibleText(page, 'Riverside · 09:00 – 16:30')).toBeVisible();
+  await expect(getVisibleText(page, '09:00 – 16:30 · Riverside')).toBeVisible();
 });
 
 test('New Delivery lists a store that was added while the app was open', async ({
