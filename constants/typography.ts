@@ -23,3 +23,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** For bars and cards that do not scroll, whose text would otherwise displace the content. */
 export const FIXED_TEXT_PROPS = { maxFontSizeMultiplier: 1.3 } as const;
+/** For buttons and banners, which can share a screen's fixed footer. */
+export const FOOTER_TEXT_PROPS = { maxFontSizeMultiplier: 1.5 } as const;

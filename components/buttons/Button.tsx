@@ -5,6 +5,7 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { TONES, type ColorPair } from '@/constants/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+import { FOOTER_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import type { IconName } from '@/types/icons';
 
@@ -50,7 +51,13 @@ export function Button({
       <View style={styles.content}>
         {isLoading && <ActivityIndicator color={colors[foreground]} />}
         {!isLoading && icon && <Icon name={icon} color={foreground} />}
-        <AppText variant="bodyMedium" color={foreground} align="center" style={styles.label}>
+        <AppText
+          {...FOOTER_TEXT_PROPS}
+          variant="bodyMedium"
+          color={foreground}
+          align="center"
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

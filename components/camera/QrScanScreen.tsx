@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { t } from '@/utils/locale';
@@ -70,6 +71,7 @@ export function QrScanScreen({
           onPress={navigateBack}
         />
         <AppText
+          {...FIXED_TEXT_PROPS}
           role="heading"
           variant="bodyMedium"
           color="onGradient"
@@ -89,7 +91,13 @@ export function QrScanScreen({
           ]}
         >
           {isBusy && <ActivityIndicator color={colors.onGradient} />}
-          <AppText variant="label" color="onGradient" align="center" style={styles.hintText}>
+          <AppText
+            {...FIXED_TEXT_PROPS}
+            variant="label"
+            color="onGradient"
+            align="center"
+            style={styles.hintText}
+          >
             {hint}
           </AppText>
         </View>

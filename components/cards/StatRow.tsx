@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useIsNarrow } from '@/hooks/useLayoutSize';
 
 export interface Stat {
   label: string;
@@ -18,8 +19,10 @@ interface StatRowProps {
 }
 
 export function StatRow({ stats, isOnGradient = false }: StatRowProps): ReactNode {
+  const gradientVariant = useIsNarrow() ? 'bodyMedium' : 'figure';
+  const columnGap = useWindowDimensions().fontScale > 1 ? SPACING.sm : 0;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { columnGap }]}>
       {stats.map(({ label, value, onPress }) => {
         const cellProps = {
           accessible: true,
@@ -32,7 +35,7 @@ export function StatRow({ stats, isOnGradient = false }: StatRowProps): ReactNod
               {label}
             </AppText>
             <AppText
-              variant={isOnGradient ? 'figure' : 'heading'}
+              variant={isOnGradient ? gradientVariant : 'heading'}
               color={isOnGradient ? 'onGradient' : 'text'}
               numberOfLines={1}
               adjustsFontSizeToFit
@@ -56,7 +59,7 @@ export function StatRow({ stats, isOnGradient = false }: StatRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, margin: -SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs, borderRadius: RADIUS.tile },
   valueFirst: { flexDirection: 'column-reverse' },
 });

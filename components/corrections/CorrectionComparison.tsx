@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { CorrectionRequestDetail, Shift } from '@/types/api';
 import { formatDate, formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
@@ -92,6 +93,7 @@ export function CorrectionComparison({ request }: { request: CorrectionRequestDe
         {[t('corrections.recorded'), t('corrections.requested')].map((heading) => (
           <AppText
             key={heading}
+            {...FIXED_TEXT_PROPS}
             variant="label"
             color="textMuted"
             align="right"

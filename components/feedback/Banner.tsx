@@ -6,6 +6,7 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { TONES } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { FOOTER_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { IconName } from '@/types/icons';
@@ -40,7 +41,7 @@ export function Banner({
   const content = (
     <View style={styles.content}>
       <Icon name={icon} color={foreground} />
-      <AppText variant="note" color={foreground} style={styles.message}>
+      <AppText {...FOOTER_TEXT_PROPS} variant="note" color={foreground} style={styles.message}>
         {message}
       </AppText>
       {onPress && <Icon name="chevron-right" color={foreground} />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { Button } from '@/components/buttons/Button';
@@ -45,20 +45,17 @@ export function ConfirmDialog({
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
       >
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
-          <AppText color="textMuted" align="center" style={styles.message}>
-            {message}
-          </AppText>
-          <Banner tone="warning" message={warningMessage} />
-          <Banner tone="danger" message={failureMessage} />
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            <AppText color="textMuted" align="center" style={styles.message}>
+              {message}
+            </AppText>
+            <Banner tone="warning" message={warningMessage} />
+            <Banner tone="danger" message={failureMessage} />
+          </ScrollView>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -66,7 +63,7 @@ export function ConfirmDialog({
             onPress={onConfirm}
           />
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -80,6 +77,8 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: RADIUS.sheet,
   },
-  content: { padding: SPACING.xl, gap: SPACING.sm },
+  // Only the text scrolls, so the buttons stay in view with large text.
+  body: { flexShrink: 1, padding: SPACING.xl, gap: SPACING.sm },
+  content: { gap: SPACING.sm },
   message: { marginBottom: SPACING.md },
 });

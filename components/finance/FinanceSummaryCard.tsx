@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import type { FinanceFilter } from '@/hooks/finance/useFinanceFilter';
+import { useIsNarrow } from '@/hooks/useLayoutSize';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import type { FinanceEntryKind, FinanceFigures, FinanceSummary } from '@/types/api';
@@ -36,6 +37,7 @@ export function FinanceSummaryCard({
   onRangeChange,
 }: FinanceSummaryCardProps): ReactNode {
   const { currency } = useProfile().organisation;
+  const isNarrow = useIsNarrow();
   const calendar = useCalendar();
   const rangeType = getRangeType(filter, calendar);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -75,7 +77,7 @@ export function FinanceSummaryCard({
             <HeadlineFigure
               {...describeFigure('cashFlow')}
               variant="figure"
-              align="flex-end"
+              align={isNarrow ? 'stretch' : 'flex-end'}
               icon="information-outline"
               onPress={openFormulas}
             />

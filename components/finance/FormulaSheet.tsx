@@ -46,7 +46,6 @@ export function FormulaSheet({ summary, onClose }: FormulaSheetProps): ReactNode
         {FIGURE_ROWS.map(({ name, icon, tone }) => (
           <ListRow
             key={name}
-            accessible
             leading={<IconTile icon={icon} tone={tone} />}
             title={t(`finance.figures.${name}`)}
             subtitle={t(`finance.formulas.${name}`)}
@@ -57,7 +56,6 @@ export function FormulaSheet({ summary, onClose }: FormulaSheetProps): ReactNode
       </Section>
       <Card variant="rows">
         <ListRow
-          accessible
           leading={<IconTile icon="percent-outline" tone="info" />}
           title={t('finance.wageShare')}
           subtitle={t('finance.formulas.wageShare')}

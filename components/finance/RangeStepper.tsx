@@ -37,6 +37,8 @@ export function RangeStepper({ range, onChange }: RangeStepperProps): ReactNode 
         variant="bodyMedium"
         color="onGradient"
         align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}
       >
         {formatRangeTitle(range, calendar)}

@@ -44,7 +44,7 @@ export function describeChecklist(checklist: PayPeriodChecklist): ChecklistItem[
     ...pendingRequests.map<ChecklistItem>((request) => ({
       id: request.id,
       icon: 'clock-edit-outline',
-      tone: 'primary',
+      tone: 'warning',
       title: t('payroll.checklist.pendingRequest'),
       subtitle: describeRecord(request),
       href: `/corrections/${request.id}`,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { GradientCard } from '@/components/cards/GradientCard';
 import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
 import { useGetPendingDeliveryCountQuery, type Shift } from '@/store/api/generatedApi';
 import { sumValues } from '@/utils/collections';
 import { formatDuration } from '@/utils/dateFormat';
@@ -75,6 +76,6 @@ export function AttendanceSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   headline: { flex: 1 },
 });

@@ -48,10 +48,16 @@ export function CountdownRing({ refreshAtMs }: { refreshAtMs: number }): ReactNo
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText {...FIXED_TEXT_PROPS} variant="bodyMedium">
+        <AppText {...FIXED_TEXT_PROPS} numberOfLines={1} adjustsFontSizeToFit variant="bodyMedium">
           {t('station.countdown', { count: remainingSeconds })}
         </AppText>
-        <AppText {...FIXED_TEXT_PROPS} variant="caption" color="textMuted">
+        <AppText
+          {...FIXED_TEXT_PROPS}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          variant="caption"
+          color="textMuted"
+        >
           {t('station.countdownHint')}
         </AppText>
       </View>

@@ -23,7 +23,7 @@ import {
 
 import type { ReceiptField } from './ReceiptForm';
 
-const MIN_PRODUCT_WIDTH = 96;
+const MIN_PRODUCT_WIDTH = 92;
 
 interface VerificationRowProps extends VerificationLine {
   isHighlighted: boolean;
@@ -107,9 +107,7 @@ export const VerificationRow = memo(function VerificationRow({
           ]}
         >
           <View style={styles.text}>
-            <AppText variant="bodyMedium" numberOfLines={3}>
-              {product}
-            </AppText>
+            <AppText variant="bodyMedium">{product}</AppText>
             <AppText variant="caption" color="textMuted">
               {describeSentQuantity(line)}
               {difference && ' · '}

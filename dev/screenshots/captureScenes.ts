@@ -7,6 +7,7 @@ import { ACCOUNT_FLOWS } from './flows/account.ts';
 import { CLOCK_FLOWS } from './flows/clock.ts';
 import { DELIVERY_FLOWS } from './flows/deliveries.ts';
 import { FINANCE_FLOWS } from './flows/finance.ts';
+import { LANGUAGE_FLOWS } from './flows/language.ts';
 import { SHIFT_FLOWS } from './flows/shifts.ts';
 import { STATE_FLOWS } from './flows/states.ts';
 import { TEAM_FLOWS } from './flows/team.ts';
@@ -30,11 +31,12 @@ const FLOWS = [
   ...FINANCE_FLOWS,
   ...TEAM_FLOWS,
   ...STATE_FLOWS,
+  ...LANGUAGE_FLOWS,
 ];
 
 async function waitForContent(page) {
   await page.getByRole('heading').or(page.getByRole('button')).first().waitFor();
-  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
 }
 
 async function captureVariant(page, { viewport, colorScheme, fontScale }, path) {

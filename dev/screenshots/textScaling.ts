@@ -48,10 +48,11 @@ export function scaleText(fontScale) {
 
   for (const text of texts.filter(({ props }) => props.adjustsFontSizeToFit)) {
     const { element, props } = text;
+    const range = document.createRange();
+    range.selectNodeContents(element);
     for (let ratio = 1; ratio >= (props.minimumFontScale ?? 0.3); ratio -= 0.04) {
       setScale(text, text.scale * ratio);
-      const overflowHeight = element.scrollHeight - element.clientHeight;
-      if (element.scrollWidth <= element.clientWidth && overflowHeight < text.fontSize / 2) break;
+      if (range.getBoundingClientRect().width <= element.getBoundingClientRect().width) break;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { closeSheet, fillField, pressButton, selectOption } from '../steps.ts';
+import { closeSheet, fillField, pressButton, selectOption, waitForText } from '../steps.ts';
 
 export const SHIFT_FLOWS = [
   {
@@ -40,7 +40,10 @@ export const SHIFT_FLOWS = [
       'shifts-status': [pressButton('Any status')],
       'shifts-no-matches': [selectOption('Taken out')],
       'shifts-members': [pressButton('Everyone')],
-      'shifts-members-no-matches': [fillField('Search by name or email', 'zzz')],
+      'shifts-members-no-matches': [
+        fillField('Search by name or email', 'zzz'),
+        waitForText('Nobody found'),
+      ],
       'shift-new': [closeSheet(), pressButton('Add a shift')],
       'shift-new-invalid': [pressButton('Save shift')],
     },
