@@ -9,6 +9,10 @@ export function useStores(): Store[] {
   return useSignedInSelector((state) => state.offlineCache.stores);
 }
 
+export function useActiveStores(): Store[] {
+  return useStores().filter(({ archived }) => !archived);
+}
+
 /** All stores for an owner, and the assigned ones for anyone else. */
 export function useOwnStores(): Store[] {
   const { role, storeIds } = useProfile().member;

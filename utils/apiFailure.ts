@@ -20,3 +20,8 @@ export function getFailureMessage(error: unknown): string {
   // A server that is newer than the app can send a code that has no text here.
   return t(`errors.${code}`, { ...details, defaultValue: t('errors.UNEXPECTED_ERROR') });
 }
+
+/** A `catch` handler for a deletion. NOT_FOUND means that an earlier request deleted the record. */
+export function ignoreNotFound(error: unknown): void {
+  if (getApiFailure(error).code !== 'NOT_FOUND') throw error;
+}

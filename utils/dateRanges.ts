@@ -10,7 +10,7 @@ import type { DateRange } from '@/types/dates';
 
 import { formatDateRange } from './dateFormat';
 import { t, type MessageKey } from './locale';
-import { addDaysToDate, parseDate, serializeDate } from './wallClock';
+import { addDaysToDate, countDaysBetween, parseDate, serializeDate } from './wallClock';
 
 export const DATE_PRESETS = [
   'today',
@@ -54,11 +54,16 @@ export function getPresetRange(preset: DatePreset, { today, weekStartsOn }: Cale
   }
 }
 
-export function findPreset({ from, to }: DateRange, calendar: Calendar): DatePreset | undefined {
-  return DATE_PRESETS.find((preset) => {
-    const presetRange = getPresetRange(preset, calendar);
-    return presetRange.from === from && presetRange.to === to;
-  });
+export function isSameRange(first: DateRange, second: DateRange): boolean {
+  return first.from === second.from && first.to === second.to;
+}
+
+export function countDaysInRange({ from, to }: DateRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+export function findPreset(range: DateRange, calendar: Calendar): DatePreset | undefined {
+  return DATE_PRESETS.find((preset) => isSameRange(getPresetRange(preset, calendar), range));
 }
 
 /** Returns the name of the preset that equals `range`, or else its dates. */

@@ -50,12 +50,18 @@ export function findDecimalError(text: string, rules: DecimalRules): MessageKey 
   return value === undefined ? errorKey : rules.findRangeError(new Decimal(value));
 }
 
-/** Validates the text of a number field. `readDecimal` converts it on submission. */
-export function createDecimalSchema(rules: DecimalRules): StringSchema {
+export function createTextSchema(
+  findError: (text: string) => MessageKey | undefined,
+): StringSchema {
   return string().test((text = '', { createError }) => {
-    const message = findDecimalError(text, rules);
+    const message = findError(text);
     return message ? createError({ message }) : true;
   });
+}
+
+/** Validates the text of a number field. `readDecimal` converts it on submission. */
+export function createDecimalSchema(rules: DecimalRules): StringSchema {
+  return createTextSchema((text) => findDecimalError(text, rules));
 }
 
 /** Returns the decimal string for the `text` of a number field that has passed validation. */

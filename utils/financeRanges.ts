@@ -1,8 +1,14 @@
 import type { DateRange } from '@/types/dates';
 
 import { formatDate, formatDateRange, formatDayHeading } from './dateFormat';
-import { getMonthRange, getWeekRange, type Calendar } from './dateRanges';
-import { addDaysToDate, countDaysBetween } from './wallClock';
+import {
+  countDaysInRange,
+  getMonthRange,
+  getWeekRange,
+  isSameRange,
+  type Calendar,
+} from './dateRanges';
+import { addDaysToDate } from './wallClock';
 
 export const RANGE_TYPES = ['day', 'week', 'month', 'custom'] as const;
 export type RangeType = (typeof RANGE_TYPES)[number];
@@ -17,11 +23,10 @@ export function getCalendarRange(
   return type === 'week' ? getWeekRange(date, weekStartsOn) : getMonthRange(date);
 }
 
-export function getRangeType({ from, to }: DateRange, calendar: Calendar): RangeType {
-  const calendarType = (['day', 'week', 'month'] as const).find((type) => {
-    const calendarRange = getCalendarRange(type, from, calendar);
-    return calendarRange.from === from && calendarRange.to === to;
-  });
+export function getRangeType(range: DateRange, calendar: Calendar): RangeType {
+  const calendarType = (['day', 'week', 'month'] as const).find((type) =>
+    isSameRange(getCalendarRange(type, range.from, calendar), range),
+  );
   return calendarType ?? 'custom';
 }
 
@@ -34,7 +39,7 @@ export function getAdjacentRange(
   if (getRangeType(range, calendar) === 'month') {
     return getMonthRange(addDaysToDate(direction < 0 ? range.from : range.to, direction));
   }
-  const offsetDays = direction * (countDaysBetween(range.from, range.to) + 1);
+  const offsetDays = direction * countDaysInRange(range);
   return { from: addDaysToDate(range.from, offsetDays), to: addDaysToDate(range.to, offsetDays) };
 }
 

@@ -2,7 +2,7 @@ import type { PayPeriodChecklist } from '@/types/api';
 import type { DateRange } from '@/types/dates';
 
 import { sumValues } from './collections';
-import { countDaysBetween } from './wallClock';
+import { countDaysInRange } from './dateRanges';
 
 export type PayrollStatus = 'closed' | 'partlyClosed' | 'inProgress' | 'unresolved' | 'ready';
 
@@ -16,11 +16,11 @@ export function countBlockingItems(checklist: PayPeriodChecklist): number {
 function countSharedDays(first: DateRange, second: DateRange): number {
   const from = first.from > second.from ? first.from : second.from;
   const to = first.to < second.to ? first.to : second.to;
-  return countDaysBetween(from, to) + 1;
+  return countDaysInRange({ from, to });
 }
 
 export function getPayrollStatus(range: DateRange, checklist: PayPeriodChecklist): PayrollStatus {
-  const dayCount = countDaysBetween(range.from, range.to) + 1;
+  const dayCount = countDaysInRange(range);
   const closedDayCount = sumValues(checklist.closedPeriods, (period) =>
     countSharedDays(range, period),
   );

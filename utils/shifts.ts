@@ -6,7 +6,7 @@ import type { DateRange } from '@/types/dates';
 import { getApiFailure, getFailureMessage } from './apiFailure';
 import { sumValues } from './collections';
 import { formatDate, formatRecentTime, formatTime } from './dateFormat';
-import { isDateInRange } from './dateRanges';
+import { countDaysInRange, isDateInRange } from './dateRanges';
 import { t } from './locale';
 import { getFirstName } from './text';
 import { addDaysToDate, countDaysBetween } from './wallClock';
@@ -41,7 +41,7 @@ export function getDailyMinutes(
   openShift: Shift | null,
   nowMs: number,
 ): DayMinutes[] {
-  return Array.from({ length: countDaysBetween(range.from, range.to) + 1 }, (_, dayIndex) => {
+  return Array.from({ length: countDaysInRange(range) }, (_, dayIndex) => {
     const date = addDaysToDate(range.from, dayIndex);
     const openMinutes = openShift?.workDate === date ? getShiftMinutes(openShift, nowMs) : 0;
     return { date, minutes: sumWorkedMinutes(days, { from: date, to: date }) + openMinutes };

@@ -9,13 +9,11 @@ import { TextField } from '@/components/inputs/TextField';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useForm } from '@/hooks/useForm';
 import { findBarcodeError, hasWrongCheckDigit, normalizeBarcode } from '@/utils/barcodes';
+import { createTextSchema } from '@/utils/fieldSchemas';
 import { t } from '@/utils/locale';
 
 const schema = object({
-  text: string().test((text = '', { createError }) => {
-    const message = findBarcodeError(normalizeBarcode(text));
-    return message ? createError({ message }) : true;
-  }),
+  text: createTextSchema((text) => findBarcodeError(normalizeBarcode(text))),
 });
 
 /** Takes a typed barcode and submits it normalized. A wrong check digit needs a second press. */

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ReasonForm } from '@/components/shifts/ReasonForm';
 import { useShowToast } from '@/context/ToastContext';
@@ -23,17 +23,15 @@ interface DecisionProps {
 
 function ApprovalDialog({ request, onClose }: DecisionProps): ReactNode {
   const showToast = useShowToast();
-  const [approveRequest, { isLoading, error }] = useApproveCorrectionRequestMutation();
+  const [approveRequest] = useApproveCorrectionRequestMutation();
 
   async function sendApproval(): Promise<void> {
-    const result = await approveRequest({ id: request.id });
-    if (result.error) return;
+    await approveRequest({ id: request.id }).unwrap();
     showToast(t('corrections.approved'));
-    onClose();
   }
 
   return (
-    <ConfirmDialog
+    <RequestDialog
       title={t('corrections.approveTitle')}
       message={t('corrections.approveMessage', {
         name: getFirstName(request.memberName),
@@ -41,10 +39,9 @@ function ApprovalDialog({ request, onClose }: DecisionProps): ReactNode {
         times: formatShiftTimes(request),
       })}
       confirmLabel={t('corrections.approveConfirm')}
-      isLoading={isLoading}
-      failureMessage={error && describeShiftFailure(error)}
-      onConfirm={() => void sendApproval()}
-      onCancel={onClose}
+      describeFailure={describeShiftFailure}
+      onConfirm={sendApproval}
+      onClose={onClose}
     />
   );
 }

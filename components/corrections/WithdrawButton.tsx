@@ -1,27 +1,19 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useShowToast } from '@/context/ToastContext';
 import { useWithdrawCorrectionRequestMutation } from '@/store/api/generatedApi';
-import { getFailureMessage } from '@/utils/apiFailure';
 import { t } from '@/utils/locale';
 import { navigateBack } from '@/utils/navigation';
 
 export function WithdrawButton({ requestId }: { requestId: string }): ReactNode {
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [withdrawRequest, { isLoading, error, reset }] = useWithdrawCorrectionRequestMutation();
-
-  function closeDialog(): void {
-    setIsConfirming(false);
-    reset();
-  }
+  const [withdrawRequest] = useWithdrawCorrectionRequestMutation();
 
   async function sendWithdrawal(): Promise<void> {
-    const result = await withdrawRequest({ id: requestId });
-    if (result.error) return;
-    closeDialog();
+    await withdrawRequest({ id: requestId }).unwrap();
     showToast(t('corrections.withdrawn'));
     navigateBack();
   }
@@ -35,15 +27,13 @@ export function WithdrawButton({ requestId }: { requestId: string }): ReactNode 
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <RequestDialog
           title={t('corrections.withdrawTitle')}
           message={t('corrections.withdrawMessage')}
           confirmLabel={t('corrections.withdrawConfirm')}
           isDestructive
-          isLoading={isLoading}
-          failureMessage={error && getFailureMessage(error)}
-          onConfirm={() => void sendWithdrawal()}
-          onCancel={closeDialog}
+          onConfirm={sendWithdrawal}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

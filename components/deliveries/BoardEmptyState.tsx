@@ -6,7 +6,7 @@ import type { DeliveryFilters } from '@/hooks/deliveries/useDeliveryFilters';
 import { t } from '@/utils/locale';
 
 export function BoardEmptyState({ filters }: { filters: DeliveryFilters }): ReactNode {
-  const { storeId, status, updateFilters } = filters;
+  const { storeId, status, setStoreId, setStatus } = filters;
   if (status === 'all' && !storeId) {
     return (
       <EmptyState
@@ -21,7 +21,10 @@ export function BoardEmptyState({ filters }: { filters: DeliveryFilters }): Reac
     <Button
       label={t('deliveries.board.showAll')}
       variant="secondary"
-      onPress={() => updateFilters({ store: undefined, status: 'all' })}
+      onPress={() => {
+        setStoreId(undefined);
+        setStatus('all');
+      }}
     />
   );
   return status === 'submitted' ? (

@@ -22,7 +22,7 @@ export function DeliveryStatusFilter({ filters }: { filters: DeliveryFilters }):
           key={status}
           label={getOptionLabel(status)}
           isSelected={status === filters.status}
-          onPress={() => filters.updateFilters({ status })}
+          onPress={() => filters.setStatus(status)}
         />
       ))}
     </FilterBar>

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { StorePickerSheet } from '@/components/stores/StorePickerSheet';
 import { StoreTile } from '@/components/stores/StoreTile';
 import { useDraftStore } from '@/hooks/drafts/useDrafts';
-import { useStores } from '@/hooks/useStores';
+import { useActiveStores } from '@/hooks/useStores';
 import { useAppDispatch } from '@/store/hooks';
 import { draftDiscarded, draftEdited } from '@/store/slices/draftsSlice';
 import type { Draft } from '@/types/drafts';
@@ -29,7 +29,7 @@ interface DraftOptionsProps {
 /** The menu of actions on a whole draft, and the sheet or dialog of each. */
 export function DraftOptions({ draft, option, onSelect, onClose }: DraftOptionsProps): ReactNode {
   const dispatch = useAppDispatch();
-  const stores = useStores();
+  const stores = useActiveStores();
   const storeName = useDraftStore(draft).name;
   const draftId = draft.id;
 
@@ -79,7 +79,7 @@ export function DraftOptions({ draft, option, onSelect, onClose }: DraftOptionsP
     case 'store':
       return (
         <StorePickerSheet
-          stores={stores.filter(({ archived }) => !archived)}
+          stores={stores}
           storeId={draft.storeId}
           onChange={(storeId) => dispatch(draftEdited({ draftId, storeId }))}
           onClose={onClose}

@@ -12,7 +12,7 @@ import { NoStoresState } from '@/components/stores/NoStoresState';
 import { StoreTile } from '@/components/stores/StoreTile';
 import { useDrafts } from '@/hooks/drafts/useDrafts';
 import { useProfile } from '@/hooks/useProfile';
-import { useStores } from '@/hooks/useStores';
+import { useActiveStores } from '@/hooks/useStores';
 import { useListAllStoresQuery } from '@/store/api/storesApi';
 import { t } from '@/utils/locale';
 
@@ -26,7 +26,7 @@ export function StoreSelectionScreen({
   // No live event reports a store that was added or archived.
   useListAllStoresQuery(undefined, { refetchOnMountOrArgChange: true });
   const { member, openShift } = useProfile();
-  const stores = useStores().filter(({ archived }) => !archived);
+  const stores = useActiveStores();
   const unfinishedCount = useDrafts().filter(({ status }) => status !== 'queued').length;
   const ownStores = stores.filter(
     ({ id }) =>

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useShowToast } from '@/context/ToastContext';
 import { useProfile } from '@/hooks/useProfile';
 import { useDeleteFinanceEntryMutation, type FinanceEntry } from '@/store/api/generatedApi';
-import { getApiFailure, getFailureMessage } from '@/utils/apiFailure';
+import { ignoreNotFound } from '@/utils/apiFailure';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
 
 import { IconButton } from '../buttons/IconButton';
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
 
 interface DeleteEntryButtonProps {
   entry: FinanceEntry;
@@ -18,14 +18,12 @@ interface DeleteEntryButtonProps {
 export function DeleteEntryButton({ entry, onDeleted }: DeleteEntryButtonProps): ReactNode {
   const { currency } = useProfile().organisation;
   const showToast = useShowToast();
-  const [deleteEntry, { isLoading, error, reset }] = useDeleteFinanceEntryMutation();
+  const [deleteEntry] = useDeleteFinanceEntryMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, category, storeName, amount } = entry;
 
   async function confirmDeletion(): Promise<void> {
-    const result = await deleteEntry({ id });
-    // NOT_FOUND answers the retry of a deletion whose reply was lost.
-    if (result.error && getApiFailure(result.error).code !== 'NOT_FOUND') return;
+    await deleteEntry({ id }).unwrap().catch(ignoreNotFound);
     showToast(t('finance.entryDeleted'));
     onDeleted();
   }
@@ -38,7 +36,7 @@ export function DeleteEntryButton({ entry, onDeleted }: DeleteEntryButtonProps):
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <RequestDialog
           title={t('finance.deleteTitle')}
           message={t('finance.deleteMessage', {
             category,
@@ -47,13 +45,8 @@ export function DeleteEntryButton({ entry, onDeleted }: DeleteEntryButtonProps):
           })}
           confirmLabel={t('finance.delete')}
           isDestructive
-          isLoading={isLoading}
-          failureMessage={error && getFailureMessage(error)}
-          onConfirm={() => void confirmDeletion()}
-          onCancel={() => {
-            reset();
-            setIsConfirming(false);
-          }}
+          onConfirm={confirmDeletion}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -12,10 +12,9 @@ import {
   formatRecentTime,
 } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
+import { formatStoreNames } from '@/utils/members';
 import { getShiftMinutes } from '@/utils/shifts';
 import { getFirstName, joinDetails } from '@/utils/text';
-
-const MAX_NAMED_STORE_COUNT = 3;
 
 export interface AttentionItem {
   type: 'staleShift' | 'correctionRequest' | 'submittedDelivery' | 'discrepancy' | 'missingSales';
@@ -113,14 +112,10 @@ function describeMissingSales(missingSales: MissingSales[], today: string): Atte
     const storeNames = missingSales
       .filter((store) => store.dates.includes(date))
       .map((store) => store.storeName);
-    const storeText =
-      storeNames.length > MAX_NAMED_STORE_COUNT
-        ? t('stores.storeCount', { count: storeNames.length })
-        : storeNames.join(', ');
     return {
       type: 'missingSales',
       title: t('finance.noSales'),
-      subtitle: joinDetails(storeText, formatDayHeading(date, today)),
+      subtitle: joinDetails(formatStoreNames(storeNames), formatDayHeading(date, today)),
       href: `/finance/daily-sales?date=${date}`,
     };
   });

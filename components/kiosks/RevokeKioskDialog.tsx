@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useShowToast } from '@/context/ToastContext';
 import { useRevokeKioskMutation, type Kiosk } from '@/store/api/generatedApi';
-import { getApiFailure, getFailureMessage } from '@/utils/apiFailure';
+import { ignoreNotFound } from '@/utils/apiFailure';
 import { t } from '@/utils/locale';
 
 interface RevokeKioskDialogProps {
@@ -16,26 +16,21 @@ export function RevokeKioskDialog({
   onClose,
 }: RevokeKioskDialogProps): ReactNode {
   const showToast = useShowToast();
-  const [revokeKiosk, { isLoading, error }] = useRevokeKioskMutation();
+  const [revokeKiosk] = useRevokeKioskMutation();
 
   async function confirmRevocation(): Promise<void> {
-    const result = await revokeKiosk({ id });
-    // NOT_FOUND means that the kiosk has been revoked already.
-    if (result.error && getApiFailure(result.error).code !== 'NOT_FOUND') return;
-    onClose();
+    await revokeKiosk({ id }).unwrap().catch(ignoreNotFound);
     showToast(t('kiosks.revoked', { name }));
   }
 
   return (
-    <ConfirmDialog
+    <RequestDialog
       title={t('kiosks.revokeTitle', { name })}
       message={t('kiosks.revokeMessage')}
       confirmLabel={t('kiosks.revoke')}
       isDestructive
-      isLoading={isLoading}
-      failureMessage={error && getFailureMessage(error)}
-      onConfirm={() => void confirmRevocation()}
-      onCancel={onClose}
+      onConfirm={confirmRevocation}
+      onClose={onClose}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +18,7 @@ interface TabBarProps {
   activeRouteName: string | undefined;
   /** Shown as a badge on the Deliveries tab. */
   pendingDeliveryCount: number;
+  onSelect: (tabName: TabName) => void;
 }
 
 function CountBadge({ count }: { count: number }): ReactNode {
@@ -36,6 +36,7 @@ export function TabBar({
   tabNames,
   activeRouteName,
   pendingDeliveryCount,
+  onSelect,
 }: TabBarProps): ReactNode {
   const colors = useColors();
   const { bottom: paddingBottom } = useSafeAreaInsets();
@@ -59,7 +60,7 @@ export function TabBar({
             role="tab"
             aria-label={hasBadge ? badgeLabel : undefined}
             aria-selected={isActive}
-            onPress={() => router.navigate(`/${tabName}`)}
+            onPress={() => onSelect(tabName)}
             style={styles.tab}
           >
             <View style={styles.tabContent}>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { IconTile } from '@/components/icons/IconTile';
 import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
@@ -8,7 +8,6 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { useShowToast } from '@/context/ToastContext';
 import { useProfile } from '@/hooks/useProfile';
 import { useSignOutMemberMutation, type Member } from '@/store/api/generatedApi';
-import { getFailureMessage } from '@/utils/apiFailure';
 import { t } from '@/utils/locale';
 import { getFirstName } from '@/utils/text';
 
@@ -18,20 +17,14 @@ export function MemberAccessSection({ member }: { member: Member }): ReactNode {
   const showToast = useShowToast();
   const isOwnMembership = useProfile().member.id === member.id;
   const [pendingAction, setPendingAction] = useState<'signOut' | 'deactivate'>();
-  const [signOutMember, { isLoading, error, reset }] = useSignOutMemberMutation();
+  const [signOutMember] = useSignOutMemberMutation();
   const name = getFirstName(member.displayName);
   const isInvited = member.status === 'invited';
-
-  function closeConfirmation(): void {
-    setPendingAction(undefined);
-    reset();
-  }
+  const closeConfirmation = (): void => setPendingAction(undefined);
 
   async function signOutEverywhere(): Promise<void> {
-    const result = await signOutMember({ id: member.id });
-    if (result.error) return;
+    await signOutMember({ id: member.id }).unwrap();
     if (!isOwnMembership) showToast(t('team.access.signedOut', { name }));
-    closeConfirmation();
   }
 
   return (
@@ -59,17 +52,15 @@ export function MemberAccessSection({ member }: { member: Member }): ReactNode {
         </Section>
       )}
       {pendingAction === 'signOut' && (
-        <ConfirmDialog
+        <RequestDialog
           title={t('team.access.signOutTitle', { name })}
           message={t(
             isOwnMembership ? 'team.access.signOutOwnMessage' : 'team.access.signOutMessage',
           )}
           confirmLabel={t('settings.signOut')}
           isDestructive
-          isLoading={isLoading}
-          failureMessage={error && getFailureMessage(error)}
-          onConfirm={() => void signOutEverywhere()}
-          onCancel={closeConfirmation}
+          onConfirm={signOutEverywhere}
+          onClose={closeConfirmation}
         />
       )}
       {pendingAction === 'deactivate' && (

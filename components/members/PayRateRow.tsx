@@ -2,14 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { StatusChip } from '@/components/feedback/StatusChip';
 import { ListRow } from '@/components/lists/ListRow';
 import { SPACING } from '@/constants/layout';
 import { useShowToast } from '@/context/ToastContext';
 import { useProfile } from '@/hooks/useProfile';
 import { useDeletePayRateMutation, type Member, type PayRate } from '@/store/api/generatedApi';
-import { getFailureMessage } from '@/utils/apiFailure';
 import { formatDate } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
@@ -24,19 +23,12 @@ interface RemoveRateButtonProps {
 function RemoveRateButton({ memberId, effectiveFrom, amount }: RemoveRateButtonProps): ReactNode {
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deletePayRate, { isLoading, error, reset }] = useDeletePayRateMutation();
+  const [deletePayRate] = useDeletePayRateMutation();
   const date = formatDate(effectiveFrom, 'shortWithYear');
 
-  function closeDialog(): void {
-    setIsConfirming(false);
-    reset();
-  }
-
   async function removeRate(): Promise<void> {
-    const result = await deletePayRate({ id: memberId, effectiveFrom });
-    if (result.error) return;
+    await deletePayRate({ id: memberId, effectiveFrom }).unwrap();
     showToast(t('team.pay.removed'));
-    closeDialog();
   }
 
   return (
@@ -50,15 +42,13 @@ function RemoveRateButton({ memberId, effectiveFrom, amount }: RemoveRateButtonP
         />
       </View>
       {isConfirming && (
-        <ConfirmDialog
+        <RequestDialog
           title={t('team.pay.removeTitle')}
           message={t('team.pay.removeMessage', { amount, date })}
           confirmLabel={t('team.pay.removeConfirm')}
           isDestructive
-          isLoading={isLoading}
-          failureMessage={error && getFailureMessage(error)}
-          onConfirm={() => void removeRate()}
-          onCancel={closeDialog}
+          onConfirm={removeRate}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

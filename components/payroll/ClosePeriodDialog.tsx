@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useShowToast } from '@/context/ToastContext';
 import type { Payroll } from '@/hooks/reports/usePayroll';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import { useClosePayPeriodMutation } from '@/store/api/generatedApi';
-import { getFailureMessage } from '@/utils/apiFailure';
 import { formatDateRange } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
@@ -23,27 +22,23 @@ export function ClosePeriodDialog({
   const { currency } = useProfile().organisation;
   const { today } = useCalendar();
   const showToast = useShowToast();
-  const [closePayPeriod, { isLoading, error }] = useClosePayPeriodMutation();
+  const [closePayPeriod] = useClosePayPeriodMutation();
   const hasZeroRates = checklist.zeroRateMembers.length > 0;
 
   async function submitClosing(): Promise<void> {
-    const { data } = await closePayPeriod({ body: range });
-    if (!data) return;
-    onClose();
+    await closePayPeriod({ body: range }).unwrap();
     showToast(t('payroll.close.done'));
   }
 
   return (
-    <ConfirmDialog
+    <RequestDialog
       title={t('payroll.close.title', { dates: formatDateRange(range, today) })}
       message={t(hasZeroRates ? 'payroll.close.zeroRateMessage' : 'payroll.close.message', {
         amount: formatMoney(totals.amount, currency),
       })}
       confirmLabel={t('payroll.close.submit')}
-      isLoading={isLoading}
-      failureMessage={error && getFailureMessage(error)}
-      onConfirm={() => void submitClosing()}
-      onCancel={onClose}
+      onConfirm={submitClosing}
+      onClose={onClose}
     />
   );
 }

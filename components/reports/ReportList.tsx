@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/cards/Card';
 import { StatRow, type Stat } from '@/components/cards/StatRow';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
+import { groupByDay } from '@/components/lists/groupByDay';
 import { GroupedList } from '@/components/lists/GroupedList';
 import type { SectionHeaderProps } from '@/components/lists/SectionHeader';
 import { useCalendar } from '@/hooks/useTime';
 import { flattenPages, type Page } from '@/store/api/pagination';
 import type { PagedQueryState } from '@/types/query';
-import { groupItems } from '@/utils/collections';
-import { formatDayHeading } from '@/utils/dateFormat';
 
 interface ReportListProps<Item> {
   query: PagedQueryState & { currentData?: { pages: Page<Item>[] } };
@@ -29,9 +28,9 @@ export function ReportList<Item extends { id: string }>({
   ...listProps
 }: ReportListProps<Item>): ReactNode {
   const { today } = useCalendar();
-  const days = groupItems(flattenPages(listProps.query.currentData), getDate).map((group) => ({
-    ...group,
-    header: { title: formatDayHeading(group.key, today), ...getDayHeaderProps?.(group.key) },
+  const days = groupByDay(flattenPages(listProps.query.currentData), getDate, today).map((day) => ({
+    ...day,
+    header: { ...day.header, ...getDayHeaderProps?.(day.key) },
   }));
 
   return (

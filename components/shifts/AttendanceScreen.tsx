@@ -8,7 +8,7 @@ import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { GroupedList } from '@/components/lists/GroupedList';
-import { NoStoresState } from '@/components/stores/NoStoresState';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useSelectedStore } from '@/hooks/useStores';
 import { useCalendar, useServerTimeMs } from '@/hooks/useTime';
@@ -59,13 +59,7 @@ export function AttendanceScreen({
       {store && <StoreFilter stores={stores} storeId={store.id} onChange={onStoreChange} />}
     </ScreenHeader>
   );
-  if (!store) {
-    return (
-      <Screen header={header}>
-        <NoStoresState />
-      </Screen>
-    );
-  }
+  if (!store) return <NoStoresScreen header={header} />;
 
   const openStation = (): void => {
     selectStore(store.id);

@@ -4,16 +4,16 @@ import { FilterBar } from '@/components/buttons/FilterBar';
 import { DateRangeFilter } from '@/components/dates/DateRangeFilter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { StoreFilter } from '@/components/stores/StoreFilter';
+import type { ShiftFilter } from '@/hooks/shifts/useShiftFilter';
 import { useStores } from '@/hooks/useStores';
-import type { ListShiftsApiArg } from '@/types/api';
 import { t } from '@/utils/locale';
 
 import { MemberFilter } from './MemberPicker';
 import { ShiftStatusFilter } from './ShiftStatusFilter';
 
 interface ShiftListHeaderProps {
-  filter: ListShiftsApiArg;
-  onChange: (changes: ListShiftsApiArg) => void;
+  filter: ShiftFilter;
+  onChange: (changes: ShiftFilter) => void;
 }
 
 export function ShiftListHeader({ filter, onChange }: ShiftListHeaderProps): ReactNode {

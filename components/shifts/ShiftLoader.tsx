@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/components/feedback/ErrorState';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenLoader } from '@/components/layout/ScreenLoader';
 import { useGetShiftQuery, type ShiftDetail } from '@/store/api/generatedApi';
 import type { QueryState } from '@/types/query';
 
@@ -16,18 +14,18 @@ interface ShiftLoaderProps {
 
 export function ShiftLoader({ shiftId, title, children }: ShiftLoaderProps): ReactNode {
   const query = useGetShiftQuery({ id: shiftId });
-  if (query.currentData) return children(query.currentData, query);
-
   return (
-    <Screen header={<ScreenHeader title={title} />}>
-      {query.error ? (
-        <ErrorState query={query} />
-      ) : (
+    <ScreenLoader
+      query={query}
+      title={title}
+      skeleton={
         <>
           <Skeleton height={178} />
           <ListSkeleton rowCount={3} />
         </>
-      )}
-    </Screen>
+      }
+    >
+      {(shift) => children(shift, query)}
+    </ScreenLoader>
   );
 }

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { IconTile } from '@/components/icons/IconTile';
 import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
 import { useShowToast } from '@/context/ToastContext';
 import { useEditStoreMutation, type Store } from '@/store/api/generatedApi';
-import { getFailureMessage } from '@/utils/apiFailure';
 import { t } from '@/utils/locale';
 
 function ArchiveDialog({
@@ -17,25 +16,21 @@ function ArchiveDialog({
   onClose: () => void;
 }): ReactNode {
   const showToast = useShowToast();
-  const [editStore, { isLoading, error }] = useEditStoreMutation();
+  const [editStore] = useEditStoreMutation();
 
   async function archiveStore(): Promise<void> {
-    const result = await editStore({ id, storeChanges: { archived: true } });
-    if (result.error) return;
+    await editStore({ id, storeChanges: { archived: true } }).unwrap();
     showToast(t('stores.archived', { name }));
-    onClose();
   }
 
   return (
-    <ConfirmDialog
+    <RequestDialog
       title={t('stores.archiveTitle', { name })}
       message={t('stores.archiveMessage')}
       confirmLabel={t('stores.archiveConfirm')}
       isDestructive
-      isLoading={isLoading}
-      failureMessage={error && getFailureMessage(error)}
-      onConfirm={() => void archiveStore()}
-      onCancel={onClose}
+      onConfirm={archiveStore}
+      onClose={onClose}
     />
   );
 }

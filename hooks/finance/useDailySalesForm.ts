@@ -11,9 +11,9 @@ import { categorySchema, getAmountRules } from '@/utils/financeEntries';
 import { t } from '@/utils/locale';
 import { navigateBack } from '@/utils/navigation';
 
+import { useOverlapWarning } from './useOverlapWarning';
 import { useForm, type Form } from '../useForm';
 import { useProfile } from '../useProfile';
-import { useOverlapWarning } from './useOverlapWarning';
 
 type AmountFieldName = `amount${number}`;
 type DailySalesValues = Record<'periodStart' | 'category' | AmountFieldName, string>;
@@ -84,16 +84,14 @@ export function useDailySalesForm(
     }),
     onSubmit: async (values) => {
       const { periodStart, category } = values;
-      const entries = getFilledRows(values).map(({ id, storeId, text }) => {
-        return {
-          ...DAILY_SALE,
-          id,
-          storeId,
-          periodStart,
-          category,
-          amount: readDecimal(text, rules),
-        };
-      });
+      const entries = getFilledRows(values).map(({ id, storeId, text }) => ({
+        ...DAILY_SALE,
+        id,
+        storeId,
+        periodStart,
+        category,
+        amount: readDecimal(text, rules),
+      }));
       await createEntries({ financeEntryBatch: { entries } }).unwrap();
       showToast(t('finance.dailySales.saved', { count: entries.length }));
       navigateBack();

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 
+import { useRangeFilter, useStoreFilter } from '@/hooks/useRouteFilters';
 import type { DeliveryStatus, Store } from '@/types/api';
 import type { DateRange } from '@/types/dates';
-import { getPresetRange } from '@/utils/dateRanges';
-
-import { useOwnStores } from '../useStores';
-import { useCalendar } from '../useTime';
 
 /** A report, and the status to which a tap on one of its totals has restricted the rows. */
 export type ReportView =
@@ -25,14 +22,8 @@ interface ReportFilters {
 }
 
 export function useReportFilters(): ReportFilters {
-  const stores = useOwnStores();
-  const thisWeek = getPresetRange('thisWeek', useCalendar());
+  const { stores, storeId, setStoreId } = useStoreFilter();
+  const { range, setRange } = useRangeFilter('thisWeek');
   const [view, setView] = useState<ReportView>({ name: 'attendance' });
-  const [storeId, setStoreId] = useState<string>();
-  // The tab stays mounted for days, so the default range must follow the calendar.
-  const [range = thisWeek, setRange] = useState<DateRange>();
-  // A manager can lose the selected store while the report is open.
-  const store = stores.find(({ id }) => id === storeId)?.id;
-
-  return { stores, scope: { ...range, store }, view, setStoreId, setRange, setView };
+  return { stores, scope: { ...range, store: storeId }, view, setStoreId, setRange, setView };
 }

@@ -7,7 +7,7 @@ import { KioskSetupForm } from '@/components/kiosks/KioskSetupForm';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Sheet } from '@/components/sheets/Sheet';
-import { NoStoresState } from '@/components/stores/NoStoresState';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
 import { AppText } from '@/components/text/AppText';
 import { useSelectedStore } from '@/hooks/useStores';
 import { t } from '@/utils/locale';
@@ -17,13 +17,7 @@ export default function KioskModeScreen(): ReactNode {
   const [isSetupOpen, setIsSetupOpen] = useState(false);
   const header = <ScreenHeader title={t('kiosks.modeTitle')} subtitle={store?.name} />;
 
-  if (!store) {
-    return (
-      <Screen header={header}>
-        <NoStoresState />
-      </Screen>
-    );
-  }
+  if (!store) return <NoStoresScreen header={header} />;
 
   return (
     <Screen

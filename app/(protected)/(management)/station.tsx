@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/buttons/IconButton';
-import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { StoreStation } from '@/components/station/StoreStation';
-import { NoStoresState } from '@/components/stores/NoStoresState';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useSelectedStore } from '@/hooks/useStores';
 import { t } from '@/utils/locale';
@@ -14,11 +13,7 @@ import { navigateBack } from '@/utils/navigation';
 export default function ClockStationScreen(): ReactNode {
   const { stores, store, selectStore } = useSelectedStore();
   if (!store) {
-    return (
-      <Screen header={<ScreenHeader title={t('manage.station.title')} />}>
-        <NoStoresState />
-      </Screen>
-    );
+    return <NoStoresScreen header={<ScreenHeader title={t('manage.station.title')} />} />;
   }
 
   return (

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { FilterBar } from '@/components/buttons/FilterBar';
@@ -13,19 +13,11 @@ import { PayrollSummary } from '@/components/payroll/PayrollSummary';
 import { EmptyRangeState } from '@/components/reports/EmptyRangeState';
 import { ExportSheet } from '@/components/reports/ExportSheet';
 import { usePayroll } from '@/hooks/reports/usePayroll';
-import { useCalendar } from '@/hooks/useTime';
-import type { DateRange } from '@/types/dates';
-import { getPresetRange, parseDateRange } from '@/utils/dateRanges';
+import { useRangeFilter } from '@/hooks/useRouteFilters';
 import { t } from '@/utils/locale';
 
-function selectRange({ from, to }: DateRange): void {
-  router.setParams({ from, to });
-}
-
 export default function PayrollScreen(): ReactNode {
-  const params = useLocalSearchParams<{ from?: string; to?: string }>();
-  const calendar = useCalendar();
-  const range = parseDateRange(params) ?? getPresetRange('lastWeek', calendar);
+  const { range, setRange } = useRangeFilter('lastWeek');
   const query = usePayroll(range);
   const [isExporting, setIsExporting] = useState(false);
   const payroll = query.currentData;
@@ -44,7 +36,7 @@ export default function PayrollScreen(): ReactNode {
             />
           </ScreenHeader>
           <FilterBar>
-            <DateRangeFilter range={range} onChange={selectRange} />
+            <DateRangeFilter range={range} onChange={setRange} />
             <FilterChip
               icon="history"
               label={t('payroll.periods.open')}
@@ -60,10 +52,8 @@ export default function PayrollScreen(): ReactNode {
     >
       <PayrollList
         query={query}
-        header={<PayrollSummary payroll={payroll} range={range} onRangeChange={selectRange} />}
-        emptyState={
-          <EmptyRangeState reportName="payroll" range={range} onRangeChange={selectRange} />
-        }
+        header={<PayrollSummary payroll={payroll} range={range} onRangeChange={setRange} />}
+        emptyState={<EmptyRangeState reportName="payroll" range={range} onRangeChange={setRange} />}
       />
       {isExporting && (
         <ExportSheet

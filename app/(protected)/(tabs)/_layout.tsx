@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,15 @@ import { TAB_ICONS, TABS_BY_ROLE, type TabName } from '@/constants/tabs';
 import { useLocaleKey } from '@/hooks/useLocale';
 import { useRole } from '@/hooks/useProfile';
 import { useGetPendingDeliveryCountQuery } from '@/store/api/generatedApi';
+
+/** A tab keeps the filters in its params. Deliveries resets them, to list what its badge counts. */
+function openTab(tabName: TabName, routes: { name: string; params?: object }[]): void {
+  const params = routes.find(({ name }) => name === tabName)?.params;
+  router.navigate({
+    pathname: `/${tabName}`,
+    params: tabName === 'deliveries' ? {} : { ...params },
+  });
+}
 
 export default function TabsLayout(): ReactNode {
   useLocaleKey();
@@ -30,6 +40,7 @@ export default function TabsLayout(): ReactNode {
             tabNames={ownTabNames}
             activeRouteName={state.routes[state.index]?.name}
             pendingDeliveryCount={pendingCount?.deliveryCount ?? 0}
+            onSelect={(tabName) => openTab(tabName, state.routes)}
           />
         )
       }

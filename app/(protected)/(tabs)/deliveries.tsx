@@ -9,6 +9,7 @@ import { DeliveryStatusFilter } from '@/components/deliveries/DeliveryStatusFilt
 import { MyDeliveriesRow } from '@/components/drafts/MyDeliveriesRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { groupByDay } from '@/components/lists/groupByDay';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useDeliveryFilters } from '@/hooks/deliveries/useDeliveryFilters';
@@ -18,8 +19,6 @@ import { useCalendar } from '@/hooks/useTime';
 import { useListDeliveryPagesInfiniteQuery } from '@/store/api/deliveriesApi';
 import { flattenPages } from '@/store/api/pagination';
 import type { DeliverySummary } from '@/types/api';
-import { groupItems } from '@/utils/collections';
-import { formatDayHeading } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 
 export default function DeliveriesBoardScreen(): ReactNode {
@@ -27,12 +26,16 @@ export default function DeliveriesBoardScreen(): ReactNode {
   const { today } = useCalendar();
   const hasDrafts = useDrafts().length > 0;
   const filters = useDeliveryFilters();
-  const { stores, storeId, status, updateFilters } = filters;
+  const { stores, storeId, status, setStoreId } = filters;
   const query = useListDeliveryPagesInfiniteQuery({
     store: storeId,
     status: status === 'all' ? undefined : status,
   });
-  const days = groupItems(flattenPages(query.currentData), ({ deliveryDate }) => deliveryDate);
+  const days = groupByDay(
+    flattenPages(query.currentData),
+    ({ deliveryDate }) => deliveryDate,
+    today,
+  );
 
   function renderRow(delivery: DeliverySummary): ReactNode {
     if (!isManager || delivery.status !== 'submitted') return <DeliveryRow delivery={delivery} />;
@@ -55,8 +58,8 @@ export default function DeliveriesBoardScreen(): ReactNode {
             <StoreFilter
               stores={stores}
               storeId={storeId}
-              onChange={(store) => updateFilters({ store })}
-              onClear={() => updateFilters({ store: undefined })}
+              onChange={setStoreId}
+              onClear={() => setStoreId(undefined)}
             />
           </ScreenHeader>
           <DeliveryStatusFilter filters={filters} />
@@ -81,10 +84,7 @@ export default function DeliveriesBoardScreen(): ReactNode {
             </Card>
           )
         }
-        groups={days.map((day) => ({
-          ...day,
-          header: { title: formatDayHeading(day.key, today) },
-        }))}
+        groups={days}
         renderItem={renderRow}
         emptyState={<BoardEmptyState filters={filters} />}
       />

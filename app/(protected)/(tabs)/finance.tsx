@@ -4,7 +4,6 @@ import { FilterBar } from '@/components/buttons/FilterBar';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { AddEntryButton } from '@/components/finance/AddEntryButton';
-import { AddStoreScreen } from '@/components/finance/AddStoreScreen';
 import { EntrySection } from '@/components/finance/EntrySection';
 import { FinanceChartCard } from '@/components/finance/FinanceChartCard';
 import { FinanceNotices } from '@/components/finance/FinanceNotices';
@@ -14,6 +13,7 @@ import { StoreFiguresSection } from '@/components/finance/StoreFiguresSection';
 import { WageSection } from '@/components/finance/WageSection';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useFinanceFilter } from '@/hooks/finance/useFinanceFilter';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -33,7 +33,7 @@ export default function FinanceScreen(): ReactNode {
   const entryQuery = useListFinanceEntriesQuery({ ...filter, limit: PREVIEW_ROW_COUNT });
 
   if (stores.length === 0) {
-    return <AddStoreScreen header={<ScreenHeader variant="tab" title={t('tabs.finance')} />} />;
+    return <NoStoresScreen header={<ScreenHeader variant="tab" title={t('tabs.finance')} />} />;
   }
 
   const storeFilter = (

@@ -11,7 +11,7 @@ import { AttendanceReportList } from '@/components/reports/AttendanceReportList'
 import { DeliveryReportList } from '@/components/reports/DeliveryReportList';
 import { EmptyRangeState } from '@/components/reports/EmptyRangeState';
 import { ExportSheet } from '@/components/reports/ExportSheet';
-import { NoStoresState } from '@/components/stores/NoStoresState';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import { useReportFilters, type ReportView } from '@/hooks/reports/useReportFilters';
 import { t } from '@/utils/locale';
@@ -29,11 +29,7 @@ export default function ReportsScreen(): ReactNode {
   const statusLabel = getStatusLabel(view);
 
   if (stores.length === 0) {
-    return (
-      <Screen header={<ScreenHeader variant="tab" title={t('tabs.reports')} />}>
-        <NoStoresState />
-      </Screen>
-    );
+    return <NoStoresScreen header={<ScreenHeader variant="tab" title={t('tabs.reports')} />} />;
   }
 
   const header = (

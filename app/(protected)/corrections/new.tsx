@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CorrectionForm } from '@/components/corrections/CorrectionForm';
+import { CorrectionFormScreen } from '@/components/corrections/CorrectionFormScreen';
 import { ShiftLoader } from '@/components/shifts/ShiftLoader';
 import { t } from '@/utils/locale';
 
 export default function NewCorrectionScreen(): ReactNode {
   const { shift: shiftId } = useLocalSearchParams<{ shift?: string }>();
-  if (!shiftId) return <CorrectionForm />;
+  if (!shiftId) return <CorrectionFormScreen />;
   return (
     <ShiftLoader shiftId={shiftId} title={t('corrections.editTitle')}>
-      {(shift) => <CorrectionForm key={shift.id} shift={shift} />}
+      {(shift) => <CorrectionFormScreen key={shift.id} shift={shift} />}
     </ShiftLoader>
   );
 }

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { AddStoreScreen } from '@/components/finance/AddStoreScreen';
 import { DailySalesFormScreen } from '@/components/finance/DailySalesFormScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { useStores } from '@/hooks/useStores';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
+import { useActiveStores } from '@/hooks/useStores';
 import { useCalendar } from '@/hooks/useTime';
 import { useListFinanceCategoriesQuery } from '@/store/api/generatedApi';
 import { isValidDate } from '@/utils/dateRanges';
@@ -15,13 +15,13 @@ import { t } from '@/utils/locale';
 export default function DailySalesScreen(): ReactNode {
   const { date } = useLocalSearchParams<{ date?: string }>();
   const { today } = useCalendar();
-  const stores = useStores().filter(({ archived }) => !archived);
+  const stores = useActiveStores();
   const { currentData, error } = useListFinanceCategoriesQuery({ kind: 'sale' });
   const header = (
     <ScreenHeader title={t('finance.dailySales.title')} subtitle={t('finance.dailySales.hint')} />
   );
 
-  if (stores.length === 0) return <AddStoreScreen header={header} />;
+  if (stores.length === 0) return <NoStoresScreen header={header} />;
   if (!currentData && !error) {
     return (
       <Screen header={header}>

@@ -1,35 +1,27 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
+import { groupByDay } from '@/components/lists/groupByDay';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { ShiftListHeader } from '@/components/shifts/ShiftListHeader';
 import { ShiftRow } from '@/components/shifts/ShiftRow';
+import { useShiftFilter } from '@/hooks/shifts/useShiftFilter';
 import { useShiftList } from '@/hooks/shifts/useShiftList';
 import { useCalendar } from '@/hooks/useTime';
-import type { ListShiftsApiArg } from '@/types/api';
-import { groupItems } from '@/utils/collections';
-import { formatDayHeading } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 
 export default function ShiftsScreen(): ReactNode {
-  const { store, member, status, from, to } =
-    useLocalSearchParams<Pick<ListShiftsApiArg, 'store' | 'member' | 'status' | 'from' | 'to'>>();
-  const [filter, setFilter] = useState<ListShiftsApiArg>({ store, member, status, from, to });
+  const { filter, updateFilter, clearFilter } = useShiftFilter();
   const { query, attentionShifts, otherShifts } = useShiftList(filter);
   const { today } = useCalendar();
 
   return (
     <Screen
       isScrollable={false}
-      header={
-        <ShiftListHeader
-          filter={filter}
-          onChange={(changes) => setFilter({ ...filter, ...changes })}
-        />
-      }
+      header={<ShiftListHeader filter={filter} onChange={updateFilter} />}
       footer={
         <Button
           label={t('shiftEditor.addShift')}
@@ -51,10 +43,7 @@ export default function ShiftsScreen(): ReactNode {
             header: { title: t('shifts.needsAttention') },
             items: attentionShifts,
           },
-          ...groupItems(otherShifts, ({ workDate }) => workDate).map((day) => ({
-            ...day,
-            header: { title: formatDayHeading(day.key, today) },
-          })),
+          ...groupByDay(otherShifts, ({ workDate }) => workDate, today),
         ]}
         renderItem={(shift) => (
           <ShiftRow shift={shift} displayedDate={shift.needsAttention ? today : undefined} />
@@ -66,11 +55,7 @@ export default function ShiftsScreen(): ReactNode {
               title={t('shifts.noFilterMatchesTitle')}
               message={t('shifts.noFilterMatchesMessage')}
             >
-              <Button
-                label={t('shifts.showAllShifts')}
-                variant="secondary"
-                onPress={() => setFilter({})}
-              />
+              <Button label={t('shifts.showAllShifts')} variant="secondary" onPress={clearFilter} />
             </EmptyState>
           ) : (
             <EmptyState

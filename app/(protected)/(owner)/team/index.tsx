@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
@@ -14,7 +14,7 @@ import { StoreFilter } from '@/components/stores/StoreFilter';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useInvitationPolling } from '@/hooks/members/useInvitationPolling';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useStores } from '@/hooks/useStores';
+import { useStoreFilter } from '@/hooks/useRouteFilters';
 import { useListMemberPagesInfiniteQuery } from '@/store/api/membersApi';
 import { flattenPages } from '@/store/api/pagination';
 import type { MemberStatus } from '@/types/api';
@@ -23,8 +23,7 @@ import { t } from '@/utils/locale';
 const STATUS_FILTERS = [undefined, 'active', 'invited', 'deactivated'] as const;
 
 export default function TeamScreen(): ReactNode {
-  const stores = useStores();
-  const [storeId, setStoreId] = useState(useLocalSearchParams<{ store?: string }>().store);
+  const { stores, storeId, setStoreId } = useStoreFilter();
   const [status, setStatus] = useState<MemberStatus>();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim().slice(0, MAX_NAME_LENGTH));

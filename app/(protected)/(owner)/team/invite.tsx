@@ -17,7 +17,7 @@ import { StoreAssignmentField } from '@/components/members/StoreAssignmentField'
 import { UnassignedManagerBanner } from '@/components/members/UnassignedManagerBanner';
 import { useShowToast } from '@/context/ToastContext';
 import { useForm } from '@/hooks/useForm';
-import { useStores } from '@/hooks/useStores';
+import { useActiveStores } from '@/hooks/useStores';
 import { useInviteMemberMutation, type Invitation } from '@/store/api/generatedApi';
 import { getApiFailure } from '@/utils/apiFailure';
 import { emailSchema, readDecimal } from '@/utils/fieldSchemas';
@@ -34,7 +34,7 @@ const schema = object({
 /** Returns the store that the route names, or else the organisation's only active store. */
 function useDefaultStoreIds(): string[] {
   const { store: storeId } = useLocalSearchParams<{ store?: string }>();
-  const activeStores = useStores().filter(({ archived }) => !archived);
+  const activeStores = useActiveStores();
   if (storeId) return [storeId];
   return activeStores.length === 1 ? activeStores.map(({ id }) => id) : [];
 }

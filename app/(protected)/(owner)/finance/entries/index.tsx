@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { Card } from '@/components/cards/Card';
@@ -10,6 +10,7 @@ import { FinanceFilterChips } from '@/components/finance/FinanceFilterChips';
 import { NoEntriesState } from '@/components/finance/NoEntriesState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { groupByDay } from '@/components/lists/groupByDay';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { useFinanceFilter } from '@/hooks/finance/useFinanceFilter';
 import { useProfile } from '@/hooks/useProfile';
@@ -17,8 +18,6 @@ import { useCalendar } from '@/hooks/useTime';
 import { useListFinanceEntryPagesInfiniteQuery } from '@/store/api/financeApi';
 import { useGetFinanceSummaryQuery } from '@/store/api/generatedApi';
 import { flattenPages } from '@/store/api/pagination';
-import { groupItems } from '@/utils/collections';
-import { formatDayHeading } from '@/utils/dateFormat';
 import { ENTRY_KINDS } from '@/utils/financeEntries';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
@@ -32,14 +31,14 @@ export default function EntriesScreen(): ReactNode {
   const { today } = useCalendar();
   const filterControls = useFinanceFilter();
   const { filter } = filterControls;
-  const [kind, setKind] = useState(KIND_OPTIONS.find((option) => option === params.kind) ?? 'all');
+  const kind = KIND_OPTIONS.find((option) => option === params.kind) ?? 'all';
   const query = useListFinanceEntryPagesInfiniteQuery({
     ...filter,
     kind: kind === 'all' ? undefined : kind,
   });
   const summaryQuery = useGetFinanceSummaryQuery(filter);
   const totals = summaryQuery.currentData?.totals;
-  const days = groupItems(flattenPages(query.currentData), (entry) => entry.periodStart);
+  const days = groupByDay(flattenPages(query.currentData), (entry) => entry.periodStart, today);
 
   return (
     <Screen
@@ -54,7 +53,7 @@ export default function EntriesScreen(): ReactNode {
             options={KIND_OPTIONS}
             getOptionLabel={(option) => t(`finance.kindFilters.${option}`)}
             value={kind}
-            onChange={setKind}
+            onChange={(option) => router.setParams({ kind: option })}
           />
           <FinanceFilterChips {...filterControls} />
         </>
@@ -75,10 +74,7 @@ export default function EntriesScreen(): ReactNode {
             </Card>
           )
         }
-        groups={days.map((day) => ({
-          ...day,
-          header: { title: formatDayHeading(day.key, today) },
-        }))}
+        groups={days}
         renderItem={(entry) => <EntryRow entry={entry} showsDate={false} />}
         emptyState={<NoEntriesState filter={filter} kind={kind} />}
       />

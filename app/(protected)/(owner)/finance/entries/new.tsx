@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { AddStoreScreen } from '@/components/finance/AddStoreScreen';
 import { EntryFormScreen } from '@/components/finance/EntryFormScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { NoStoresScreen } from '@/components/stores/NoStoresScreen';
 import { useDevice } from '@/context/DeviceContext';
 import { useStores } from '@/hooks/useStores';
 import { useCalendar } from '@/hooks/useTime';
@@ -20,7 +20,7 @@ export default function NewEntryScreen(): ReactNode {
   const [id] = useState(useDevice().generateId);
   const header = <ScreenHeader title={t('finance.newEntryTitle')} />;
 
-  if (stores.length === 0) return <AddStoreScreen header={header} />;
+  if (stores.length === 0) return <NoStoresScreen header={header} />;
 
   const activeStores = stores.filter(({ archived }) => !archived);
   const onlyStore = activeStores.length === 1 ? activeStores[0] : undefined;

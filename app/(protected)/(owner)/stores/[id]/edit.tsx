@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '@/components/feedback/QueryContent';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenLoader } from '@/components/layout/ScreenLoader';
 import { StoreFormScreen } from '@/components/stores/StoreFormScreen';
 import { useShowToast } from '@/context/ToastContext';
 import {
@@ -26,10 +24,9 @@ export default function EditStoreScreen(): ReactNode {
     navigateBack();
   }
 
-  if (query.currentData) return <StoreFormScreen store={query.currentData} onSubmit={saveStore} />;
   return (
-    <Screen header={<ScreenHeader title={t('stores.editTitle')} />}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
+    <ScreenLoader query={query} title={t('stores.editTitle')}>
+      {(store) => <StoreFormScreen store={store} onSubmit={saveStore} />}
+    </ScreenLoader>
   );
 }

@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '@/components/feedback/QueryContent';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { EditMemberForm } from '@/components/members/EditMemberForm';
+import { ScreenLoader } from '@/components/layout/ScreenLoader';
+import { MemberFormScreen } from '@/components/members/MemberFormScreen';
 import { useGetMemberQuery } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';
 
@@ -12,10 +10,9 @@ export default function EditMemberScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetMemberQuery({ id });
 
-  if (query.currentData) return <EditMemberForm member={query.currentData} />;
   return (
-    <Screen header={<ScreenHeader title={t('team.editTitle')} />}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
+    <ScreenLoader query={query} title={t('team.editTitle')}>
+      {(member) => <MemberFormScreen member={member} />}
+    </ScreenLoader>
   );
 }

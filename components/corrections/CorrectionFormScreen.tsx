@@ -39,7 +39,7 @@ function describeRecordedTimes({ clockIn, clockOut }: Shift): string {
 }
 
 /** Asks the owner to correct `shift` or, without one, to add a missed shift. */
-export function CorrectionForm({ shift }: { shift?: Shift }): ReactNode {
+export function CorrectionFormScreen({ shift }: { shift?: Shift }): ReactNode {
   const showToast = useShowToast();
   const { member } = useProfile();
   const stores = useStores();

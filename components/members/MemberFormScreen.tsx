@@ -22,7 +22,7 @@ import { UnassignedManagerBanner } from './UnassignedManagerBanner';
 
 const schema = object({ displayName: memberNameSchema });
 
-export function EditMemberForm({ member }: { member: Member }): ReactNode {
+export function MemberFormScreen({ member }: { member: Member }): ReactNode {
   const { id, email, displayName, role, storeIds } = member;
   const showToast = useShowToast();
   const isOwnMembership = useProfile().member.id === id;
