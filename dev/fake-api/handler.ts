@@ -1,7 +1,11 @@
-import type { FakeState } from './state.ts';
+import type { FakeMember, FakeState } from './state.ts';
 import type { Caller } from '../../server/src/domain/access.ts';
 import { createNotFoundError } from '../../server/src/domain/apiError.ts';
 import type { LiveEvent } from '../../server/src/live/schemas.ts';
+
+export interface FakeCaller extends Caller {
+  member: FakeMember;
+}
 
 export interface FakeRequest {
   state: FakeState;
@@ -11,7 +15,7 @@ export interface FakeRequest {
   body: unknown;
   bearerToken: string;
   /** Throws unless the request has the access token of an active member. */
-  getCaller: () => Caller;
+  getCaller: () => FakeCaller;
   publishEvent: (event: LiveEvent) => void;
 }
 

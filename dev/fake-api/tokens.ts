@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { jwtDecode } from 'jwt-decode';
 
+import type { FakeCaller } from './handler.ts';
 import type { FakeMember, FakeState } from './state.ts';
-import type { Caller } from '../../server/src/domain/access.ts';
 import { ApiError } from '../../server/src/domain/apiError.ts';
 import type { AuthTokens } from '../../server/src/modules/auth/schemas.ts';
 
@@ -30,7 +30,7 @@ export function issueTokens(
   return { accessToken, refreshToken: `${member.id}.${authSessionId}` };
 }
 
-export function resolveCaller(state: FakeState, token: string): Caller {
+export function resolveCaller(state: FakeState, token: string): FakeCaller {
   const claims = token.startsWith('fake.')
     ? jwtDecode<{ sub: string; sid: string }>(token)
     : undefined;
@@ -39,5 +39,5 @@ export function resolveCaller(state: FakeState, token: string): Caller {
 
   assertActive(member);
   const { id, role, storeIds } = member;
-  return { authSessionId: claims.sid, accountId: id, memberId: id, role, storeIds };
+  return { authSessionId: claims.sid, accountId: id, memberId: id, role, storeIds, member };
 }

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/testLogins';
 
-import { backend, device, fillField, pressButton, renderRoute } from '../support/appTest';
+import {
+  backend,
+  device,
+  fillField,
+  findButton,
+  pressButton,
+  renderRoute,
+} from '../support/appTest';
 
 async function signIn(email, password = TEST_PASSWORD) {
   renderRoute('/');
@@ -45,7 +52,7 @@ describe('Sign In', () => {
     backend.employee.active = false;
     backend.closeSockets();
 
-    await screen.findByRole('button', { name: 'Sign in' });
+    await findButton('Sign in');
     expect(screen.getByText(/^No business account/)).toBeVisible();
   });
 
@@ -92,12 +99,12 @@ describe('Set Password', () => {
     expect(await screen.findByText('Hi, Maya')).toBeVisible();
   });
 
-  test('leads from an expired link to Forgot Password', async () => {
+  test('navigates from an expired link to Forgot Password', async () => {
     renderRoute('/set-password?token=expired');
 
     await pressButton('Get a new link');
 
-    expect(await screen.findByRole('button', { name: 'Send link' })).toBeVisible();
+    expect(await findButton('Send link')).toBeVisible();
   });
 
   test('explains a link that was used after the form opened', async () => {

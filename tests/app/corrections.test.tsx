@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createClockToken } from '@/server/src/domain/clockToken';
-
 import { backend, device, fillField, pressButton, renderRoute } from '../support/appTest';
 import { addClosedShift, addCorrectionRequest, getSubmittedBodies } from '../support/shifts';
 
@@ -12,13 +10,10 @@ describe('Requesting a correction', () => {
   ])(
     'shows $expectedCount prompts after a scan closes a shift of $duration',
     async ({ clockIn, expectedCount }) => {
-      const { store, state, timeSource } = backend;
       backend.addShift({ clockIn });
       renderRoute('/scan', backend.employee);
 
-      await device.scanCode(
-        createClockToken(store.id, state.clockSecret, timeSource.getCurrentTime()),
-      );
+      await device.scanCode(backend.createClockToken());
 
       await screen.findByText('Clocked out');
       expect(screen.queryAllByText('Forgot to clock out?')).toHaveLength(expectedCount);
@@ -62,7 +57,7 @@ describe('Requesting a correction', () => {
     expect(await screen.findByText('No requests yet')).toBeVisible();
   });
 
-  test("leads from My History to the owner's note on a rejection", async () => {
+  test("navigates from My History to the owner's note on a rejection", async () => {
     addCorrectionRequest({
       storedShift: addClosedShift(),
       status: 'rejected',
@@ -99,7 +94,7 @@ describe('Reviewing a correction request', () => {
     expect(screen.queryByText('Old Bakery')).toBeNull();
   });
 
-  test('shows a cut in pay with a minus sign', async () => {
+  test('shows a wage decrease with a minus sign', async () => {
     const storedShift = addClosedShift({ clockOut: '2026-11-05T19:00:00Z' });
 
     renderRoute(`/corrections/${addCorrectionRequest({ storedShift }).id}`, backend.owner);
@@ -131,7 +126,7 @@ describe('Reviewing a correction request', () => {
     expect(await screen.findByText('“We were closed”')).toBeVisible();
   });
 
-  test('says so when the open request is withdrawn', async () => {
+  test('shows a notice when the displayed request is withdrawn', async () => {
     const { id } = addCorrectionRequest();
     renderRoute(`/corrections/${id}`, backend.owner);
     await screen.findByText('Pending');

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { buildVerifiedFields } from '@/dev/fake-api/fixtures/deliveries';
 
-import { backend, pressButton, pressControl, renderRoute } from '../support/appTest';
+import { backend, findButton, pressButton, pressControl, renderRoute } from '../support/appTest';
 
 /** Adds a delivery of which the manager received 9 pieces instead of 10. */
 function addDiscrepancy() {
@@ -55,6 +55,18 @@ describe('Deliveries Board', () => {
     await act(async () => router.navigate('/deliveries?status=discrepancy'));
 
     expect(await findRowTitles()).toEqual(['High Street · No. 1']);
+  });
+
+  test('returns to the default status when its tab is opened again', async () => {
+    addDiscrepancy();
+    backend.addDelivery();
+    renderRoute('/deliveries', backend.manager);
+    await pressButton('Discrepancy');
+
+    await pressControl('tab', 'Reports');
+    await pressControl('tab', /^Deliveries/);
+
+    expect(await findRowTitles()).toEqual(['High Street · No. 2']);
   });
 
   test('clears both filters from the empty state', async () => {
@@ -117,10 +129,10 @@ describe('Delivery detail', () => {
 
     await pressButton('Record a correction');
 
-    expect(await screen.findByRole('button', { name: 'Submit 1 line' })).toBeVisible();
+    expect(await findButton('Submit 1 line')).toBeVisible();
   });
 
-  test('leads from a delivery to its correction', async () => {
+  test('navigates from a delivery to its correction', async () => {
     const original = addDiscrepancy();
     backend.addDelivery({ correctsDeliveryId: original.id });
     renderRoute(`/deliveries/${original.id}`, backend.owner);

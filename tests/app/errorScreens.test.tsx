@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { backend, device, pressButton, renderRoute } from '../support/appTest';
+import { backend, device, findButton, pressButton, renderRoute } from '../support/appTest';
 
 describe('Not Found', () => {
   test('explains a link that matches no screen', async () => {
@@ -9,12 +9,12 @@ describe('Not Found', () => {
     expect(await screen.findByText('Page not found')).toBeVisible();
   });
 
-  test("leads to the member's start screen", async () => {
+  test("navigates to the member's start screen", async () => {
     renderRoute('/no-such-screen', backend.employee);
 
     await pressButton('Go to the start');
 
-    expect(await screen.findByRole('button', { name: 'Scan to clock in' })).toBeVisible();
+    expect(await findButton('Scan to clock in')).toBeVisible();
   });
 });
 
@@ -40,6 +40,6 @@ describe('Error boundary', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByRole('button', { name: 'Scan to clock in' })).toBeVisible();
+    expect(await findButton('Scan to clock in')).toBeVisible();
   });
 });

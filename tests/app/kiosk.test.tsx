@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { backend, device, fillField, pressButton, renderRoute } from '../support/appTest';
+import {
+  backend,
+  device,
+  fillField,
+  findButton,
+  pressButton,
+  renderRoute,
+} from '../support/appTest';
 
 async function submitKioskForm(name = 'Front till') {
   renderRoute('/kiosk-mode', backend.manager);
@@ -108,7 +115,7 @@ describe('Kiosk', () => {
     await pressButton('Leave kiosk mode');
     await pressButton('Leave');
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(await findButton('Sign in')).toBeVisible();
   });
 });
 

@@ -4,14 +4,15 @@ import {
   backend,
   device,
   fillField,
+  findButton,
   pressButton,
   pressControl,
   renderRoute,
 } from '../support/appTest';
-import { buildDraftLine, readStoredDrafts, storeDraft } from '../support/drafts';
+import { addDraft, buildDraftLine, readStoredDrafts } from '../support/drafts';
 
 function openDraft(overrides?) {
-  renderRoute(`/drafts/${storeDraft(overrides).id}`, backend.employee);
+  renderRoute(`/drafts/${addDraft(overrides).id}`, backend.employee);
 }
 
 function readStoredLines() {
@@ -183,7 +184,7 @@ describe('editing', () => {
     openDraft({ lines });
     await pressButton(/Oat milk 1 l/);
     await pressButton('Delete line');
-    await screen.findByRole('button', { name: 'Submit 1 line' });
+    await findButton('Submit 1 line');
 
     await pressButton('Undo');
 
@@ -201,7 +202,7 @@ describe('editing', () => {
   });
 
   test('removes a discarded draft from the device', async () => {
-    storeDraft();
+    addDraft();
     renderRoute('/my-deliveries', backend.employee);
     await pressButton(/High Street/);
 
@@ -227,8 +228,6 @@ describe('editing', () => {
 
     await pressButton(/1 line · 09:30/);
 
-    expect(await screen.findByRole('button', { name: /Espresso beans/ })).toHaveTextContent(
-      /4006381333931.*7\.5 kg/,
-    );
+    expect(await findButton(/Espresso beans/)).toHaveTextContent(/4006381333931.*7\.5 kg/);
   });
 });

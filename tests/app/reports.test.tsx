@@ -1,12 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildDelivery } from '@/dev/fake-api/fixtures/deliveries';
 import { ApiError } from '@/server/src/domain/apiError';
 import { CsvFile } from '@/server/src/http/csvFile';
 
-import { backend, device, pressButton, pressControl, renderRoute } from '../support/appTest';
+import {
+  backend,
+  device,
+  findButton,
+  pressButton,
+  pressControl,
+  renderRoute,
+} from '../support/appTest';
 
-function addClosedShift(date, overrides = {}) {
+function addShiftOnDate(date, overrides = {}) {
   return backend.addShift({ clockIn: `${date}T09:00Z`, clockOut: `${date}T16:30Z`, ...overrides });
 }
 
@@ -15,7 +21,7 @@ async function selectStore(name) {
   await pressControl('radio', name);
 }
 
-/** Hands the HTTP response of the attendance export to `sendReply`. */
+/** Passes the HTTP response of the attendance export to `sendReply`. */
 function stubCsvReply(sendReply) {
   const { getAttendanceReport } = backend.handlers;
   const file = Object.assign(new CsvFile(), { sendTo: sendReply });
@@ -25,9 +31,9 @@ function stubCsvReply(sendReply) {
 
 describe('Reports', () => {
   test('totals the selected store and dates', async () => {
-    addClosedShift('2026-10-27', { store: backend.otherStore, clockOut: '2026-10-27T11:05Z' });
-    addClosedShift('2026-10-28');
-    addClosedShift('2026-11-05', { store: backend.otherStore });
+    addShiftOnDate('2026-10-27', { store: backend.otherStore, clockOut: '2026-10-27T11:05Z' });
+    addShiftOnDate('2026-10-28');
+    addShiftOnDate('2026-11-05', { store: backend.otherStore });
     renderRoute('/reports', backend.owner);
 
     await selectStore(/Riverside/);
@@ -38,8 +44,8 @@ describe('Reports', () => {
   });
 
   test('lists only the unconfirmed shifts after a press on their total', async () => {
-    addClosedShift('2026-11-04', { member: backend.manager, status: 'confirmed' });
-    addClosedShift('2026-11-05');
+    addShiftOnDate('2026-11-04', { member: backend.manager, status: 'confirmed' });
+    addShiftOnDate('2026-11-05');
     renderRoute('/reports', backend.owner);
 
     await pressButton('To confirm: 1');
@@ -49,7 +55,7 @@ describe('Reports', () => {
   });
 
   test('confirms a day for the selected store only', async () => {
-    addClosedShift('2026-11-05');
+    addShiftOnDate('2026-11-05');
     renderRoute('/reports', backend.manager);
     await selectStore(/High Street/);
 
@@ -69,15 +75,21 @@ describe('Reports', () => {
     manager.storeIds = [store.id];
     backend.closeSockets();
 
-    expect(await screen.findByRole('button', { name: 'All stores' })).toBeVisible();
+    expect(await findButton('All stores')).toBeVisible();
+  });
+
+  test('keeps its store while another tab is open', async () => {
+    renderRoute('/reports', backend.owner);
+    await selectStore(/Riverside/);
+
+    await pressControl('tab', 'Manage');
+    await pressControl('tab', 'Reports');
+
+    expect(await findButton('Riverside')).toBeVisible();
   });
 
   test('names who verified a delivery', async () => {
-    const { employee: member, store } = backend;
-    const verification = { status: 'verified', verifiedByName: 'Priya Shah' };
-    backend.state.deliveries.push(
-      buildDelivery({ member, store, submittedAt: '2026-11-05T08:00Z', ...verification }),
-    );
+    backend.addDelivery({ status: 'verified', verifiedByName: 'Priya Shah' });
     renderRoute('/reports', backend.owner);
 
     await pressControl('radio', 'Deliveries');
@@ -88,7 +100,7 @@ describe('Reports', () => {
 
 describe('Report export', () => {
   beforeEach(() => {
-    addClosedShift('2026-11-05');
+    addShiftOnDate('2026-11-05');
     renderRoute('/reports', backend.owner);
   });
 
@@ -120,7 +132,7 @@ describe('Report export', () => {
 
     await pressButton('Export CSV');
 
-    await screen.findByRole('button', { name: 'Retry' });
+    await findButton('Retry');
     expect(device.adapters.shareCsv).not.toHaveBeenCalled();
   });
 

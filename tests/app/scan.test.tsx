@@ -1,20 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createClockToken } from '@/server/src/domain/clockToken';
-
 import { setAppState } from '../support/appState';
 import { backend, device, pressButton, renderRoute } from '../support/appTest';
-
-function getCurrentToken(store = backend.store) {
-  return createClockToken(store.id, backend.state.clockSecret, backend.timeSource.getCurrentTime());
-}
 
 describe('Scanner', () => {
   test('updates the status on Employee Home after a clock-in', async () => {
     renderRoute('/', backend.employee);
     await pressButton('Scan to clock in');
 
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
     await pressButton('Done');
 
     expect(await screen.findByText('Clocked in at High Street since 12:43')).toBeVisible();
@@ -23,7 +17,7 @@ describe('Scanner', () => {
   test('sends one request for a code that is seen on many frames', async () => {
     renderRoute('/scan', backend.employee);
 
-    await device.scanCode(getCurrentToken(), 10);
+    await device.scanCode(backend.createClockToken(), 10);
 
     await screen.findByText('Clocked in');
     expect(backend.getExchanges('submitScan')).toHaveLength(1);
@@ -32,7 +26,7 @@ describe('Scanner', () => {
   test('shows the result of a scan that was stored although its reply was lost', async () => {
     renderRoute('/scan', backend.employee);
     backend.faults.set('submitScan', { disconnect: 'after' });
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
     await screen.findByText("Couldn't confirm your scan");
     backend.faults.clear();
     backend.timeSource.advanceClock(90_000);
@@ -45,11 +39,11 @@ describe('Scanner', () => {
   test('repeats the scanId when a scan that got no reply is scanned again', async () => {
     renderRoute('/scan', backend.employee);
     backend.faults.set('submitScan', { errorCode: 'SERVICE_UNAVAILABLE' });
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
     await pressButton('Scan again');
     backend.faults.clear();
 
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
 
     await screen.findByText('Clocked in');
     const [firstScan, secondScan] = backend.getExchanges('submitScan');
@@ -62,7 +56,7 @@ describe('Scanner', () => {
     await screen.findByTestId('camera');
     device.setOnline(false);
 
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
 
     expect(await screen.findByText("Your scan wasn't recorded")).toBeVisible();
     expect(backend.getExchanges('submitScan')).toEqual([]);
@@ -72,33 +66,49 @@ describe('Scanner', () => {
     backend.addShift({ clockIn: '2026-11-06T09:02:00Z' });
     renderRoute('/scan', backend.employee);
 
-    await device.scanCode(getCurrentToken(backend.otherStore));
+    await device.scanCode(backend.createClockToken(backend.otherStore));
 
     expect(
       await screen.findByText('High Street → Riverside · 12:43\nYou worked 3h 41m, since 09:02.'),
     ).toBeVisible();
   });
 
-  test("says clocked out, and since when, for the previous day's open shift", async () => {
+  test("shows the duration and start time after closing the previous day's open shift", async () => {
     backend.addShift({ clockIn: '2026-11-02T09:00:00Z' });
     backend.timeSource.setTime('2026-11-03T08:55:00Z');
     renderRoute('/scan', backend.employee);
 
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
 
     expect(await screen.findByText('Clocked out')).toBeVisible();
     expect(screen.getByText(/You worked 23h 55m, since Mon 09:00/)).toBeVisible();
-    expect(screen.getByText(/more than 16 hours/)).toBeVisible();
+  });
+
+  test('warns after a clock-out that ends a shift of more than 16 hours', async () => {
+    backend.addShift({ clockIn: '2026-11-05T17:00:00Z' });
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode(backend.createClockToken());
+
+    expect(await screen.findByText(/more than 16 hours/)).toBeVisible();
   });
 
   test('refuses a code that is 30 s old', async () => {
-    const token = getCurrentToken();
+    const token = backend.createClockToken();
     backend.timeSource.advanceClock(30_000);
     renderRoute('/scan', backend.employee);
 
     await device.scanCode(token);
 
     expect(await screen.findByText('Code expired, scan again')).toBeVisible();
+  });
+
+  test('plays one error haptic for a refused code', async () => {
+    renderRoute('/scan', backend.employee);
+
+    await device.scanCode('5012345678900');
+
+    await findButton('Scan again');
     expect(device.adapters.playHaptic.mock.calls).toEqual([['error']]);
   });
 
@@ -126,7 +136,7 @@ describe('Scanner', () => {
     backend.faults.set('submitScan', { errorCode, details });
     renderRoute('/scan', backend.employee);
 
-    await device.scanCode(getCurrentToken());
+    await device.scanCode(backend.createClockToken());
 
     expect(await screen.findByText(expectedTitle)).toBeVisible();
   });

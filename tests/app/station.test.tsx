@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { setAppState } from '../support/appState';
-import { backend, device, pressButton, renderRoute } from '../support/appTest';
+import { backend, device, findButton, pressButton, renderRoute } from '../support/appTest';
 
-/** The server's clock stands still, so the station refreshes every 500 ms from this time. */
+/** The server's clock is fixed, so the station refreshes every 500 ms from this time. */
 const WINDOW_END_TIME = '2026-11-06T12:43:09.500Z';
 
 async function openStation() {
@@ -33,7 +33,7 @@ describe('Clock Station', () => {
     }
   });
 
-  test('blanks the code as soon as the device is offline', async () => {
+  test('hides the code as soon as the device is offline', async () => {
     await openStation();
 
     device.setOnline(false);
@@ -42,7 +42,7 @@ describe('Clock Station', () => {
     expect(screen.queryByLabelText('Clock-in code')).toBeNull();
   });
 
-  test('blanks the code for as long as no fresh one arrives', async () => {
+  test('hides the code for as long as no fresh one arrives', async () => {
     backend.timeSource.setTime(WINDOW_END_TIME);
     await openStation();
 
@@ -53,7 +53,7 @@ describe('Clock Station', () => {
     expect(await screen.findByLabelText('Clock-in code')).toBeVisible();
   });
 
-  test('blanks the code while the app is inactive', async () => {
+  test('hides the code while the app is inactive', async () => {
     await openStation();
 
     await setAppState('inactive');
@@ -80,7 +80,16 @@ describe('Clock Station', () => {
     await waitFor(() => expect(releaseWakeLock).toHaveBeenCalledTimes(1));
   });
 
-  test('clocks the manager in with its own code, and shows the scan', async () => {
+  test('clocks the manager in with its own code', async () => {
+    await openStation();
+
+    await pressButton('Clock me in');
+
+    await screen.findByText('Clocked in');
+    expect(backend.state.shifts).toMatchObject([{ memberName: 'Priya Shah', status: 'open' }]);
+  });
+
+  test('shows the last scan', async () => {
     await openStation();
 
     await pressButton('Clock me in');
@@ -101,11 +110,11 @@ describe('Clock Station', () => {
     backend.faults.clear();
     backend.timeSource.advanceClock(shiftDurationMs);
     await screen.findByText('20:43');
-    const button = await screen.findByRole('button', { name: 'Clock me out' });
-    const phoneClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + shiftDurationMs);
+    const button = await findButton('Clock me out');
+    const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + shiftDurationMs);
 
     fireEvent.press(button);
-    phoneClock.mockRestore();
+    dateNowSpy.mockRestore();
 
     expect(await screen.findByText('Clocked out')).toBeVisible();
   });

@@ -6,6 +6,7 @@ import {
   backend,
   device,
   fillField,
+  findButton,
   pressButton,
   pressControl,
   renderRoute,
@@ -81,7 +82,7 @@ describe('Store', () => {
 
     await pressButton('Restore store');
 
-    expect(await screen.findByRole('button', { name: 'Open Clock Station' })).toBeVisible();
+    expect(await findButton('Open Clock Station')).toBeVisible();
   });
 
   test('shows an edit in the list after going back', async () => {
@@ -94,7 +95,7 @@ describe('Store', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: /^The Quay/ })).toBeVisible();
+    expect(await findButton(/^The Quay/)).toBeVisible();
   });
 
   test('shares the label as a PDF that is named after the store', async () => {

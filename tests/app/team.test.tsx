@@ -4,6 +4,7 @@ import {
   backend,
   device,
   fillField,
+  findButton,
   pressButton,
   pressControl,
   renderRoute,
@@ -48,7 +49,7 @@ describe('Invitation', () => {
   test('sends a rate typed with a decimal comma as a decimal string', async () => {
     await submitInvitation({ hourlyRate: '£12,75' });
 
-    await screen.findByRole('button', { name: /Ben Carter/ });
+    await findButton(/Ben Carter/);
     expect(backend.getExchanges('inviteMember')[0].body).toEqual({
       displayName: 'Ben Carter',
       email: 'ben@example.com',
@@ -65,12 +66,12 @@ describe('Invitation', () => {
     expect(await screen.findByText('The rate can be at most 10,000.')).toBeVisible();
   });
 
-  test('leads to the deactivated member who has the address', async () => {
+  test('navigates to the deactivated member who has the address', async () => {
     await submitInvitation({ email: 'former@example.com' });
 
     await pressButton('Open the page for Callum Reid');
 
-    expect(await screen.findByRole('button', { name: 'Reactivate' })).toBeVisible();
+    expect(await findButton('Reactivate')).toBeVisible();
   });
 
   test('shows a mail failure that occurs while the page is open', async () => {
@@ -104,9 +105,7 @@ describe('Member', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /^Manager/ })).toHaveTextContent(
-      /High Street, Riverside/,
-    );
+    expect(await findButton(/^Manager/)).toHaveTextContent(/High Street, Riverside/);
   });
 
   test('keeps a demotion that happened while the name was being edited', async () => {

@@ -9,7 +9,8 @@ import { createTokenStore } from '@/services/http/tokenStore';
 import { baseApi } from '@/store/api/baseApi';
 import { createReduxStore } from '@/store/createReduxStore';
 
-import { findContractViolations, startFakeBackend } from './fakeBackend';
+import { findContractViolations } from './apiContract';
+import { startFakeBackend } from './fakeBackend';
 import { createStubDevice } from './stubDevice';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -51,6 +52,10 @@ export function renderRoute(path, member?) {
       <ExpoRoot context={getMockContext('app')} location={path} />
     </AppProvider>,
   );
+}
+
+export function findButton(name) {
+  return screen.findByRole('button', { name });
 }
 
 export async function pressControl(role, name) {

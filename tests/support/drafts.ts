@@ -17,8 +17,8 @@ export function readStoredDrafts() {
   return JSON.parse(device.adapters.storage.getItem('drafts'))?.state.drafts ?? [];
 }
 
-/** Stores a draft on the device, by default one line by the employee for High Street. */
-export function storeDraft(overrides?) {
+/** Adds a draft to the device's storage, by default one line by the employee for High Street. */
+export function addDraft(overrides?) {
   const id = randomUUID();
   const draft = {
     id,

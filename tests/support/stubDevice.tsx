@@ -14,7 +14,7 @@ export function createMemoryStorage() {
   };
 }
 
-/** Stub adapters, with the controls through which a test plays the phone. */
+/** Stub adapters, with functions that simulate connectivity, scans and picker input. */
 export function createStubDevice(apiUrl) {
   const connectivityListeners = new Set();
   let isOnline = true;

@@ -34,7 +34,7 @@ export const accountHandlers: FakeHandlers = {
 
   switchOrganisation({ state, body, getCaller }): AuthTokens {
     getRecord([state.organisation], parseInput(switchOrganisationBodySchema, body).orgId);
-    return issueTokens(state, getRecord(state.members, getCaller().memberId));
+    return issueTokens(state, getCaller().member);
   },
 
   editOrganisation({ state, body }): Organisation {

@@ -11,7 +11,7 @@ import {
 } from '../../../server/src/modules/auth/schemas.ts';
 import type { Profile } from '../../../server/src/modules/profile/schemas.ts';
 import { TEST_PASSWORD } from '../../testLogins.ts';
-import { getRecord, type FakeHandlers } from '../handler.ts';
+import type { FakeHandlers } from '../handler.ts';
 import type { FakeMember, FakeState } from '../state.ts';
 import { issueTokens } from '../tokens.ts';
 import { findOpenShift } from './shifts.ts';
@@ -60,10 +60,7 @@ export const authHandlers: FakeHandlers = {
   },
 
   getProfile({ state, now, getCaller }): Profile {
-    const { id, email, displayName, role, storeIds } = getRecord(
-      state.members,
-      getCaller().memberId,
-    );
+    const { id, email, displayName, role, storeIds } = getCaller().member;
     return {
       member: { id, email, displayName, role, storeIds },
       organisation: state.organisation,

@@ -54,7 +54,7 @@ function resolveScannedStore({ state, now }: FakeRequest, text: string): Store {
 }
 
 function toggleShift({ state, now, getCaller }: FakeRequest, store: Store): Shift {
-  const member = getRecord(state.members, getCaller().memberId);
+  const member = getCaller().member;
   const openShift = findOpenShift(state, member.id);
   if (!openShift) {
     const shift = buildShift({ member, store, clockIn: now });

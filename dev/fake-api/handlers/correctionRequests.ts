@@ -65,7 +65,7 @@ function saveReview(
   decision: Partial<CorrectionRequest>,
 ): CorrectionRequestDetail {
   Object.assign(correction, decision, {
-    reviewedByName: getRecord(request.state.members, request.getCaller().memberId).displayName,
+    reviewedByName: request.getCaller().member.displayName,
     reviewedAt: formatInstant(request.now, SEED_TIMEZONE),
   });
   publishChange(request, correction);

@@ -1,5 +1,6 @@
 import { canReadRecord } from '../../../server/src/domain/access.ts';
 import { ApiError } from '../../../server/src/domain/apiError.ts';
+import { groupByKey } from '../../../server/src/domain/collections.ts';
 import {
   applyReceipts,
   assertCanAddLines,
@@ -74,10 +75,10 @@ export const deliveryHandlers: FakeHandlers = {
 
   getPendingDeliveryCount(request): PendingDeliveryCount {
     const deliveries = filterDeliveries(request, {}).filter(({ canVerify }) => canVerify);
-    const stores = Array.from(new Set(deliveries.map(({ storeId }) => storeId)), (storeId) => ({
-      storeId,
-      deliveryCount: deliveries.filter((delivery) => delivery.storeId === storeId).length,
-    }));
+    const stores = Array.from(
+      groupByKey(deliveries, ({ storeId }) => storeId),
+      ([storeId, storeDeliveries]) => ({ storeId, deliveryCount: storeDeliveries.length }),
+    );
     return { deliveryCount: deliveries.length, stores };
   },
 
@@ -89,7 +90,7 @@ export const deliveryHandlers: FakeHandlers = {
     const body = parseInput(verificationBodySchema, request.body);
     const delivery = getRecord(state.deliveries, parseInput(idParamsSchema, request.params).id);
     const { id, storeId, verifiedBy, verifiedByName } = delivery;
-    const verifier = getRecord(state.members, getCaller().memberId);
+    const verifier = getCaller().member;
     assertCanVerifyDelivery(getCaller(), delivery);
 
     // Unlike the server, the fake treats any second request by the verifier as a repeat.

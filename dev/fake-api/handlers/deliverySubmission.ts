@@ -24,7 +24,7 @@ export const deliverySubmissionHandlers: FakeHandlers = {
       buildDelivery({
         ...submission,
         number: state.deliveries.length + 1,
-        member: getRecord(state.members, getCaller().memberId),
+        member: getCaller().member,
         store,
         submittedAt: now,
         lines: mergeSentLines(submission.lines),

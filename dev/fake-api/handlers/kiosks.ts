@@ -41,7 +41,7 @@ export const kioskHandlers: FakeHandlers = {
     const { storeId, name } = parseInput(kioskBodySchema, body);
     const store = getRecord(state.stores, storeId);
     assertCanManageStore(getCaller(), storeId);
-    const creator = getRecord(state.members, getCaller().memberId);
+    const creator = getCaller().member;
     const createdAt = formatInstant(now, store.timezone);
     const kiosk = {
       id: randomUUID(),

@@ -19,7 +19,7 @@ import type { FakeMember, FakeState } from '../state.ts';
 
 const PENDING_INVITATION = { inviteStatus: 'pending', mailProblem: null } as const;
 
-function getMember({ state, params }: FakeRequest): FakeMember {
+function getRequestedMember({ state, params }: FakeRequest): FakeMember {
   return getRecord(state.members, parseInput(idParamsSchema, params).id);
 }
 
@@ -96,7 +96,7 @@ export const memberHandlers: FakeHandlers = {
     return { ...page, totalCount: members.length };
   },
 
-  getMember: (request) => buildMemberDetail(request, getMember(request)),
+  getMember: (request) => buildMemberDetail(request, getRequestedMember(request)),
 
   inviteMember(request): MemberDetail {
     const { storeIds = [], ...fields } = parseInput(invitationSchema, request.body);
@@ -113,7 +113,7 @@ export const memberHandlers: FakeHandlers = {
   },
 
   editMember(request): MemberDetail {
-    const member = getMember(request);
+    const member = getRequestedMember(request);
     const { hourlyRate, rateEffectiveFrom, ...fields } = parseInput(
       memberChangesSchema,
       request.body,
@@ -125,18 +125,18 @@ export const memberHandlers: FakeHandlers = {
   },
 
   deletePayRate(request): MemberDetail {
-    const member = getMember(request);
+    const member = getRequestedMember(request);
     const { effectiveFrom } = parseInput(payRateParamsSchema, request.params);
     replacePayRate(request, member, effectiveFrom, []);
     return publishMemberChange(request, member);
   },
 
   resendInvitation(request): MemberDetail {
-    const member = getMember(request);
+    const member = getRequestedMember(request);
     member.invitation = PENDING_INVITATION;
     return publishMemberChange(request, member);
   },
 
   /** The fake stores no auth sessions, so the member's tokens stay valid. */
-  signOutMember: (request) => publishMemberChange(request, getMember(request)),
+  signOutMember: (request) => publishMemberChange(request, getRequestedMember(request)),
 };

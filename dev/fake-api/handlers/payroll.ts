@@ -98,7 +98,7 @@ export const payrollHandlers: FakeHandlers = {
       ...parseInput(payPeriodRangeSchema, body),
       id: randomUUID(),
       status: 'closed',
-      closedByName: getRecord(state.members, getCaller().memberId).displayName,
+      closedByName: getCaller().member.displayName,
       closedAt: formatInstant(now, SEED_TIMEZONE),
       reopenedByName: null,
       reopenedAt: null,
@@ -111,7 +111,7 @@ export const payrollHandlers: FakeHandlers = {
   reopenPayPeriod({ state, now, params, body, getCaller }): PayPeriod {
     return Object.assign(getRecord(state.payPeriods, parseInput(idParamsSchema, params).id), {
       status: 'reopened',
-      reopenedByName: getRecord(state.members, getCaller().memberId).displayName,
+      reopenedByName: getCaller().member.displayName,
       reopenedAt: formatInstant(now, SEED_TIMEZONE),
       reopenReason: parseInput(reasonBodySchema, body).reason,
     });

@@ -8,6 +8,7 @@ import {
   type DeliveryReport,
 } from '../../../server/src/modules/reports/schemas.ts';
 import type { Shift } from '../../../server/src/modules/shifts/schemas.ts';
+import { sumDurationMinutes } from '../fixtures/shifts.ts';
 import type { FakeHandlers, FakeRequest } from '../handler.ts';
 import { filterDeliveries } from './deliveries.ts';
 import { filterShifts } from './shifts.ts';
@@ -44,7 +45,7 @@ export const reportHandlers: FakeHandlers = {
     const isConfirmable = (shift: Shift): boolean =>
       shift.storeId === (query.store ?? shift.storeId) && shift.canConfirm;
     const sumShifts = (shifts: Shift[]): AttendanceReport['totals'] => ({
-      durationMinutes: shifts.reduce((sum, shift) => sum + (shift.durationMinutes ?? 0), 0),
+      durationMinutes: sumDurationMinutes(shifts),
       shiftCount: shifts.length,
       openCount: countByStatus(shifts, 'open'),
       unconfirmedCount: countByStatus(shifts, 'closed'),

@@ -75,7 +75,7 @@ export function saveShift(
     id: randomUUID(),
     action,
     reason,
-    actorName: getRecord(state.members, getCaller().memberId).displayName,
+    actorName: getCaller().member.displayName,
     before: storedShift ? shiftStateSchema.parse(storedShift) : null,
     after: shiftStateSchema.parse(shift),
     at: formatInstant(now, getRecord(state.stores, shift.storeId).timezone),

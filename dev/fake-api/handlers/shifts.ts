@@ -1,5 +1,6 @@
 import { assertCanManageStore, canReadRecord } from '../../../server/src/domain/access.ts';
 import { ApiError } from '../../../server/src/domain/apiError.ts';
+import { groupByKey } from '../../../server/src/domain/collections.ts';
 import { canConfirmShift } from '../../../server/src/domain/shiftConfirmation.ts';
 import { isShiftStale } from '../../../server/src/domain/shiftTimes.ts';
 import { formatInstant, getLocalDate } from '../../../server/src/domain/storeTime.ts';
@@ -17,6 +18,7 @@ import {
   type ShiftQuery,
   type WorkDay,
 } from '../../../server/src/modules/shifts/schemas.ts';
+import { sumDurationMinutes } from '../fixtures/shifts.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 import type { FakeState } from '../state.ts';
 
@@ -75,7 +77,7 @@ function confirmShifts(
       status: 'confirmed',
       canConfirm: false,
       needsAttention: false,
-      confirmedByName: getRecord(state.members, getCaller().memberId).displayName,
+      confirmedByName: getCaller().member.displayName,
       confirmedAt: formatInstant(now, getRecord(state.stores, shift.storeId).timezone),
     });
     publishEvent({ type: 'shift.changed', id: shift.id, storeId: shift.storeId });
@@ -124,15 +126,15 @@ export const shiftHandlers: FakeHandlers = {
   listOwnWorkDays(request): { days: WorkDay[] } {
     const range = parseInput(workDayQuerySchema, request.query);
     const shifts = filterShifts(request, { ...range, member: request.getCaller().memberId });
-    const days = Array.from(new Set(shifts.map(({ workDate }) => workDate)), (workDate) => {
-      const dayShifts = shifts.filter((shift) => shift.workDate === workDate);
-      return {
+    const days = Array.from(
+      groupByKey(shifts, ({ workDate }) => workDate),
+      ([workDate, dayShifts]) => ({
         workDate,
-        durationMinutes: dayShifts.reduce((sum, shift) => sum + (shift.durationMinutes ?? 0), 0),
+        durationMinutes: sumDurationMinutes(dayShifts),
         shiftCount: dayShifts.length,
         confirmedCount: dayShifts.filter(({ status }) => status === 'confirmed').length,
-      };
-    });
+      }),
+    );
     return { days };
   },
 };

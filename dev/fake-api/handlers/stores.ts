@@ -15,7 +15,7 @@ import {
 } from '../../../server/src/modules/stores/timezoneService.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 
-function getStore({ state, params }: FakeRequest): Store {
+function getRequestedStore({ state, params }: FakeRequest): Store {
   return getRecord(state.stores, parseInput(idParamsSchema, params).id);
 }
 
@@ -28,7 +28,7 @@ function buildTimezoneFields(
 }
 
 export const storeHandlers: FakeHandlers = {
-  getStore,
+  getStore: getRequestedStore,
 
   listStores({ state }): Page<Store> {
     return { items: state.stores, nextCursor: null };
@@ -44,14 +44,15 @@ export const storeHandlers: FakeHandlers = {
       storeCode: `STORE${state.stores.length}`,
       archived: false,
     };
-    const storedStore = state.stores.find((candidate) => candidate.id === id);
-    if (storedStore) return Object.assign(storedStore, store, { storeCode: storedStore.storeCode });
+    const existingStore = state.stores.find((candidate) => candidate.id === id);
+    if (existingStore)
+      return Object.assign(existingStore, store, { storeCode: existingStore.storeCode });
     state.stores.push(store);
     return store;
   },
 
   editStore(request): Store {
-    const store = getStore(request);
+    const store = getRequestedStore(request);
     const { timezone = store.timezone, ...changes } = parseInput(storeChangesSchema, request.body);
     return Object.assign(store, changes, buildTimezoneFields(timezone, request.now));
   },

@@ -5,7 +5,7 @@ import { downloadCsv } from '@/services/http/downloadCsv';
 const TIMEOUT_MS = 10_000;
 const ONE_ROW_CSV = '\uFEFFName\r\nMaya\r\n';
 
-/** Starts a download on an adapter through which the test plays the network. */
+/** Starts a download on a stub adapter whose progress and reply the test controls. */
 function startDownload() {
   const controller = new AbortController();
   const onProgress = jest.fn();
@@ -49,7 +49,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('downloadCsv', () => {
-  test('outlasts the timeout while data keeps arriving', async () => {
+  test('does not time out while data keeps arriving', async () => {
     const download = startDownload();
     for (const byteCount of [4, 8, 12]) {
       await jest.advanceTimersByTimeAsync(TIMEOUT_MS - 1);

@@ -1,6 +1,7 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { backend, device, pressButton, renderRoute } from '../support/appTest';
+import { addClosedShift } from '../support/shifts';
 
 async function openDateFilter(serverTime) {
   backend.timeSource.setTime(serverTime);
@@ -15,6 +16,37 @@ function expectRequestedRange(expectedRange) {
     expect(backend.getExchanges('listShifts').at(-1).query).toMatchObject(expectedRange),
   );
 }
+
+describe('My History', () => {
+  test("shows a manager none of their team's shifts", async () => {
+    addClosedShift();
+
+    renderRoute('/history', backend.manager);
+
+    expect(await screen.findByText('No shifts yet')).toBeVisible();
+  });
+
+  test('hides the shifts outside the chosen dates', async () => {
+    addClosedShift();
+    addClosedShift({ clockIn: '2026-10-29T10:00:00Z', clockOut: '2026-10-29T14:00:00Z' });
+    renderRoute('/history', backend.employee);
+    await pressButton('All dates');
+
+    await pressButton('Last week');
+
+    await screen.findByText('10:00 – 14:00');
+    expect(screen.queryByText('09:00 – 17:00')).toBeNull();
+  });
+
+  test('lists a void shift under the Void filter', async () => {
+    addClosedShift({ status: 'void' });
+    renderRoute('/history', backend.employee);
+
+    await pressButton('Void');
+
+    expect(await screen.findByText('09:00 – 17:00')).toBeVisible();
+  });
+});
 
 describe('Date filter of My History', () => {
   test('requests February for "Last month" on 31 March', async () => {
