@@ -5,10 +5,11 @@ import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { useAppSelector } from '@/store/hooks';
+import { selectIsKiosk } from '@/store/slices/authSlice';
 import { t } from '@/utils/locale';
 
 export default function NotFoundScreen(): ReactNode {
-  const isKiosk = useAppSelector((state) => state.auth.kiosk !== null);
+  const isKiosk = useAppSelector(selectIsKiosk);
   if (isKiosk) return <Redirect href="/kiosk" />;
 
   return (

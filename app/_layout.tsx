@@ -17,6 +17,7 @@ import { MIN_TABLET_SIZE } from '@/constants/layout';
 import { useDeviceStateListeners } from '@/hooks/useDeviceState';
 import { useLocaleSettings } from '@/hooks/useLocale';
 import { useAppSelector } from '@/store/hooks';
+import { selectIsKiosk } from '@/store/slices/authSlice';
 import { t } from '@/utils/locale';
 
 const FONT_ASSETS = {
@@ -52,7 +53,7 @@ export default function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = areFontsLoaded || fontError !== null;
   const isSignedIn = useAppSelector((state) => state.auth.identity !== null);
-  const isKiosk = useAppSelector((state) => state.auth.kiosk !== null);
+  const isKiosk = useAppSelector(selectIsKiosk);
   useDeviceStateListeners();
   useLocaleSettings();
 

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface SheetControls {
+interface SheetControls {
   /** While this is true, the sheet asks before it closes. */
   setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
 }

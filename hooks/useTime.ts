@@ -26,7 +26,7 @@ export function usePhoneTimeMs(tickMs: number): number {
   return timeMs;
 }
 
-/** The server's clock, which is right even when the phone's is not. */
+/** The server's clock, calculated from the phone's clock and `clockOffsetMs`. */
 export function useServerTimeMs(tickMs = DEFAULT_TICK_MS): number {
   return usePhoneTimeMs(tickMs) + useAppSelector((state) => state.offlineCache.clockOffsetMs);
 }

@@ -9,7 +9,7 @@ export interface DraftLine extends Required<SentLine> {
 /** A delivery that only this device has. This is a stored format: see store/persistence.ts. */
 export interface Draft {
   id: string;
-  /** The id under which the server stores the delivery. It makes a repeated request harmless. */
+  /** The id under which the server stores the delivery. It makes the request idempotent. */
   deliveryId: string;
   memberId: string;
   storeId: string;

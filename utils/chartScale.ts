@@ -1,7 +1,7 @@
 const MAX_SECTION_COUNT = 4;
 const STEP_MULTIPLIERS = [1, 2, 5];
 
-export interface ChartScale {
+interface ChartScale {
   /** The difference between adjacent grid lines. */
   stepValue: number;
   /** At least 1, because the chart library derives its height from it. */

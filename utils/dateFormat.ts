@@ -106,3 +106,8 @@ export function formatDuration(totalMinutes: number): string {
     minutes: String(totalMinutes % 60).padStart(2, '0'),
   });
 }
+
+/** Returns "Thu 7 Jan, 23:00". */
+export function formatDayAndTime(instant: string): string {
+  return t('shifts.dayAndTime', { date: formatDate(instant, 'medium'), time: formatTime(instant) });
+}

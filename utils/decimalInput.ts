@@ -15,8 +15,7 @@ const INTEGER_AND_FRACTION = /^(.*?)(?:([.,])(\d*))?$/;
 
 export type DecimalPlaces = 0 | 2 | 3;
 
-export type DecimalInput =
-  { value: string; errorKey?: never } | { value?: never; errorKey: MessageKey };
+type DecimalInput = { value: string; errorKey?: never } | { value?: never; errorKey: MessageKey };
 
 /** Converts full-width and Arabic keypad characters to ASCII, and removes direction marks. */
 function normalizeCharacters(input: string): string {

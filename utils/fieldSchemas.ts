@@ -1,6 +1,6 @@
 // Messages are locale keys; `useForm` translates them.
 import { Decimal } from 'decimal.js';
-import { string, type StringSchema } from 'yup';
+import { object, string, type StringSchema } from 'yup';
 
 import {
   MAX_NAME_LENGTH,
@@ -70,3 +70,7 @@ export function readDecimal(text: string, { maxDecimalPlaces }: DecimalRules): s
   if (value === undefined) throw new Error(`text (${text}) is not a valid number`);
   return value;
 }
+
+export const reasonFormSchema = object({
+  reason: noteSchema.required('shiftEditor.reasonRequired' satisfies MessageKey),
+});

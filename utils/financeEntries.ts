@@ -7,7 +7,7 @@ import { getCurrencyDecimalPlaces } from './numberFormat';
 const MAX_AMOUNT = '9999999999.99';
 const MAX_SUGGESTION_COUNT = 6;
 
-const STARTER_CATEGORIES = {
+const DEFAULT_CATEGORIES = {
   sale: ['takings'],
   expense: ['stock', 'rent', 'utilities', 'supplies'],
 } as const;
@@ -40,16 +40,19 @@ export function isWageCategory(category: string): boolean {
     .some((word) => keywords.includes(word));
 }
 
-/** Lists earlier categories before common ones. Partly typed `text` narrows the list. */
+/** Lists `usedCategories` before the default ones. Partly typed `text` narrows the list. */
 export function suggestCategories(
   kind: FinanceEntryKind,
-  earlierCategories: string[],
+  usedCategories: string[],
   text: string,
 ): string[] {
-  const starters = STARTER_CATEGORIES[kind]
-    .map((name) => t(`finance.starterCategories.${name}`))
-    .filter((starter) => !earlierCategories.some((category) => isSameCategory(category, starter)));
-  const categories = [...earlierCategories, ...starters];
+  const defaultCategories = DEFAULT_CATEGORIES[kind]
+    .map((name) => t(`finance.defaultCategories.${name}`))
+    .filter(
+      (defaultCategory) =>
+        !usedCategories.some((category) => isSameCategory(category, defaultCategory)),
+    );
+  const categories = [...usedCategories, ...defaultCategories];
   const isComplete = categories.some((category) => isSameCategory(category, text));
 
   return categories

@@ -22,13 +22,13 @@ export function createFrameFilter(): (frame: CameraFrame) => string | undefined 
       else if (codes.includes(code)) lastSeenMsByUsedCode.set(code, timeMs);
     }
 
-    const agreedCode = codes.find(
+    const confirmedCode = codes.find(
       (code) => previousFrame?.codes.includes(code) && !lastSeenMsByUsedCode.has(code),
     );
     previousFrame = frame;
-    if (isPaused || agreedCode === undefined) return undefined;
+    if (isPaused || confirmedCode === undefined) return undefined;
 
     for (const code of codes) lastSeenMsByUsedCode.set(code, timeMs);
-    return agreedCode;
+    return confirmedCode;
   };
 }

@@ -25,7 +25,7 @@ export function formatStoreNames(storeNames: string[]): string {
     : storeNames.join(', ');
 }
 
-/** An owner runs every store, whatever their store assignments are. */
+/** An owner manages every store, regardless of store assignments. */
 export function formatMemberStores({ role, storeNames }: Member): string {
   return role === 'owner' ? t('common.allStores') : formatStoreNames(storeNames);
 }

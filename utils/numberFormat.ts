@@ -1,6 +1,7 @@
 import { Decimal } from 'decimal.js';
 
 import { getActiveLocale, t } from './locale';
+import { NO_VALUE } from './text';
 
 const MINUS_SIGN = '−';
 
@@ -86,5 +87,5 @@ export function formatCompactMoney(amount: number, currency: string): string {
 
 /** `percent` is null if the base of the percentage is zero. */
 export function formatPercent(percent: Decimal.Value | null): string {
-  return percent === null ? '–' : t('finance.percent', { value: formatDecimal(percent) });
+  return percent === null ? NO_VALUE : t('finance.percent', { value: formatDecimal(percent) });
 }

@@ -1,8 +1,11 @@
-import type { PayPeriodChecklist } from '@/types/api';
+import type { PayPeriodChecklist, PayrollMember } from '@/types/api';
 import type { DateRange } from '@/types/dates';
 
 import { sumValues } from './collections';
+import { formatDuration } from './dateFormat';
 import { countDaysInRange } from './dateRanges';
+import { t } from './locale';
+import { formatMoney } from './numberFormat';
 
 export type PayrollStatus = 'closed' | 'partlyClosed' | 'inProgress' | 'unresolved' | 'ready';
 
@@ -27,4 +30,14 @@ export function getPayrollStatus(range: DateRange, checklist: PayPeriodChecklist
   if (closedDayCount > 0) return closedDayCount === dayCount ? 'closed' : 'partlyClosed';
   if (!checklist.hasEnded) return 'inProgress';
   return countBlockingItems(checklist) > 0 ? 'unresolved' : 'ready';
+}
+
+/** Returns a text such as "7h 30m at £12.50/h" for each rate. */
+export function describeRates(rates: PayrollMember['rates'], currency: string): string[] {
+  return rates.map(({ durationMinutes, hourlyRate }) =>
+    t('payroll.timeAtRate', {
+      duration: formatDuration(durationMinutes),
+      rate: formatMoney(hourlyRate, currency),
+    }),
+  );
 }

@@ -1,8 +1,8 @@
-import { object, string, type AnyObjectSchema } from 'yup';
+import { string, type AnyObjectSchema } from 'yup';
 
 import type { Shift, ShiftEditBody, Store } from '@/types/api';
 
-import { noteSchema } from './fieldSchemas';
+import { reasonFormSchema } from './fieldSchemas';
 import type { MessageKey } from './locale';
 import { addDaysToDate, getDatePart, getTimePart, getWallClock } from './wallClock';
 
@@ -18,10 +18,6 @@ export interface ShiftFormValues {
   clockOut: string;
   reason: string;
 }
-
-export const reasonFormSchema = object({
-  reason: noteSchema.required('shiftEditor.reasonRequired' satisfies MessageKey),
-});
 
 export const shiftFormSchema = reasonFormSchema.shape({
   memberId: string().required('shiftEditor.memberRequired' satisfies MessageKey),

@@ -1,8 +1,8 @@
 import type { ShiftAudit, ShiftDetail } from '@/types/api';
 
-import { formatDate, formatTime } from './dateFormat';
+import { formatDate, formatDayAndTime, formatTime } from './dateFormat';
 import { t } from './locale';
-import { formatDayAndTime, formatShiftTimes } from './shifts';
+import { formatShiftTimes } from './shifts';
 import { joinDetails } from './text';
 import { getDatePart } from './wallClock';
 

@@ -5,7 +5,7 @@ import type { DateRange } from '@/types/dates';
 
 import { getApiFailure, getFailureMessage } from './apiFailure';
 import { sumValues } from './collections';
-import { formatDate, formatRecentTime, formatTime } from './dateFormat';
+import { formatDate, formatDayAndTime, formatRecentTime, formatTime } from './dateFormat';
 import { countDaysInRange, isDateInRange } from './dateRanges';
 import { t } from './locale';
 import { getFirstName } from './text';
@@ -73,11 +73,6 @@ export function getShiftOriginLabel({ source, edited, ownStation }: Shift): stri
   if (source === 'manual') return t('shifts.addedManually');
   if (edited) return t('shifts.edited');
   return ownStation ? t('shifts.ownStation') : undefined;
-}
-
-/** Returns "Thu 7 Jan, 23:00". */
-export function formatDayAndTime(instant: string): string {
-  return t('shifts.dayAndTime', { date: formatDate(instant, 'medium'), time: formatTime(instant) });
 }
 
 /** Returns the standard text of a failure, except that an overlap names the other shift. */

@@ -2,6 +2,9 @@ import type { Tone } from '@/constants/colors';
 
 const NAME_TONES = ['primary', 'info', 'success', 'warning', 'danger'] as const;
 
+/** Replaces a figure that does not exist or has not loaded. */
+export const NO_VALUE = '–';
+
 /** Joins the parts of a subtitle, and skips the absent ones. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');

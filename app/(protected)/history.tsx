@@ -30,13 +30,14 @@ export default function HistoryScreen(): ReactNode {
   const { member } = useProfile();
   const calendar = useCalendar();
   const [range, setRange] = useState<DateRange>();
-  const [showsVoid, setShowsVoid] = useState(false);
+  const [isVoidSelected, setIsVoidSelected] = useState(false);
   const query = useListShiftPagesInfiniteQuery({
     member: member.id,
-    status: showsVoid ? 'void' : undefined,
+    status: isVoidSelected ? 'void' : undefined,
     ...range,
   });
-  const workDays = useListOwnWorkDaysQuery({ ...range }, { skip: showsVoid }).currentData?.days;
+  const workDays = useListOwnWorkDaysQuery({ ...range }, { skip: isVoidSelected }).currentData
+    ?.days;
   const voidPage = useListShiftsQuery({ member: member.id, status: 'void', limit: 1 }).currentData;
   const hasVoidShifts = Boolean(voidPage?.items.length);
   const shifts = flattenPages(query.currentData);
@@ -96,8 +97,8 @@ export default function HistoryScreen(): ReactNode {
               <FilterChip
                 icon="cancel"
                 label={t('shifts.status.void')}
-                isSelected={showsVoid}
-                onPress={() => setShowsVoid(!showsVoid)}
+                isSelected={isVoidSelected}
+                onPress={() => setIsVoidSelected(!isVoidSelected)}
               />
             )}
           </FilterBar>
@@ -110,7 +111,7 @@ export default function HistoryScreen(): ReactNode {
         header={
           <>
             {workDays && shifts.length > 0 && <HistoryTotalsCard days={workDays} />}
-            {!range && !showsVoid && <RecentCorrections />}
+            {!range && !isVoidSelected && <RecentCorrections />}
           </>
         }
         groups={weeks}

@@ -11,7 +11,7 @@ export default function ScanScreen(): ReactNode {
   const { isSending, outcome, submitToken, clearOutcome } = useClockScan();
 
   function handleCodes(values: string[]): void {
-    // The store's label can hang in view beside the station.
+    // A frame can contain the store's label as well as the clock token.
     const token = values.find(isClockToken) ?? values[0];
     if (token) submitToken(token);
   }

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { CameraCard } from '@/components/camera/CameraCard';
 import { useDevice } from '@/context/DeviceContext';
 import { readProductBarcodes } from '@/utils/barcodes';
 import { createFrameFilter } from '@/utils/frameFilter';
 import { t } from '@/utils/locale';
-
-import { CameraCard } from './CameraCard';
 
 interface BarcodeCameraCardProps {
   /** Stops the reports. The camera keeps running, because a restart would delay the next scan. */

@@ -11,9 +11,7 @@ import { useListShiftsQuery, type ShiftPage } from '@/store/api/generatedApi';
 import { formatDuration, formatRecentDay, formatRecentTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { getShiftMinutes } from '@/utils/shifts';
-import { joinDetails } from '@/utils/text';
-
-const UNKNOWN_VALUE = '–';
+import { joinDetails, NO_VALUE } from '@/utils/text';
 
 interface ClockStatusCardProps {
   today: string;
@@ -43,12 +41,12 @@ export function ClockStatusCard({ today, nowMs, minutesToday }: ClockStatusCardP
       stats={[
         {
           label: t('dates.presets.today'),
-          value: minutesToday === undefined ? UNKNOWN_VALUE : formatDuration(minutesToday),
+          value: minutesToday === undefined ? NO_VALUE : formatDuration(minutesToday),
           onPress: openHistory,
         },
         {
           label: t('clock.lastShift'),
-          value: recentShifts ? describeLastShift(recentShifts, today) : UNKNOWN_VALUE,
+          value: recentShifts ? describeLastShift(recentShifts, today) : NO_VALUE,
           onPress: openHistory,
         },
       ]}

@@ -9,8 +9,8 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { CorrectionRequestDetail, Shift } from '@/types/api';
 import { formatDate, formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
+import { NO_VALUE } from '@/utils/text';
 
-const NO_VALUE = '–';
 /** In a narrower layout, each label moves above its two values. */
 const MIN_THREE_COLUMN_WIDTH = 300;
 const FIELD_LABELS = {

@@ -14,7 +14,7 @@ import {
   type CorrectionRequestBody,
   type Shift,
 } from '@/store/api/generatedApi';
-import { formatRecentTime } from '@/utils/dateFormat';
+import { formatDayAndTime, formatRecentTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { navigateBack } from '@/utils/navigation';
 import {
@@ -27,7 +27,7 @@ import {
   suggestStoreId,
   type ShiftFormValues,
 } from '@/utils/shiftForm';
-import { describeShiftFailure, formatDayAndTime, isLongShift } from '@/utils/shifts';
+import { describeShiftFailure, isLongShift } from '@/utils/shifts';
 
 function describeRecordedTimes({ clockIn, clockOut }: Shift): string {
   return clockOut

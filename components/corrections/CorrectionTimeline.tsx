@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Timeline, type TimelineEvent } from '@/components/shifts/Timeline';
+import { Timeline, type TimelineEvent } from '@/components/lists/Timeline';
 import type { CorrectionRequest } from '@/types/api';
 import { t } from '@/utils/locale';
 

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { RequestDialog } from '@/components/feedback/RequestDialog';
+import { ReasonForm } from '@/components/reasons/ReasonForm';
 import { Sheet } from '@/components/sheets/Sheet';
-import { ReasonForm } from '@/components/shifts/ReasonForm';
 import { useShowToast } from '@/context/ToastContext';
 import {
   useApproveCorrectionRequestMutation,

@@ -9,7 +9,7 @@ import { useGetDeliveryQuery } from '@/store/api/generatedApi';
 import { startCorrectionDraft } from '@/store/thunks/draftThunks';
 import { t } from '@/utils/locale';
 
-/** Loads a delivery, then gives way to the draft that corrects it. */
+/** Loads a delivery, then replaces the route with the draft that corrects it. */
 export function CorrectionLoader({ deliveryId }: { deliveryId: string }): ReactNode {
   const openNewDraft = useOpenNewDraft();
   const query = useGetDeliveryQuery({ id: deliveryId });

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BarcodeForm } from '@/components/barcodes/BarcodeForm';
-import { LineForm, type LineValues } from '@/components/barcodes/LineForm';
 import { Button } from '@/components/buttons/Button';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LineForm, type LineValues } from '@/components/deliveries/LineForm';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SPACING } from '@/constants/layout';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 
-import { CameraCard } from '@/components/barcodes/CameraCard';
+import { CameraCard } from '@/components/camera/CameraCard';
 import { Banner } from '@/components/feedback/Banner';
 import { useDevice } from '@/context/DeviceContext';
 import { useStores } from '@/hooks/useStores';
@@ -19,7 +19,7 @@ export function StoreLabelScanner({
   const previousText = useRef<string>(undefined);
 
   function handleFrame(scannedTexts: string[]): void {
-    // The station's code can be in view beside the label.
+    // A frame can contain a clock token as well as the store's label.
     const text = scannedTexts.find(parseStoreLabel) ?? scannedTexts[0];
     if (text === undefined || text === previousText.current) return;
     previousText.current = text;

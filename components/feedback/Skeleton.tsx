@@ -29,7 +29,7 @@ function LoadingPulse({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Stands in for a card of `height` while it loads. */
+/** The placeholder for a card of `height` while it loads. */
 export function Skeleton({ height }: { height: number }): ReactNode {
   const colors = useColors();
   return (

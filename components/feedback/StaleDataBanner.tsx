@@ -5,7 +5,7 @@ import { t } from '@/utils/locale';
 
 import { Banner } from './Banner';
 
-/** Stands above cached data, and appears while the phone is offline or a refetch has failed. */
+/** Shown above cached data while the phone is offline or a refetch has failed. */
 export function StaleDataBanner({ error }: { error: unknown }): ReactNode {
   const isOnline = useIsOnline();
   if (isOnline && !error) return null;

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import type { FinanceFilter } from '@/hooks/finance/useFinanceFilter';
 import { useCalendar } from '@/hooks/useTime';
+import { clampDate } from '@/utils/calendarRanges';
 import { ENTRY_KINDS } from '@/utils/financeEntries';
-import { clampDate } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 
 import { EntryKindTile } from './EntryKindTile';

@@ -14,10 +14,10 @@ interface CategoryFieldProps extends Pick<TextFieldProps, 'value' | 'error' | 'o
   kind: FinanceEntryKind;
 }
 
-/** A text field with the earlier categories of `kind` below it. Belongs in a FieldGroup. */
+/** A text field with the suggested categories of `kind` below it. Belongs in a FieldGroup. */
 export function CategoryField({ kind, ...fieldProps }: CategoryFieldProps): ReactNode {
-  const earlierCategories = useListFinanceCategoriesQuery({ kind }).currentData?.categories ?? [];
-  const suggestions = suggestCategories(kind, earlierCategories, fieldProps.value);
+  const usedCategories = useListFinanceCategoriesQuery({ kind }).currentData?.categories ?? [];
+  const suggestions = suggestCategories(kind, usedCategories, fieldProps.value);
 
   return (
     <View>

@@ -17,10 +17,10 @@ import { AppText } from '../text/AppText';
 interface EntryRowProps {
   entry: ListedFinanceEntry;
   /** False below a heading that names the date. */
-  showsDate?: boolean;
+  isDateShown?: boolean;
 }
 
-export function EntryRow({ entry, showsDate = true }: EntryRowProps): ReactNode {
+export function EntryRow({ entry, isDateShown = true }: EntryRowProps): ReactNode {
   const { currency } = useProfile().organisation;
   const { today } = useCalendar();
   const { kind, period, periodStart, periodEnd, amount, amountInRange } = entry;
@@ -33,7 +33,7 @@ export function EntryRow({ entry, showsDate = true }: EntryRowProps): ReactNode 
       title={entry.category}
       subtitle={joinDetails(
         entry.storeName,
-        (showsDate || period === 'week') &&
+        (isDateShown || period === 'week') &&
           formatDateRange({ from: periodStart, to: periodEnd }, today),
       )}
       value={formatMoney(signedAmount, currency)}

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HeadlineFigure } from '@/components/cards/HeadlineFigure';
+import { RangeStepper } from '@/components/dates/RangeStepper';
 import { SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import type { FinanceFilter } from '@/hooks/finance/useFinanceFilter';
@@ -10,15 +12,14 @@ import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import type { FinanceEntryKind, FinanceFigures, FinanceSummary } from '@/types/api';
 import type { DateRange } from '@/types/dates';
+import { getRangeType } from '@/utils/calendarRanges';
 import { isDateInRange } from '@/utils/dateRanges';
-import { getRangeType } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
+import { NO_VALUE } from '@/utils/text';
 
 import { describeChange } from './describeChange';
 import { FormulaSheet } from './FormulaSheet';
-import { HeadlineFigure } from './HeadlineFigure';
-import { RangeStepper } from './RangeStepper';
 import { GradientCard } from '../cards/GradientCard';
 import type { Stat } from '../cards/StatRow';
 import { Icon } from '../icons/Icon';
@@ -46,7 +47,7 @@ export function FinanceSummaryCard({
     router.navigate({ pathname: '/finance/entries', params: { ...filter, kind } });
   const describeFigure = (name: keyof FinanceFigures): Stat => ({
     label: t(`finance.figures.${name}`),
-    value: summary ? formatMoney(summary.totals[name], currency) : '–',
+    value: summary ? formatMoney(summary.totals[name], currency) : NO_VALUE,
   });
   const profitChange =
     summary?.comparison && describeChange('profit', summary.comparison, currency);

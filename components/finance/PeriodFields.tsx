@@ -5,9 +5,9 @@ import { SegmentedField } from '@/components/inputs/SegmentedField';
 import type { Form } from '@/hooks/useForm';
 import { useCalendar } from '@/hooks/useTime';
 import type { FinanceEntryChanges, FinanceEntryPeriod } from '@/types/api';
+import { clampDate } from '@/utils/calendarRanges';
 import { formatDateRange } from '@/utils/dateFormat';
 import { getWeekRange } from '@/utils/dateRanges';
-import { clampDate } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 import { addDaysToDate } from '@/utils/wallClock';
 
@@ -23,7 +23,7 @@ export function PeriodFields({ form }: { form: Form<Required<FinanceEntryChanges
   const week = { from: periodStart, to: addDaysToDate(periodStart, 6) };
 
   /** `week` selects the calendar week of the date. Changing back to `day` restores the date. */
-  function selectPeriod(nextPeriod: FinanceEntryPeriod): void {
+  function changePeriod(nextPeriod: FinanceEntryPeriod): void {
     if (nextPeriod === period) return;
     if (nextPeriod === 'week') setDayDate(periodStart);
     form.changeValues({
@@ -42,7 +42,7 @@ export function PeriodFields({ form }: { form: Form<Required<FinanceEntryChanges
         options={PERIODS}
         getOptionLabel={(option) => t(`finance.periods.${option}`)}
         value={period}
-        onChange={selectPeriod}
+        onChange={changePeriod}
       />
       <FieldGroup>
         <DateTimeField

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ExpandableSection } from '@/components/lists/ExpandableSection';
 import { useProfile } from '@/hooks/useProfile';
 import type { StoreFinance } from '@/types/api';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
 
-import { ExpandableSection } from './ExpandableSection';
 import { StoreProfitRow } from './StoreProfitRow';
 
 const COLLAPSED_ROW_COUNT = 6;

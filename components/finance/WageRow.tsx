@@ -5,11 +5,11 @@ import type { FinanceFilter } from '@/hooks/finance/useFinanceFilter';
 import { useProfile } from '@/hooks/useProfile';
 import type { MemberWages } from '@/types/api';
 import { formatMoney } from '@/utils/numberFormat';
+import { describeRates } from '@/utils/payroll';
 import { joinDetails } from '@/utils/text';
 
 import { Avatar } from '../icons/Avatar';
 import { ListRow } from '../lists/ListRow';
-import { describeRates } from '../payroll/describeRates';
 
 export function WageRow({
   wages,

@@ -1,8 +1,8 @@
 import type { ChartBucket, FinanceFigures, FinanceSummary } from '@/types/api';
 import type { DateRange } from '@/types/dates';
+import { formatRangeTitle } from '@/utils/calendarRanges';
 import { formatDate } from '@/utils/dateFormat';
 import type { Calendar } from '@/utils/dateRanges';
-import { formatRangeTitle } from '@/utils/financeRanges';
 
 /** One pair of bars. */
 export interface ChartColumn extends Pick<FinanceFigures, 'cashFlow' | 'profit'> {

@@ -15,10 +15,10 @@ export function describeChange(
   const sign = new Decimal(amount).comparedTo(0);
   if (sign === 0) return { label: formatPercent(0), icon: 'trending-neutral', tone: 'neutral' };
 
-  // A percentage of a figure near zero is huge and says little.
+  // A previous figure near zero gives a very large percentage, so from 100% the amount is shown.
   const isPercentUseful = percent !== null && Decimal.abs(percent).lessThan(100);
   const text = isPercentUseful ? formatPercent(percent) : formatMoney(amount, currency);
-  // Costs rise and fall with sales, so their direction is neither good nor bad.
+  // Costs rise and fall with sales, so their change has a neutral tone.
   const isCost = name === 'expenses' || name === 'wages';
   return sign > 0
     ? { label: `+${text}`, icon: 'trending-up', tone: isCost ? 'neutral' : 'success' }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ExpandableSection } from '@/components/lists/ExpandableSection';
 import { t } from '@/utils/locale';
 
 import type { AttentionItem } from './buildAttentionItems';
 import type { StatusAppearance } from '../feedback/StatusChip';
-import { ExpandableSection } from '../finance/ExpandableSection';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Section } from '../lists/Section';

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { HeadlineFigure } from '@/components/cards/HeadlineFigure';
 import { useProfile } from '@/hooks/useProfile';
 import type { Dashboard } from '@/types/api';
 import { t } from '@/utils/locale';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
 
 import { GradientCard } from '../cards/GradientCard';
-import { HeadlineFigure } from '../finance/HeadlineFigure';
 
 export function WeekProfitCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { currency } = useProfile().organisation;
   const { week, totals, wageSharePercent, openShiftCount, stores } = dashboard;
-  const staffedStore = stores.find(({ openShifts }) => openShifts.length > 0);
+  const storeWithOpenShift = stores.find(({ openShifts }) => openShifts.length > 0);
   const openFinance = (): void => router.navigate({ pathname: '/finance', params: { ...week } });
 
   return (
@@ -33,7 +33,8 @@ export function WeekProfitCard({ dashboard }: { dashboard: Dashboard }): ReactNo
           label: t('shifts.inNow'),
           value: t('shifts.peopleCount', { count: openShiftCount }),
           onPress:
-            staffedStore && (() => router.navigate(`/attendance?store=${staffedStore.storeId}`)),
+            storeWithOpenShift &&
+            (() => router.navigate(`/attendance?store=${storeWithOpenShift.storeId}`)),
         },
       ]}
     >

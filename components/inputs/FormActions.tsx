@@ -11,9 +11,9 @@ interface FormActionsProps<Values> {
   form: Form<Values>;
   submitLabel: string;
   isDestructive?: boolean;
-  /** False for a form, such as sign-in, whose input is not worth a question on leaving. */
+  /** False for a form, such as sign-in, that closes without the discard dialog. */
   confirmsDiscard?: boolean;
-  /** Fields that a small phone scrolls out of view. An error in one is pointed out here. */
+  /** Fields that a small phone scrolls out of view. An error in one adds a notice here. */
   topFieldNames?: (keyof Values & string)[];
 }
 

@@ -17,7 +17,7 @@ export function MemberPrimaryAction({ member }: { member: Member }): ReactNode {
   const [resendInvitation, { isLoading: isResending }] = useResendInvitationMutation();
   const [editMember, { isLoading: isReactivating }] = useEditMemberMutation();
 
-  async function sendNewLink(): Promise<void> {
+  async function sendInvitation(): Promise<void> {
     const { error } = await resendInvitation({ id });
     showToast(error ? getFailureMessage(error) : t('team.invitation.sent', { email }));
   }
@@ -34,7 +34,7 @@ export function MemberPrimaryAction({ member }: { member: Member }): ReactNode {
           label={t('team.invitation.resend')}
           icon="email-fast-outline"
           isLoading={isResending}
-          onPress={() => void sendNewLink()}
+          onPress={() => void sendInvitation()}
         />
       );
     case 'deactivated':

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useShowToast } from '@/context/ToastContext';
-import type { Payroll } from '@/hooks/reports/usePayroll';
+import type { Payroll } from '@/hooks/payroll/usePayroll';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import { useClosePayPeriodMutation } from '@/store/api/generatedApi';
@@ -25,7 +25,7 @@ export function ClosePeriodDialog({
   const [closePayPeriod] = useClosePayPeriodMutation();
   const hasZeroRates = checklist.zeroRateMembers.length > 0;
 
-  async function submitClosing(): Promise<void> {
+  async function closePeriod(): Promise<void> {
     await closePayPeriod({ body: range }).unwrap();
     showToast(t('payroll.close.done'));
   }
@@ -37,7 +37,7 @@ export function ClosePeriodDialog({
         amount: formatMoney(totals.amount, currency),
       })}
       confirmLabel={t('payroll.close.submit')}
-      onConfirm={submitClosing}
+      onConfirm={closePeriod}
       onClose={onClose}
     />
   );

@@ -15,8 +15,7 @@ import type { DateRange } from '@/types/dates';
 import { formatDateRange } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { formatDecimal, formatMoney } from '@/utils/numberFormat';
-
-import { describeRates } from './describeRates';
+import { describeRates } from '@/utils/payroll';
 
 interface MemberPaySheetProps {
   member: PayrollMember;

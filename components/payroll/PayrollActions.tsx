@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { AppText } from '@/components/text/AppText';
-import type { Payroll } from '@/hooks/reports/usePayroll';
+import type { Payroll } from '@/hooks/payroll/usePayroll';
 import { t } from '@/utils/locale';
 import { countBlockingItems } from '@/utils/payroll';
 

@@ -6,15 +6,15 @@ import { Avatar } from '@/components/icons/Avatar';
 import { IconTile } from '@/components/icons/IconTile';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { ListRow } from '@/components/lists/ListRow';
-import type { PayrollQuery } from '@/hooks/reports/usePayroll';
+import type { PayrollQuery } from '@/hooks/payroll/usePayroll';
 import { useProfile } from '@/hooks/useProfile';
 import type { PayrollMember } from '@/types/api';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
+import { describeRates } from '@/utils/payroll';
 import { joinDetails } from '@/utils/text';
 
 import { describeChecklist, type ChecklistItem } from './describeChecklist';
-import { describeRates } from './describeRates';
 import { MemberPaySheet } from './MemberPaySheet';
 
 const COLLAPSED_ITEM_COUNT = 4;

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GradientCard } from '@/components/cards/GradientCard';
+import { HeadlineFigure } from '@/components/cards/HeadlineFigure';
+import { RangeStepper } from '@/components/dates/RangeStepper';
 import { Banner } from '@/components/feedback/Banner';
 import { StatusChip, type StatusAppearance } from '@/components/feedback/StatusChip';
-import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
-import { RangeStepper } from '@/components/finance/RangeStepper';
 import { SPACING } from '@/constants/layout';
-import type { Payroll } from '@/hooks/reports/usePayroll';
+import type { Payroll } from '@/hooks/payroll/usePayroll';
 import { useProfile } from '@/hooks/useProfile';
 import { useCalendar } from '@/hooks/useTime';
 import type { DateRange } from '@/types/dates';
@@ -16,6 +16,7 @@ import { formatDate, formatDateRange, formatDuration } from '@/utils/dateFormat'
 import { t } from '@/utils/locale';
 import { formatDecimal, formatMoney } from '@/utils/numberFormat';
 import type { PayrollStatus } from '@/utils/payroll';
+import { NO_VALUE } from '@/utils/text';
 
 const APPEARANCE_BY_STATUS: Record<PayrollStatus, StatusAppearance> = {
   inProgress: { tone: 'info', icon: 'clock-outline' },
@@ -68,22 +69,25 @@ export function PayrollSummary({ payroll, range, onRangeChange }: PayrollSummary
         stats={[
           {
             label: t('shifts.worked'),
-            value: totals ? formatDuration(totals.durationMinutes) : '–',
+            value: totals ? formatDuration(totals.durationMinutes) : NO_VALUE,
             onPress: openShifts,
           },
           {
             label: t('payroll.decimalHours'),
-            value: totals ? formatDecimal(totals.hours, 2) : '–',
+            value: totals ? formatDecimal(totals.hours, 2) : NO_VALUE,
             onPress: openShifts,
           },
-          { label: t('payroll.people'), value: totals ? formatDecimal(totals.memberCount) : '–' },
+          {
+            label: t('payroll.people'),
+            value: totals ? formatDecimal(totals.memberCount) : NO_VALUE,
+          },
         ]}
       >
         <RangeStepper range={range} onChange={onRangeChange} />
         <View style={styles.headline}>
           <HeadlineFigure
             label={t('payroll.grossPay')}
-            value={totals ? formatMoney(totals.amount, currency) : '–'}
+            value={totals ? formatMoney(totals.amount, currency) : NO_VALUE}
             variant="title"
             onPress={openShifts}
           />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
-import { ReasonForm } from '@/components/shifts/ReasonForm';
+import { ReasonForm } from '@/components/reasons/ReasonForm';
 import { useShowToast } from '@/context/ToastContext';
 import { useReopenPayPeriodMutation } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';

@@ -17,7 +17,7 @@ import { joinDetails } from '@/utils/text';
 
 import { ShiftStatusChip } from './ShiftStatusChip';
 
-const JUST_IN_MINUTES = 2;
+const RECENT_CLOCK_IN_MINUTES = 2;
 
 interface AttendanceRowProps {
   shift: Shift;
@@ -38,7 +38,7 @@ export function AttendanceRow({ shift, today, nowMs }: AttendanceRowProps): Reac
     onPress: () => router.navigate(`/shifts/${shift.id}`),
   };
 
-  if (shift.status === 'open' && minutes < JUST_IN_MINUTES) {
+  if (shift.status === 'open' && minutes < RECENT_CLOCK_IN_MINUTES) {
     return (
       <ListRow {...rowProps} trailing={<StatusChip tone="success" label={t('shifts.justIn')} />} />
     );

@@ -11,6 +11,7 @@ import { sumValues } from '@/utils/collections';
 import { formatDuration } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { getShiftMinutes } from '@/utils/shifts';
+import { NO_VALUE } from '@/utils/text';
 
 interface AttendanceSummaryCardProps {
   storeId: string;
@@ -50,7 +51,7 @@ export function AttendanceSummaryCard({
         { label: t('shifts.hoursToday'), value: formatDuration(totalMinutes) },
         {
           label: t('shifts.toVerify'),
-          value: pendingCounts ? t('shifts.deliveryCount', { count: deliveryCount }) : '–',
+          value: pendingCounts ? t('shifts.deliveryCount', { count: deliveryCount }) : NO_VALUE,
           onPress: openDeliveries,
         },
       ]}

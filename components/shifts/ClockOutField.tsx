@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { StatusChip } from '@/components/feedback/StatusChip';
 import { DateTimeField } from '@/components/inputs/DateTimeField';
-import { formatDuration } from '@/utils/dateFormat';
+import { formatDayAndTime, formatDuration } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { resolveClockOut } from '@/utils/shiftForm';
-import { formatDayAndTime, isLongShift } from '@/utils/shifts';
+import { isLongShift } from '@/utils/shifts';
 import { getTimePart } from '@/utils/wallClock';
 
 interface ClockOutFieldProps {

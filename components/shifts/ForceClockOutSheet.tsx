@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { Banner } from '@/components/feedback/Banner';
 import { FormActions } from '@/components/inputs/FormActions';
+import { ReasonFieldGroup } from '@/components/reasons/ReasonFieldGroup';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useShowToast } from '@/context/ToastContext';
 import { useForm } from '@/hooks/useForm';
@@ -12,14 +13,14 @@ import { useCalendar, useServerTimeMs } from '@/hooks/useTime';
 import { useForceClockOutMutation, type Shift } from '@/store/api/generatedApi';
 import { usePreviewClockOutQuery } from '@/store/api/shiftsApi';
 import { formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
+import { reasonFormSchema } from '@/utils/fieldSchemas';
 import { t } from '@/utils/locale';
-import { reasonFormSchema, suggestClockOut } from '@/utils/shiftForm';
+import { suggestClockOut } from '@/utils/shiftForm';
 import { describeShiftFailure, getShiftMinutes } from '@/utils/shifts';
 import { getFirstName } from '@/utils/text';
 
 import { applyDryRunError } from './applyDryRunError';
 import { ClockOutField } from './ClockOutField';
-import { ReasonFieldGroup } from './ReasonFieldGroup';
 
 const TIME_OPTIONS = ['now', 'picked'] as const;
 type TimeOption = (typeof TIME_OPTIONS)[number];

@@ -6,6 +6,7 @@ import { DateTimeField } from '@/components/inputs/DateTimeField';
 import { FieldGroup } from '@/components/inputs/FieldGroup';
 import { FormActions } from '@/components/inputs/FormActions';
 import { Screen } from '@/components/layout/Screen';
+import { ReasonFieldGroup, type ReasonAction } from '@/components/reasons/ReasonFieldGroup';
 import { StoreField } from '@/components/stores/StoreField';
 import { SPACING } from '@/constants/layout';
 import type { Form } from '@/hooks/useForm';
@@ -19,7 +20,6 @@ import { getDatePart, getTimePart, getWallClock } from '@/utils/wallClock';
 
 import { applyDryRunError } from './applyDryRunError';
 import { ClockOutField } from './ClockOutField';
-import { ReasonFieldGroup, type ReasonAction } from './ReasonFieldGroup';
 
 interface ShiftFormScreenProps {
   header: ReactNode;

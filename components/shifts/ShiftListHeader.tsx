@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { FilterBar } from '@/components/buttons/FilterBar';
 import { DateRangeFilter } from '@/components/dates/DateRangeFilter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { MemberFilter } from '@/components/members/MemberFilter';
 import { StoreFilter } from '@/components/stores/StoreFilter';
 import type { ShiftFilter } from '@/hooks/shifts/useShiftFilter';
 import { useStores } from '@/hooks/useStores';
 import { t } from '@/utils/locale';
 
-import { MemberFilter } from './MemberPicker';
 import { ShiftStatusFilter } from './ShiftStatusFilter';
 
 interface ShiftListHeaderProps {

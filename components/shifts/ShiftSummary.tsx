@@ -13,7 +13,7 @@ import type { Shift } from '@/types/api';
 import { formatDate, formatDuration, formatRecentTime, formatTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { formatShiftStores, getShiftMinutes, getShiftOriginLabel } from '@/utils/shifts';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, NO_VALUE } from '@/utils/text';
 
 import { ShiftStatusChip } from './ShiftStatusChip';
 
@@ -37,7 +37,7 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
           { label: t('shifts.clockIn'), value: formatTime(clockIn) },
           {
             label: t('shifts.clockOut'),
-            value: clockOut ? formatRecentTime(clockOut, clockIn) : '–',
+            value: clockOut ? formatRecentTime(clockOut, clockIn) : NO_VALUE,
           },
         ]}
       >

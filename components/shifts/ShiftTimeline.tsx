@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Timeline, type TimelineEvent } from '@/components/lists/Timeline';
 import type { ShiftDetail } from '@/types/api';
 import { listShiftEvents, type ShiftEvent } from '@/utils/shiftTimeline';
-
-import { Timeline, type TimelineEvent } from './Timeline';
 
 const APPEARANCE_BY_TYPE: Record<ShiftEvent['type'], Pick<TimelineEvent, 'icon' | 'tone'>> = {
   clock_in: { icon: 'login', tone: 'neutral' },

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
+import { ReasonForm } from '@/components/reasons/ReasonForm';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useShowToast } from '@/context/ToastContext';
 import { useVoidShiftMutation, type Shift } from '@/store/api/generatedApi';
 import { t } from '@/utils/locale';
 import { getFirstName } from '@/utils/text';
-
-import { ReasonForm } from './ReasonForm';
 
 export function VoidShiftSheet({
   shift,

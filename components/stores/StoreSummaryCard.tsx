@@ -8,11 +8,12 @@ import { useServerTimeMs } from '@/hooks/useTime';
 import { useGetAttendanceQuery, useListMembersQuery, type Store } from '@/store/api/generatedApi';
 import { formatTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
+import { NO_VALUE } from '@/utils/text';
 import { formatUtcOffset } from '@/utils/timezones';
 import { getWallClock } from '@/utils/wallClock';
 
 function formatPeopleCount(count: number | undefined): string {
-  return count === undefined ? '–' : t('shifts.peopleCount', { count });
+  return count === undefined ? NO_VALUE : t('shifts.peopleCount', { count });
 }
 
 export function StoreSummaryCard({ store }: { store: Store }): ReactNode {

@@ -17,7 +17,7 @@ import { findTimezone, formatUtcOffset, getTimezoneCity, searchTimezones } from 
 import { getWallClock } from '@/utils/wallClock';
 
 const MAX_RESULT_COUNT = 25;
-/** A constant height keeps the search field still while the result count changes. */
+/** A constant height keeps the search field in position while the result count changes. */
 const WINDOW_HEIGHT_RATIO = 0.85;
 
 interface TimezoneSearchProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/buttons/IconButton';
-import type { LineFinder } from '@/hooks/deliveries/useLineFinder';
+import type { LineFinder } from '@/hooks/verification/useLineFinder';
 import { t } from '@/utils/locale';
 
 interface FinderButtonsProps {

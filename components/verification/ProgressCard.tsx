@@ -6,13 +6,13 @@ import { Card } from '@/components/cards/Card';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ColorSchemeContext';
-import type { Verification } from '@/hooks/deliveries/useVerification';
+import type { Verification } from '@/hooks/verification/useVerification';
 import { t } from '@/utils/locale';
 import { isUncountedLine } from '@/utils/verification';
 
 export function ProgressCard({ verification }: { verification: Verification }): ReactNode {
   const colors = useColors();
-  const { lines, countRestAsSent, undoRestAsSent } = verification;
+  const { lines, countRemainingLines, undoBulkCount } = verification;
   const uncountedLineCount = lines.filter(isUncountedLine).length;
   const checkedCount = lines.length - uncountedLineCount;
   const barColor = uncountedLineCount === 0 ? colors.success : colors.primary;
@@ -23,9 +23,9 @@ export function ProgressCard({ verification }: { verification: Verification }): 
           {t('deliveries.verify.progress', { checkedCount, count: lines.length })}
         </AppText>
         {uncountedLineCount > 0 && (
-          <LinkButton label={t('deliveries.verify.restAsSent')} onPress={countRestAsSent} />
+          <LinkButton label={t('deliveries.verify.restAsSent')} onPress={countRemainingLines} />
         )}
-        {undoRestAsSent && <LinkButton label={t('common.undo')} onPress={undoRestAsSent} />}
+        {undoBulkCount && <LinkButton label={t('common.undo')} onPress={undoBulkCount} />}
       </View>
       <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
         <View style={{ flex: checkedCount, backgroundColor: barColor }} />

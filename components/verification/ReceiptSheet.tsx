@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { Sheet } from '@/components/sheets/Sheet';
-import type { Verification } from '@/hooks/deliveries/useVerification';
+import type { Verification } from '@/hooks/verification/useVerification';
 import { t } from '@/utils/locale';
 import { getLineTitle, isUnlistedLine, type VerificationLine } from '@/utils/verification';
 

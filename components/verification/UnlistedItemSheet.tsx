@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { BarcodeForm } from '@/components/barcodes/BarcodeForm';
-import { LineForm } from '@/components/barcodes/LineForm';
 import { Button } from '@/components/buttons/Button';
+import { LineForm } from '@/components/deliveries/LineForm';
 import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/sheets/Sheet';
 import { MAX_DELIVERY_LINE_COUNT } from '@/constants/limits';

@@ -7,10 +7,10 @@ import { SearchField } from '@/components/inputs/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { GroupedList, type ListGroup } from '@/components/lists/GroupedList';
 import { AppText } from '@/components/text/AppText';
-import { useLineFinder } from '@/hooks/deliveries/useLineFinder';
-import { useVerification } from '@/hooks/deliveries/useVerification';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLineFinder } from '@/hooks/verification/useLineFinder';
+import { useVerification } from '@/hooks/verification/useVerification';
 import type { Delivery } from '@/types/api';
 import { t } from '@/utils/locale';
 import {
@@ -127,7 +127,7 @@ export function VerificationEditor({ delivery, onConfirmed }: VerificationEditor
         header={isCompact && finder.mode !== 'search' && progressCard}
         groups={[
           ...groupLines(finder.leadingLines),
-          ...groupLines(finder.earlierLines, t('deliveries.verify.earlierLines')),
+          ...groupLines(finder.precedingLines, t('deliveries.verify.earlierLines')),
         ]}
         renderItem={(line) => (
           <VerificationRow

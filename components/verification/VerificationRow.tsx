@@ -60,7 +60,7 @@ function FlagNoteButton({
   );
 }
 
-/** The line's fields are separate props, so that `memo` skips the rows that a count leaves alone. */
+/** The line's fields are separate props, so that `memo` skips the unchanged rows. */
 export const VerificationRow = memo(function VerificationRow({
   isHighlighted,
   onChange,

@@ -18,14 +18,14 @@ import { CsvFile } from '../../server/src/http/csvFile.ts';
 import { buildProblem } from '../../server/src/http/problem.ts';
 import { systemTimeSource, type TimeSource } from '../../server/src/timeSource.ts';
 
-export type Fault = ApiError['extensions'] & {
+type Fault = ApiError['extensions'] & {
   delayMs?: number;
   errorCode?: ErrorCode;
   /** Closes the connection without a reply, before or after the request takes effect. */
   disconnect?: 'before' | 'after';
 };
 
-export interface Exchange {
+interface Exchange {
   operationId: string;
   params: unknown;
   query: unknown;
@@ -34,7 +34,7 @@ export interface Exchange {
   reply: unknown;
 }
 
-export interface FakeApi extends LiveEndpoint {
+interface FakeApi extends LiveEndpoint {
   url: string;
   state: FakeState;
   /** By operationId. `PUT` and `DELETE /fake/faults/:operationId` change it over HTTP. */

@@ -21,7 +21,7 @@ export type RotatingCode =
   | { status: 'loading' | 'paused' | 'refused' }
   | { status: 'current'; station: StationState; refreshAtMs: number };
 
-/** Refetches `query` at each of the server's window boundaries, and withholds a code that is not fresh. */
+/** Refetches `query` at each of the server's window boundaries, and never returns a stale code. */
 export function useRotatingCode(query: StationQuery): RotatingCode {
   const {
     currentData: station,

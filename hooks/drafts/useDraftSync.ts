@@ -6,7 +6,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { startDraftSync } from '@/store/thunks/draftSyncThunks';
 import { t } from '@/utils/locale';
 
-/** Sends queued drafts, and reports each answer on whichever screen is open. */
+/** Sends queued drafts, and shows a toast for each result. */
 export function useDraftSync(): void {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();

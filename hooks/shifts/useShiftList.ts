@@ -14,7 +14,7 @@ export function useShiftList(filter: ListShiftsApiArg): ShiftList {
   const attentionQuery = useListShiftPagesInfiniteQuery({ ...filter, needsAttention: true });
   const otherQuery = useListShiftPagesInfiniteQuery({ ...filter, needsAttention: false });
   const { hasNextPage, fetchNextPage } = attentionQuery.hasNextPage ? attentionQuery : otherQuery;
-  // Both parts appear together, so that the first cannot push rows away from under a finger.
+  // Both results render together, so that a late one causes no layout shift.
   const currentData = attentionQuery.currentData && otherQuery.currentData;
 
   return {

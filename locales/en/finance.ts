@@ -87,7 +87,7 @@ export const finance = {
   periods: { day: 'One day', week: 'A week' },
   periodStarts: { day: 'Date', week: 'Week starting' },
   weekCoverage: 'Covers %{dates}, a seventh on each day.',
-  starterCategories: {
+  defaultCategories: {
     takings: 'Takings',
     stock: 'Stock',
     rent: 'Rent',

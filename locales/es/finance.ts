@@ -90,7 +90,7 @@ export const finance: Messages['finance'] = {
   periods: { day: 'Un día', week: 'Una semana' },
   periodStarts: { day: 'Fecha', week: 'Semana del' },
   weekCoverage: 'Cubre %{dates}, un séptimo cada día.',
-  starterCategories: {
+  defaultCategories: {
     takings: 'Caja',
     stock: 'Mercancía',
     rent: 'Alquiler',

@@ -12,7 +12,7 @@ export interface ApiRequest {
   body?: unknown;
 }
 
-export type ApiBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiFailure>;
+type ApiBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiFailure>;
 
 const sendRequest: ApiBaseQuery = async ({ url, method, params, body }, { extra, signal }) => {
   const { httpClient } = extra as StoreServices;

@@ -41,3 +41,7 @@ export const authSlice = createSlice({
 });
 
 export const { signedIn, signedOut, kioskModeEntered } = authSlice.actions;
+
+export function selectIsKiosk({ auth }: { auth: AuthState }): boolean {
+  return auth.kiosk !== null;
+}

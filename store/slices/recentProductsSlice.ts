@@ -6,7 +6,7 @@ import { api, type Product } from '../api/generatedApi';
 
 const MAX_PRODUCT_COUNT = 2000;
 
-/** Lets a scan fill in a name and unit offline. Apart from `offlineCache`, which is saved often. */
+/** Lets a scan fill in a name and unit offline. Separate from `offlineCache`, which is saved often. */
 interface RecentProductsState {
   orgId: string | null;
   /** Most recently seen first. */

@@ -4,6 +4,7 @@ import {
   backend,
   device,
   fillField,
+  findButton,
   pressButton,
   pressControl,
   renderRoute,
@@ -82,7 +83,7 @@ describe('Shift editor', () => {
 
     await pressControl('radio', /Ellie Turner/);
 
-    expect(await screen.findByRole('button', { name: 'Store: Riverside' })).toBeVisible();
+    expect(await findButton('Store: Riverside')).toBeVisible();
   });
 
   test('shows the error of a dry run before saving', async () => {

@@ -14,8 +14,8 @@ import { flattenPages } from '@/store/api/pagination';
 import { useListPayPeriodPagesInfiniteQuery } from '@/store/api/payrollApi';
 import type { PayPeriod } from '@/types/api';
 import type { DateRange } from '@/types/dates';
+import { getAdjacentRange } from '@/utils/calendarRanges';
 import { formatDateRange } from '@/utils/dateFormat';
-import { getAdjacentRange } from '@/utils/financeRanges';
 import { t } from '@/utils/locale';
 
 export default function PayPeriodsScreen(): ReactNode {

@@ -12,7 +12,7 @@ import { PayrollList } from '@/components/payroll/PayrollList';
 import { PayrollSummary } from '@/components/payroll/PayrollSummary';
 import { EmptyRangeState } from '@/components/reports/EmptyRangeState';
 import { ExportSheet } from '@/components/reports/ExportSheet';
-import { usePayroll } from '@/hooks/reports/usePayroll';
+import { usePayroll } from '@/hooks/payroll/usePayroll';
 import { useRangeFilter } from '@/hooks/useRouteFilters';
 import { t } from '@/utils/locale';
 

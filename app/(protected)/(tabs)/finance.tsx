@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FilterBar } from '@/components/buttons/FilterBar';
+import { RangeTypeControl } from '@/components/dates/RangeTypeControl';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { ListSkeleton, Skeleton } from '@/components/feedback/Skeleton';
 import { AddEntryButton } from '@/components/finance/AddEntryButton';
@@ -8,7 +9,6 @@ import { EntrySection } from '@/components/finance/EntrySection';
 import { FinanceChartCard } from '@/components/finance/FinanceChartCard';
 import { FinanceNotices } from '@/components/finance/FinanceNotices';
 import { FinanceSummaryCard } from '@/components/finance/FinanceSummaryCard';
-import { RangeTypeControl } from '@/components/finance/RangeTypeControl';
 import { StoreFiguresSection } from '@/components/finance/StoreFiguresSection';
 import { WageSection } from '@/components/finance/WageSection';
 import { Screen } from '@/components/layout/Screen';

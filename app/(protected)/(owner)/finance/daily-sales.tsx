@@ -36,7 +36,7 @@ export default function DailySalesScreen(): ReactNode {
       header={header}
       stores={stores}
       initialDate={date && isValidDate(date) ? date : today}
-      initialCategory={currentData?.categories[0] ?? t('finance.starterCategories.takings')}
+      initialCategory={currentData?.categories[0] ?? t('finance.defaultCategories.takings')}
     />
   );
 }

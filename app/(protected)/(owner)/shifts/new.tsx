@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { MemberField } from '@/components/shifts/MemberPicker';
+import { MemberField } from '@/components/members/MemberField';
 import { ShiftFormScreen } from '@/components/shifts/ShiftFormScreen';
 import { useShowToast } from '@/context/ToastContext';
 import { useForm } from '@/hooks/useForm';

@@ -75,7 +75,7 @@ export default function EntriesScreen(): ReactNode {
           )
         }
         groups={days}
-        renderItem={(entry) => <EntryRow entry={entry} showsDate={false} />}
+        renderItem={(entry) => <EntryRow entry={entry} isDateShown={false} />}
         emptyState={<NoEntriesState filter={filter} kind={kind} />}
       />
     </Screen>

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from '@/components/buttons/Touchable';
+import { Icon } from '@/components/icons/Icon';
+import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useCalendar } from '@/hooks/useTime';
 import type { DateRange } from '@/types/dates';
-import { formatRangeTitle, getAdjacentRange } from '@/utils/financeRanges';
+import { formatRangeTitle, getAdjacentRange } from '@/utils/calendarRanges';
 import { t } from '@/utils/locale';
-
-import { Touchable } from '../buttons/Touchable';
-import { Icon } from '../icons/Icon';
-import { AppText } from '../text/AppText';
 
 interface RangeStepperProps {
   range: DateRange;

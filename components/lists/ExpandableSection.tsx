@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { Button } from '@/components/buttons/Button';
 import { t } from '@/utils/locale';
 
-import { Button } from '../buttons/Button';
-import { Section } from '../lists/Section';
-import type { SectionHeaderProps } from '../lists/SectionHeader';
+import { Section } from './Section';
+import type { SectionHeaderProps } from './SectionHeader';
 
 interface ExpandableSectionProps extends SectionHeaderProps {
   collapsedRowCount: number;

@@ -15,7 +15,7 @@ export interface LineFinder {
   /** The matching lines from the highlighted one onwards. */
   leadingLines: VerificationLine[];
   /** The matching lines before the highlighted one. */
-  earlierLines: VerificationLine[];
+  precedingLines: VerificationLine[];
   /** Changes whenever the list must return to its top. */
   listKey: string;
 }
@@ -48,7 +48,7 @@ export function useLineFinder(lines: VerificationLine[]): LineFinder {
       setJumpCount((count) => count + 1);
     },
     leadingLines: matchingLines.slice(startIndex),
-    earlierLines: matchingLines.slice(0, startIndex),
+    precedingLines: matchingLines.slice(0, startIndex),
     listKey: `${jumpCount}/${searchText}`,
   };
 }

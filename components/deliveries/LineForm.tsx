@@ -10,7 +10,7 @@ import { TextField } from '@/components/inputs/TextField';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { useProduct } from '@/hooks/barcodes/useProduct';
+import { useProduct } from '@/hooks/deliveries/useProduct';
 import { useForm } from '@/hooks/useForm';
 import type { Unit } from '@/types/api';
 import { formatDecimalInput } from '@/utils/decimalInput';

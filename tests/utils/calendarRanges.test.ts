@@ -1,4 +1,4 @@
-import { getAdjacentRange, getRangeType } from '@/utils/financeRanges';
+import { getAdjacentRange, getRangeType } from '@/utils/calendarRanges';
 
 const CALENDAR = { today: '2026-03-31', weekStartsOn: 1 };
 

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { SegmentedControl } from '@/components/buttons/SegmentedControl';
+import { Sheet } from '@/components/sheets/Sheet';
 import { useCalendar } from '@/hooks/useTime';
 import type { DateRange } from '@/types/dates';
 import {
@@ -8,12 +10,10 @@ import {
   getRangeType,
   RANGE_TYPES,
   type RangeType,
-} from '@/utils/financeRanges';
+} from '@/utils/calendarRanges';
 import { t } from '@/utils/locale';
 
-import { SegmentedControl } from '../buttons/SegmentedControl';
-import { CustomRangeForm } from '../dates/CustomRangeForm';
-import { Sheet } from '../sheets/Sheet';
+import { CustomRangeForm } from './CustomRangeForm';
 
 interface RangeTypeControlProps {
   range: DateRange;

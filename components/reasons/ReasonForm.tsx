@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FormActions } from '@/components/inputs/FormActions';
 import { useForm } from '@/hooks/useForm';
-import { reasonFormSchema } from '@/utils/shiftForm';
+import { reasonFormSchema } from '@/utils/fieldSchemas';
 
 import { ReasonFieldGroup, type ReasonAction } from './ReasonFieldGroup';
 

@@ -22,9 +22,10 @@ export interface Verification {
   lines: VerificationLine[];
   /** Keeps its identity between renders. */
   updateLine: (lineId: string, changes: Partial<LineReceipt>) => void;
-  countRestAsSent: () => void;
-  /** Defined from `countRestAsSent` until the next change of a line. */
-  undoRestAsSent: (() => void) | undefined;
+  /** Sets `qtyReceived` to `qtySent` on each uncounted line. */
+  countRemainingLines: () => void;
+  /** Defined from `countRemainingLines` until the next change of a line. */
+  undoBulkCount: (() => void) | undefined;
   /** Returns the id of the new line. */
   addUnlistedLine: (line: UnlistedLine) => string;
   removeUnlistedLine: (lineId: string) => void;
@@ -71,12 +72,12 @@ export function useVerification({ id: deliveryId, lines: listedLines }: Delivery
   return {
     lines,
     updateLine,
-    countRestAsSent: () => {
+    countRemainingLines: () => {
       const uncountedLines = lines.filter(isUncountedLine);
       setQuantities(uncountedLines, ({ qtySent }) => qtySent);
       setBulkCountedLines(uncountedLines);
     },
-    undoRestAsSent:
+    undoBulkCount:
       bulkCountedLines &&
       (() => {
         setQuantities(bulkCountedLines, () => null);

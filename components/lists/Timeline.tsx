@@ -3,19 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/cards/Card';
 import { IconTile } from '@/components/icons/IconTile';
-import { SectionHeader } from '@/components/lists/SectionHeader';
 import { AppText } from '@/components/text/AppText';
 import type { Tone } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/context/ColorSchemeContext';
 import type { IconName } from '@/types/icons';
+import { formatDayAndTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
-import { formatDayAndTime } from '@/utils/shifts';
-import type { ShiftEvent } from '@/utils/shiftTimeline';
 
-export interface TimelineEvent extends Omit<ShiftEvent, 'type'> {
+import { SectionHeader } from './SectionHeader';
+
+export interface TimelineEvent {
+  id: string;
   icon: IconName;
   tone: Tone;
+  title: string;
+  /** An instant. */
+  at: string;
+  changes?: string[];
+  reason?: string;
 }
 
 function TimelineRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }): ReactNode {

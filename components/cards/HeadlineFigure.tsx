@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from '@/components/buttons/Touchable';
+import { Icon } from '@/components/icons/Icon';
+import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
 import type { IconName } from '@/types/icons';
-
-import { Touchable } from '../buttons/Touchable';
-import { Icon } from '../icons/Icon';
-import { AppText } from '../text/AppText';
 
 /** A longer value does not fit across a small phone in the display style. */
 const MAX_DISPLAY_LENGTH = 10;

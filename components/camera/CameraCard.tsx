@@ -2,9 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
-import { CameraView } from '@/components/camera/CameraView';
-import { TorchButton } from '@/components/camera/TorchButton';
-import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Card } from '@/components/cards/Card';
 import { IconTile } from '@/components/icons/IconTile';
 import { AppText } from '@/components/text/AppText';
@@ -14,6 +11,10 @@ import { useColors } from '@/context/ColorSchemeContext';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import type { CodeScannerProps } from '@/services/device/types';
 import { t } from '@/utils/locale';
+
+import { CameraView } from './CameraView';
+import { TorchButton } from './TorchButton';
+import { Viewfinder } from './Viewfinder';
 
 /** Fractions of the window's size, so that a small phone keeps room for the list. */
 const VIEWFINDER_HEIGHT_RATIO = 0.125;
@@ -25,7 +26,7 @@ interface CameraCardProps extends Pick<CodeScannerProps, 'formats' | 'onCodesSca
   hint: string;
 }
 
-/** A camera that sits above a list. Without access, it shows the reason and the remedy. */
+/** An inline camera above a list. Without access, it shows the cause and the action that resolves it. */
 export function CameraCard({ hint, ...scannerProps }: CameraCardProps): ReactNode {
   const colors = useColors();
   const windowSize = useWindowDimensions();
