@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { FIXED_TEXT_PROPS } from '@/constants/typography';
 import { useColors } from '@/context/ColorSchemeContext';
 
@@ -49,6 +49,7 @@ export function SegmentedControl<Value extends string>({
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
+            minimumFontScale={0.7}
           >
             {getOptionLabel(option)}
           </AppText>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

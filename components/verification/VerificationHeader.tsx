@@ -5,7 +5,7 @@ import { useCalendar } from '@/hooks/useTime';
 import type { Delivery } from '@/types/api';
 import { formatRecentTime } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
-import { joinDetails } from '@/utils/text';
+import { getFirstName, joinDetails } from '@/utils/text';
 
 interface VerificationHeaderProps {
   /** Undefined while it loads. */
@@ -19,7 +19,7 @@ export function VerificationHeader({ delivery, children }: VerificationHeaderPro
     delivery &&
     joinDetails(
       t('deliveries.number', { number: delivery.number }),
-      delivery.createdByName,
+      getFirstName(delivery.createdByName),
       formatRecentTime(delivery.submittedAt, today),
     );
   return (

@@ -40,10 +40,13 @@ async function waitForContent(page) {
 }
 
 async function captureVariant(page, { viewport, colorScheme, fontScale }, path) {
-  await page.setViewportSize(viewport);
+  // A browser does not re-measure a sheet when only its safe-area padding changes, so the
+  // width is set a second time, after the insets have settled.
+  await page.setViewportSize({ ...viewport, width: viewport.width + 1 });
   await page.emulateMedia({ colorScheme });
   await page.evaluate(setFontScale, fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.setViewportSize(viewport);
   await page.evaluate(scaleText, fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({ path, style: '.preview-scan-toggle { display: none }' });
