@@ -40,9 +40,9 @@ async function waitForContent(page) {
 }
 
 async function captureVariant(page, { viewport, colorScheme, fontScale }, path) {
-  // A browser does not re-measure a sheet when only its safe-area padding changes, so the
-  // width is set a second time, after the insets have settled.
-  await page.setViewportSize({ ...viewport, width: viewport.width + 1 });
+  // An open sheet misses the change of insets that follows a resize, so the height is set a
+  // second time, after the insets have settled.
+  await page.setViewportSize({ ...viewport, height: viewport.height + 1 });
   await page.emulateMedia({ colorScheme });
   await page.evaluate(setFontScale, fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
