@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { getVisibleText, openTab, pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 import { createTestMember } from '../server/tests/support/builders.ts';
-import { createClosedShift } from '../server/tests/support/finance.ts';
+import { createClosedShift } from '../server/tests/support/shifts.ts';
 
 const YESTERDAY = { date: '2026-11-05' };
 

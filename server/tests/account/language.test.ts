@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 
 import { MESSAGES_BY_LANGUAGE } from '../../public/set-password-messages.js';
-import { buildInvitation, editMember } from '../members/support.ts';
 import { receiveMail, test } from '../support/apiTest.ts';
-import { generateEmail, receiveInvitation, requestLinkMail } from '../support/auth.ts';
-import { createTestOrganisation } from '../support/builders.ts';
+import { buildInvitation, receiveInvitation, requestLinkMail } from '../support/auth.ts';
+import { createTestOrganisation, generateEmail } from '../support/builders.ts';
+import { editMember } from '../support/members.ts';
 
 /** Returns the email of a Spanish account that belongs to another organisation. */
 async function createSpanishAccount(server) {

@@ -1,9 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { acceptInvitation, editMember, inviteTestMember } from '../members/support.ts';
 import { test as apiTest } from '../support/apiTest.ts';
-import { signIn } from '../support/auth.ts';
-import { createApiClient, createTestMember } from '../support/builders.ts';
+import { createSessionClient, signInOnNewDevice } from '../support/auth.ts';
+import { createTestMember } from '../support/builders.ts';
+import { acceptInvitation, editMember, inviteTestMember } from '../support/members.ts';
 
 /** `bakeryManager` is the membership of `employee`'s account in the other business. */
 const test = apiTest.extend({
@@ -16,10 +16,6 @@ const test = apiTest.extend({
 
 function switchOrganisation(client, orgId) {
   return client.post('/me/switch-organisation', { orgId });
-}
-
-function createSessionClient(server, tokenResponse) {
-  return createApiClient(server, () => tokenResponse.body.accessToken);
 }
 
 async function fetchOrganisationNames(member) {
@@ -90,7 +86,7 @@ describe('POST /me/switch-organisation', () => {
 
     await switchOrganisation(bakeryManager, organisation.id);
 
-    const client = createSessionClient(server, await signIn(server, bakeryManager.email));
+    const client = await signInOnNewDevice(server, bakeryManager);
     expect((await client.get('/me')).body.organisation.name).toBe('Corner & Co');
   });
 
@@ -156,7 +152,7 @@ describe('switching to a membership that was signed out everywhere', () => {
   test('succeeds after a new sign-in', async ({ server, business, bakeryManager }) => {
     await signOutEmployee(business);
 
-    const client = createSessionClient(server, await signIn(server, bakeryManager.email));
+    const client = await signInOnNewDevice(server, bakeryManager);
 
     expect((await switchOrganisation(client, business.organisation.id)).status).toBe(200);
   });

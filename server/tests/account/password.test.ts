@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { test } from '../support/apiTest.ts';
 import { inspectLink, NEW_PASSWORD, requestLinkMail, signIn } from '../support/auth.ts';
 import { createTestMember, TEST_PASSWORD } from '../support/builders.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 
 function changePassword(client, overrides = {}) {
   return client.post('/me/password', {
@@ -72,8 +73,8 @@ describe('POST /me/password', () => {
   });
 
   test('checks 10 of 30 concurrent wrong passwords', async ({ employee }) => {
-    const responses = await Promise.all(
-      Array.from({ length: 30 }, () => changePassword(employee, { currentPassword: 'wrong' })),
+    const responses = await runConcurrently(30, () =>
+      changePassword(employee, { currentPassword: 'wrong' }),
     );
 
     expect(responses.map(({ body }) => body.code).sort()).toEqual([

@@ -5,7 +5,6 @@ import { createApp } from '../../src/app.ts';
 import { countResetRequest, limitPasswordAttempts } from '../../src/modules/auth/attemptLimits.ts';
 import { test } from '../support/apiTest.ts';
 import {
-  generateEmail,
   NEW_PASSWORD,
   receiveInvitation,
   requestLinkMail,
@@ -13,11 +12,8 @@ import {
   setPassword,
   signIn,
 } from '../support/auth.ts';
-import { createTestOrganisation, TEST_PASSWORD } from '../support/builders.ts';
-
-function runConcurrently(callCount, callback) {
-  return Promise.all(Array.from({ length: callCount }, callback));
-}
+import { createTestOrganisation, generateEmail, TEST_PASSWORD } from '../support/builders.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 
 function failSignIns(server, email, attemptCount) {
   return runConcurrently(attemptCount, () => signIn(server, email, 'wrong-password'));
@@ -132,7 +128,7 @@ test('accepts five reset requests for an email', async ({ server }) => {
 
   const responses = await runConcurrently(6, () => requestReset(server, email));
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 204, 429]);
+  expect(getSortedStatuses(responses)).toEqual([204, 204, 204, 204, 204, 429]);
 });
 
 test('accepts 100 reset requests from an IP address', async ({ server }) => {

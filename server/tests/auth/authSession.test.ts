@@ -1,12 +1,12 @@
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { describe, expect } from 'vitest';
 
+import { MS_PER_DAY } from '../../src/domain/timeUnits.ts';
 import { signAccessToken } from '../../src/modules/auth/accessToken.ts';
 import { test } from '../support/apiTest.ts';
 import { fetchProfile, refreshTokens, signIn } from '../support/auth.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { deactivateMember, demoteMember } from '../support/revocation.ts';
-
-const MS_PER_DAY = 24 * 60 * 60_000;
 
 describe('access token', () => {
   test.for([
@@ -63,9 +63,7 @@ describe('POST /auth/refresh', () => {
   });
 
   test('accepts three concurrent uses of one token', async ({ server, employee }) => {
-    const responses = await Promise.all(
-      Array.from({ length: 3 }, () => refreshTokens(server, employee.refreshToken)),
-    );
+    const responses = await runConcurrently(3, () => refreshTokens(server, employee.refreshToken));
 
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
   });

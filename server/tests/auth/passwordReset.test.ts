@@ -3,7 +3,6 @@ import { expect } from 'vitest';
 import { test } from '../support/apiTest.ts';
 import {
   fetchProfile,
-  generateEmail,
   inspectLink,
   NEW_PASSWORD,
   requestLinkMail,
@@ -11,7 +10,13 @@ import {
   setPassword,
   signIn,
 } from '../support/auth.ts';
-import { createTestMember, createTestOrganisation, TEST_PASSWORD } from '../support/builders.ts';
+import {
+  createTestMember,
+  createTestOrganisation,
+  generateEmail,
+  TEST_PASSWORD,
+} from '../support/builders.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { deactivateMember } from '../support/revocation.ts';
 
 test('returns 204 for a known and an unknown email', async ({ server, employee }) => {
@@ -68,9 +73,9 @@ test("ends the account's auth sessions in every organisation", async ({ server, 
 test('accepts one of five concurrent uses of a link', async ({ server, employee }) => {
   const { token } = await requestLinkMail(server, employee.email);
 
-  const responses = await Promise.all(Array.from({ length: 5 }, () => setPassword(server, token)));
+  const responses = await runConcurrently(5, () => setPassword(server, token));
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401, 401]);
+  expect(getSortedStatuses(responses)).toEqual([200, 401, 401, 401, 401]);
 });
 
 test.for([

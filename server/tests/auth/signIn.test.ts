@@ -8,18 +8,10 @@ import {
 } from '../../src/modules/auth/accountRepository.ts';
 import { hashPassword } from '../../src/modules/auth/passwordHash.ts';
 import { test } from '../support/apiTest.ts';
-import { generateEmail, NEW_PASSWORD, receiveInvitation, signIn } from '../support/auth.ts';
-import { createTestMember, createTestOrganisation } from '../support/builders.ts';
+import { NEW_PASSWORD, receiveInvitation, signIn } from '../support/auth.ts';
+import { createTestMember, createTestOrganisation, generateEmail } from '../support/builders.ts';
+import { waitForBlockedStatement } from '../support/concurrency.ts';
 import { deactivateMember } from '../support/revocation.ts';
-
-function waitForAccountLockRequest(server) {
-  const findLockingReads = () =>
-    createDatabase(server.pool).queryRows(
-      `SELECT id FROM information_schema.processlist
-       WHERE db = DATABASE() AND info LIKE '%FROM accounts %FOR UPDATE'`,
-    );
-  return expect.poll(findLockingReads).toHaveLength(1);
-}
 
 test('returns an access token with the member, organisation and role', async ({
   server,
@@ -123,7 +115,7 @@ test('rejects the old password when a password change commits during the sign-in
     const account = await findAccountByEmail(db, employee.email);
     await updatePasswordHash(db, account.id, await hashPassword(NEW_PASSWORD));
     pendingResponse = signIn(server, employee.email);
-    await waitForAccountLockRequest(server);
+    await waitForBlockedStatement(server, '%FROM accounts %FOR UPDATE');
   });
 
   expect((await pendingResponse).body.code).toBe('INVALID_CREDENTIALS');

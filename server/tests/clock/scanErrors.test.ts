@@ -4,15 +4,11 @@ import { describe, expect } from 'vitest';
 
 import { test } from '../support/apiTest.ts';
 import { fetchClockToken, scanCurrentCode } from '../support/clock.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { archiveStore } from '../support/stores.ts';
 
 async function scanText(member, token) {
   return (await member.post('/clock/scan', { token })).body;
-}
-
-function archiveStore(organisation, { id }) {
-  return organisation.runInScope((db) =>
-    db.executeWrite('UPDATE stores SET archived = TRUE WHERE id = :id', { id }),
-  );
 }
 
 describe('INVALID_CODE', () => {
@@ -157,7 +153,7 @@ describe('DOUBLE_SCAN', () => {
   test('is returned for 49 of 50 concurrent scans', async ({ employee, manager, store }) => {
     const token = await fetchClockToken(manager, store);
 
-    const results = await Promise.all(Array.from({ length: 50 }, () => scanText(employee, token)));
+    const results = await runConcurrently(50, () => scanText(employee, token));
 
     expect(results.filter(({ code }) => code === 'DOUBLE_SCAN')).toHaveLength(49);
     expect((await employee.get('/shifts')).body.items).toMatchObject([{ status: 'open' }]);
@@ -165,21 +161,21 @@ describe('DOUBLE_SCAN', () => {
 });
 
 describe('STORE_ARCHIVED', () => {
-  test('is returned for a clock-in', async ({ organisation, employee, manager, store }) => {
-    await archiveStore(organisation, store);
+  test('is returned for a clock-in', async ({ owner, employee, manager, store }) => {
+    await archiveStore(owner, store);
 
     expect((await scanCurrentCode(employee, manager, store)).body.code).toBe('STORE_ARCHIVED');
   });
 
   test('is not returned for a clock-out', async ({
     timeSource,
-    organisation,
+    owner,
     employee,
     manager,
     store,
   }) => {
     await scanCurrentCode(employee, manager, store);
-    await archiveStore(organisation, store);
+    await archiveStore(owner, store);
     timeSource.advanceClock(60_000);
 
     expect((await scanCurrentCode(employee, manager, store)).body.action).toBe('clock_out');

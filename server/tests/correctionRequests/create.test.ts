@@ -1,7 +1,9 @@
 import { describe, expect } from 'vitest';
 
 import { test } from './fixtures.ts';
-import { buildDayTimes, listLiveEvents } from '../shifts/fixtures.ts';
+import { getSortedStatuses } from '../support/concurrency.ts';
+import { listLiveEvents } from '../support/live.ts';
+import { buildDayTimes } from '../support/shifts.ts';
 
 describe('POST /correction-requests', () => {
   test('stores a pending request for a missed shift', async ({ postRequest }) => {
@@ -96,10 +98,10 @@ describe('POST /correction-requests', () => {
     });
   });
 
-  test('stores one of two parallel requests for a missed shift', async ({ postRequest }) => {
+  test('stores one of two concurrent requests for a missed shift', async ({ postRequest }) => {
     const responses = await Promise.all([postRequest(), postRequest()]);
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409]);
   });
 
   test('returns the duration of a dry run without storing it', async ({ owner, postRequest }) => {

@@ -1,7 +1,9 @@
 import { describe, expect } from 'vitest';
 
 import { test } from './fixtures.ts';
-import { listLiveEvents, listShiftIds } from '../shifts/fixtures.ts';
+import { getSortedStatuses } from '../support/concurrency.ts';
+import { listLiveEvents } from '../support/live.ts';
+import { fetchShiftIds } from '../support/shifts.ts';
 
 const note = 'The shop closed at five';
 
@@ -36,7 +38,7 @@ describe('POST /correction-requests/:id/approve', () => {
 
     const response = await owner.post(`/correction-requests/${request.id}/approve`);
 
-    expect(await listShiftIds(owner)).toEqual([response.body.shiftId]);
+    expect(await fetchShiftIds(owner)).toEqual([response.body.shiftId]);
   });
 
   test('closes an open shift', async ({ owner, insertShift, postRequest }) => {
@@ -45,7 +47,7 @@ describe('POST /correction-requests/:id/approve', () => {
 
     await owner.post(`/correction-requests/${request.id}/approve`);
 
-    expect(await listShiftIds(owner, { status: 'closed' })).toEqual([shift.id]);
+    expect(await fetchShiftIds(owner, { status: 'closed' })).toEqual([shift.id]);
   });
 
   test('keeps the request pending when its times now overlap a shift', async ({
@@ -61,13 +63,13 @@ describe('POST /correction-requests/:id/approve', () => {
     expect((await owner.get(`/correction-requests/${editRequest.id}`)).body.status).toBe('pending');
   });
 
-  test('accepts one of two parallel reviews', async ({ owner, editRequest }) => {
+  test('accepts one of two concurrent reviews', async ({ owner, editRequest }) => {
     const responses = await Promise.all([
       owner.post(`/correction-requests/${editRequest.id}/approve`),
       owner.post(`/correction-requests/${editRequest.id}/reject`, { note }),
     ]);
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(getSortedStatuses(responses)).toEqual([200, 409]);
   });
 });
 

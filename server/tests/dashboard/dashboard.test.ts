@@ -1,9 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { createOneLineDelivery } from '../reports/fixtures.ts';
 import { test } from '../support/apiTest.ts';
 import { createTestMember, createTestOrganisation, createTestStore } from '../support/builders.ts';
-import { createClosedShift, createOpenShift, createTestEntry } from '../support/finance.ts';
+import { createOneLineDelivery } from '../support/deliveries.ts';
+import { createTestEntry } from '../support/finance.ts';
+import { createClosedShift, createOpenShift } from '../support/shifts.ts';
+import { archiveStore } from '../support/stores.ts';
 
 async function fetchDashboard({ owner }) {
   return (await owner.get('/dashboard')).body;
@@ -74,8 +76,8 @@ test('lists an archived store only while it has open work', async ({
   otherStore,
 }) => {
   await createOneLineDelivery(business);
-  await business.owner.patch(`/stores/${store.id}`, { archived: true });
-  await business.owner.patch(`/stores/${otherStore.id}`, { archived: true });
+  await archiveStore(business.owner, store);
+  await archiveStore(business.owner, otherStore);
 
   expect((await fetchDashboard(business)).stores).toMatchObject([{ storeName: 'High Street' }]);
 });
@@ -127,6 +129,6 @@ describe('set-up progress', () => {
   });
 });
 
-test.for(['manager', 'employee'])('refuses a %s', async (role, { business }) => {
+test.for(['manager', 'employee'])('returns 403 for role %s', async (role, { business }) => {
   expect((await business[role].get('/dashboard')).status).toBe(403);
 });

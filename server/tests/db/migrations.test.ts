@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { migrateDatabase } from '../../src/db/migrations.ts';
 import { openScriptConnection } from '../../src/db/pool.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { createEmptyDatabase, createTestDatabase } from '../support/testDatabase.ts';
 
 test('one of three concurrent callers applies all migrations', async () => {
@@ -11,7 +12,7 @@ test('one of three concurrent callers applies all migrations', async () => {
   onTestFinished(database.drop);
   const fileCount = readdirSync(new URL('../../migrations', import.meta.url)).length;
 
-  const results = await Promise.all(Array.from({ length: 3 }, () => migrateDatabase(database.url)));
+  const results = await runConcurrently(3, () => migrateDatabase(database.url));
 
   expect(results.map((names) => names.length).sort()).toEqual([0, 0, fileCount]);
 });

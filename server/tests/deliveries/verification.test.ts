@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { test as apiTest } from '../support/apiTest.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import {
   buildDistinctLines,
   buildVerification,
@@ -10,6 +11,7 @@ import {
   OAT_MILK,
   verifyDelivery,
 } from '../support/deliveries.ts';
+import { archiveStore } from '../support/stores.ts';
 
 const UNLISTED_LINE = {
   barcode: '96385074',
@@ -108,7 +110,7 @@ describe('POST /deliveries/:id/verify', () => {
   });
 
   test('verifies a delivery of an archived store', async ({ owner, manager, store, delivery }) => {
-    await owner.patch(`/stores/${store.id}`, { archived: true });
+    await archiveStore(owner, store);
 
     const response = await verifyDelivery(manager, delivery);
 
@@ -160,12 +162,10 @@ describe('POST /deliveries/:id/verify on a verified delivery', () => {
   });
 
   test('stores exactly one of 8 concurrent verifications', async ({ manager, owner, delivery }) => {
-    const responses = await Promise.all(
-      Array.from({ length: 8 }, (_, index) =>
-        verifyDelivery(index % 2 ? manager : owner, delivery, {
-          lines: [{ qtyReceived: `${index}` }],
-        }),
-      ),
+    const responses = await runConcurrently(8, (index) =>
+      verifyDelivery(index % 2 ? manager : owner, delivery, {
+        lines: [{ qtyReceived: `${index}` }],
+      }),
     );
 
     const [accepted, ...refused] = responses.sort((first, second) => first.status - second.status);

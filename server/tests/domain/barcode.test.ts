@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { isProductBarcode, normalizeBarcode } from '../../src/domain/barcode.ts';
 
 describe('normalizeBarcode', () => {
-  test.each([
+  test.for([
     ['UPC-A', '012345678905', '0012345678905'],
     ['GTIN-14 with a leading zero', '05012345678900', '5012345678900'],
     ['GS1-128', '010501234567890010AB12\u001d17270331', '5012345678900'],
@@ -22,11 +22,11 @@ describe('normalizeBarcode', () => {
     ['UPC-A with a line ending', '012345678905\r\n', '0012345678905'],
     ['pasted text with a zero-width space', '\u200b5012345678900', '5012345678900'],
     ['Code 128 with a control character', 'AB\u001d12', 'AB12'],
-  ])('converts %s', (_description, scannedText, expectedBarcode) => {
+  ])('converts %s', ([, scannedText, expectedBarcode]) => {
     expect(normalizeBarcode(scannedText)).toBe(expectedBarcode);
   });
 
-  test.each([
+  test.for([
     ['EAN-13 with leading zeros', '0012345678905'],
     ['EAN-8', '96385074'],
     ['12 digits with a wrong check digit', '012345678906'],
@@ -34,7 +34,7 @@ describe('normalizeBarcode', () => {
     ['a short number with leading zeros', '00042'],
     ['Code 128 text', 'Crate 7-b'],
     ['a URL', 'https://example.com/p?id=7'],
-  ])('leaves %s unchanged', (_description, barcode) => {
+  ])('leaves %s unchanged', ([, barcode]) => {
     expect(normalizeBarcode(barcode)).toBe(barcode);
   });
 
@@ -56,11 +56,11 @@ describe('normalizeBarcode', () => {
 });
 
 describe('isProductBarcode', () => {
-  test.each([
+  test.for([
     ['5012345678900', true],
     ['awning:store:0123456789ABCDEF', false],
     ['0193a1b2-0000-7000-8000-000000000000.179361000.c2lnbmF0dXJl', false],
-  ])('classifies %s as %s', (barcode, expectedResult) => {
+  ])('classifies %s as %s', ([barcode, expectedResult]) => {
     expect(isProductBarcode(barcode)).toBe(expectedResult);
   });
 });

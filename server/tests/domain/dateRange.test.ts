@@ -8,31 +8,31 @@ import {
   splitIntoBuckets,
 } from '../../src/domain/dateRange.ts';
 
-test.each([
+test.for([
   ['2026-03-01', '2026-03-01', '2026-02-28', '2026-02-28'],
   ['2026-03-02', '2026-03-08', '2026-02-23', '2026-03-01'],
   ['2026-03-01', '2026-03-31', '2026-02-01', '2026-02-28'],
   ['2026-03-01', '2026-03-30', '2026-01-30', '2026-02-28'],
   ['2026-01-01', '2026-03-31', '2025-10-01', '2025-12-31'],
   ['2025-01-01', '2025-12-31', '2024-01-01', '2024-12-31'],
-])('precedes %s to %s with %s to %s', (from, to, expectedFrom, expectedTo) => {
+])('precedes %s to %s with %s to %s', ([from, to, expectedFrom, expectedTo]) => {
   expect(getPreviousRange({ from, to })).toEqual({ from: expectedFrom, to: expectedTo });
 });
 
-test.each([
+test.for([
   [0, '2026-03-08', '2026-03-14'],
   [1, '2026-03-02', '2026-03-08'],
   [6, '2026-03-07', '2026-03-13'],
-])('with weekStartsOn %i, puts Sunday 8 March in the week %s to %s', (weekStartsOn, from, to) => {
+])('with weekStartsOn %i, puts Sunday 8 March in the week %s to %s', ([weekStartsOn, from, to]) => {
   expect(getWeekRange('2026-03-08', weekStartsOn)).toEqual({ from, to });
 });
 
-test.each([
+test.for([
   ['2026-01-14', 'day'],
   ['2026-01-15', 'week'],
   ['2026-04-08', 'week'],
   ['2026-04-09', 'month'],
-])('charts 1 January to %s by %s', (to, expectedSize) => {
+])('charts 1 January to %s by %s', ([to, expectedSize]) => {
   expect(chooseBucketSize({ from: '2026-01-01', to })).toBe(expectedSize);
 });
 
@@ -54,10 +54,10 @@ test('splits a long range at the start of each month', () => {
   ]);
 });
 
-test.each([
+test.for([
   ['2026-03-01', '2026-03-31', { from: '2026-03-01', to: '2026-03-31' }],
   ['2025-12-02', '2026-03-30', { from: '2026-01-01', to: '2026-02-28' }],
   ['2026-03-02', '2026-03-30', { from: '2026-04-01', to: '2026-02-28' }],
-])('finds the whole months from %s to %s', (from, to, expectedRange) => {
+])('finds the whole months from %s to %s', ([from, to, expectedRange]) => {
   expect(getWholeMonths({ from, to })).toEqual(expectedRange);
 });

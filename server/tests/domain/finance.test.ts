@@ -25,7 +25,7 @@ function calculateDailyShares(amount, currency) {
   }).join(' ');
 }
 
-function allocatePounds(total, weights) {
+function allocateGbpAmount(total, weights) {
   const getWeight = (weight) => new Money(weight);
   return allocateByWeight(new Money(total), weights, getWeight, getMinorUnit('GBP')).map(
     ([, amount]) => formatMoney(amount),
@@ -65,11 +65,11 @@ describe('a weekly entry', () => {
 
 describe('allocateByWeight', () => {
   test('splits in proportion to the weights', () => {
-    expect(allocatePounds('1.00', [1, 0, 2])).toEqual(['0.33', '0.00', '0.67']);
+    expect(allocateGbpAmount('1.00', [1, 0, 2])).toEqual(['0.33', '0.00', '0.67']);
   });
 
   test('splits evenly when all weights are zero', () => {
-    expect(allocatePounds('1.00', [0, 0, 0])).toEqual(['0.34', '0.33', '0.33']);
+    expect(allocateGbpAmount('1.00', [0, 0, 0])).toEqual(['0.34', '0.33', '0.33']);
   });
 
   test('returns amounts that add up to the total', () => {
@@ -77,17 +77,17 @@ describe('allocateByWeight', () => {
     const property = fc.property(fc.nat(), weightsArbitrary, (unitCount, weights) => {
       const total = formatMoney(Money.div(unitCount, 100));
 
-      expect(formatMoney(sumAmounts(allocatePounds(total, weights)))).toBe(total);
+      expect(formatMoney(sumAmounts(allocateGbpAmount(total, weights)))).toBe(total);
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
   });
 });
 
-test.each([
+test.for([
   ['93.75', '1000', '9.4'],
   ['50', '-100', '50.0'],
   ['-0.01', '1000', '0.0'],
   ['50', '0', null],
-])('calculates %s of %s as %s percent', (part, base, expectedPercent) => {
+])('calculates %s of %s as %s percent', ([part, base, expectedPercent]) => {
   expect(calculatePercent(new Money(part), new Money(base))).toBe(expectedPercent);
 });

@@ -4,12 +4,12 @@ import { describe, expect, test } from 'vitest';
 import { formatMoney, getMinorUnit, sumAmounts } from '../../src/domain/money.ts';
 import { allocateWagesToStores, calculateWages } from '../../src/domain/wages.ts';
 
-const PENNY = getMinorUnit('GBP');
+const GBP_MINOR_UNIT = getMinorUnit('GBP');
 
 const workedTimesArbitrary = fc.array(
   fc.record({
     storeId: fc.constantFrom('a', 'b', 'c', 'd'),
-    hourlyRate: fc.nat(1_000_000).map((unitCount) => formatMoney(PENNY.times(unitCount))),
+    hourlyRate: fc.nat(1_000_000).map((unitCount) => formatMoney(GBP_MINOR_UNIT.times(unitCount))),
     durationMinutes: fc.nat(1440),
   }),
 );
@@ -17,7 +17,7 @@ const minorUnitArbitrary = fc.constantFrom('GBP', 'JPY').map(getMinorUnit);
 
 function getAmountsByStore(workedTimes) {
   return Object.fromEntries(
-    allocateWagesToStores(workedTimes, PENNY).map((wages) => [
+    allocateWagesToStores(workedTimes, GBP_MINOR_UNIT).map((wages) => [
       wages.storeId,
       formatMoney(wages.amount),
     ]),
@@ -25,14 +25,14 @@ function getAmountsByStore(workedTimes) {
 }
 
 describe('calculateWages', () => {
-  test.each([
+  test.for([
     [450, '12.50', 'GBP', '93.75'],
     [440, '12.50', 'GBP', '91.67'],
     [30, '2.01', 'GBP', '1.01'],
     [440, '1000.00', 'JPY', '7333.00'],
     [440, '1.25', 'KWD', '9.17'],
     [440, '0.00', 'GBP', '0.00'],
-  ])('pays %i minutes at %s %s as %s', (durationMinutes, hourlyRate, currency, expectedWages) => {
+  ])('pays %i minutes at %s %s as %s', ([durationMinutes, hourlyRate, currency, expectedWages]) => {
     const wages = calculateWages([{ durationMinutes, hourlyRate }], getMinorUnit(currency));
 
     expect(formatMoney(wages)).toBe(expectedWages);
@@ -41,7 +41,7 @@ describe('calculateWages', () => {
   test('rounds the sum once instead of each shift', () => {
     const shift = { durationMinutes: 440, hourlyRate: '12.50' };
 
-    expect(formatMoney(calculateWages([shift, shift], PENNY))).toBe('183.33');
+    expect(formatMoney(calculateWages([shift, shift], GBP_MINOR_UNIT))).toBe('183.33');
   });
 });
 

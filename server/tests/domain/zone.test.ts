@@ -5,7 +5,7 @@ import { getZone } from '../../src/domain/zone.ts';
 
 const HOURS_OF_2026 = Array.from({ length: 8760 }, (_, hour) => Date.UTC(2026, 0, 1, hour));
 
-test.each(['Europe/London', 'Africa/Casablanca', 'Australia/Lord_Howe', 'America/Santiago'])(
+test.for(['Europe/London', 'Africa/Casablanca', 'Australia/Lord_Howe', 'America/Santiago'])(
   "returns Luxon's offset of %s for every hour of a year",
   (name) => {
     const listOffsets = (zone) => HOURS_OF_2026.map((timestampMs) => zone.offset(timestampMs));

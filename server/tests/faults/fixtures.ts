@@ -1,10 +1,10 @@
 import { connect } from 'node:net';
 
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 
-import { createDatabase } from '../../src/db/database.ts';
 import { test as apiTest } from '../support/apiTest.ts';
 import { createApiClient } from '../support/builders.ts';
+import { waitForBlockedStatement } from '../support/concurrency.ts';
 import { startTcpServer } from '../support/tcpServer.ts';
 
 /** Access tokens must be valid on a server process, which uses the system clock. */
@@ -72,12 +72,8 @@ export async function blockWrites({ server, id }) {
     connection.release();
   });
 
-  const findBlockedWrite = () =>
-    createDatabase(server.pool).queryFirstRow(
-      "SELECT 1 FROM information_schema.processlist WHERE db = DATABASE() AND info LIKE 'UPDATE%live_event_versions%'",
-    );
   return {
-    waitForBlockedWrite: () => expect.poll(findBlockedWrite).toBeDefined(),
+    waitForBlockedWrite: () => waitForBlockedStatement(server, 'UPDATE%live_event_versions%'),
     unblockWrites: () => connection.rollback(),
   };
 }

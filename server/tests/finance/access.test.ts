@@ -2,10 +2,11 @@ import { expect } from 'vitest';
 
 import { financeRoutes } from '../../src/modules/finance/routes.ts';
 import { test } from '../support/apiTest.ts';
-import { buildEntry, createClosedShift, createTestEntry, MARCH } from '../support/finance.ts';
+import { buildEntry, createTestEntry, MARCH } from '../support/finance.ts';
+import { createClosedShift } from '../support/shifts.ts';
 
 test.for(['manager', 'employee'])(
-  'refuses every finance route to a %s',
+  'refuses every finance route to role %s',
   async (role, { business }) => {
     for (const { method, path } of financeRoutes) {
       const response = await business[role][method](path);

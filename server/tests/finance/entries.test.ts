@@ -4,9 +4,10 @@ import { describe, expect } from 'vitest';
 
 import { test } from '../support/apiTest.ts';
 import { createTestBusiness } from '../support/builders.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { buildEntry, createTestEntry } from '../support/finance.ts';
 
-async function listAmounts(owner) {
+async function fetchAmounts(owner) {
   const { body } = await owner.get('/finance/entries');
   return body.items.map(({ amount }) => amount);
 }
@@ -34,10 +35,10 @@ describe('POST /finance/entries', () => {
   test('stores one entry for concurrent requests with one id', async ({ owner, store }) => {
     const entry = buildEntry(store, { id: randomUUID(), amount: '12' });
 
-    const responses = await Promise.all([1, 2, 3].map(() => owner.post('/finance/entries', entry)));
+    const responses = await runConcurrently(3, () => owner.post('/finance/entries', entry));
 
     expect(responses.map(({ status }) => status)).toEqual([201, 201, 201]);
-    expect(await listAmounts(owner)).toEqual(['12.00']);
+    expect(await fetchAmounts(owner)).toEqual(['12.00']);
   });
 
   test('refuses a repeated id with other content', async ({ business, owner, store }) => {
@@ -46,7 +47,7 @@ describe('POST /finance/entries', () => {
     const { body } = await owner.post('/finance/entries', buildEntry(store, { id, amount: '5' }));
 
     expect(body).toMatchObject({ code: 'FINANCE_ENTRY_CONFLICT', details: { entryId: id } });
-    expect(await listAmounts(owner)).toEqual(['1000.00']);
+    expect(await fetchAmounts(owner)).toEqual(['1000.00']);
   });
 
   test.for([
@@ -90,7 +91,7 @@ describe('POST /finance/entries/batch', () => {
     const response = await owner.post('/finance/entries/batch', { entries });
 
     expect(response.status).toBe(201);
-    expect(await listAmounts(owner)).toEqual(['1000.00']);
+    expect(await fetchAmounts(owner)).toEqual(['1000.00']);
   });
 
   test('stores nothing if one entry conflicts', async ({ business, owner, otherStore }) => {
@@ -99,7 +100,7 @@ describe('POST /finance/entries/batch', () => {
 
     await owner.post('/finance/entries/batch', { entries });
 
-    expect(await listAmounts(owner)).toEqual(['5.00']);
+    expect(await fetchAmounts(owner)).toEqual(['5.00']);
   });
 
   test('names the entry whose store does not exist', async ({ owner, store }) => {
@@ -126,5 +127,5 @@ test('DELETE removes the entry', async ({ business, owner }) => {
   const response = await owner.delete(`/finance/entries/${id}`);
 
   expect(response.status).toBe(204);
-  expect(await listAmounts(owner)).toEqual([]);
+  expect(await fetchAmounts(owner)).toEqual([]);
 });

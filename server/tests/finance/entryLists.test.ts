@@ -49,7 +49,7 @@ describe('GET /finance/entries', () => {
 });
 
 describe('GET /finance/overlapping-entries', () => {
-  async function listOverlaps({ owner, store }, overrides) {
+  async function fetchOverlaps({ owner, store }, overrides) {
     const query = { kind: 'sale', period: 'day', periodStart: '2026-03-16', category: 'Till' };
     const { body } = await owner.get('/finance/overlapping-entries', {
       ...query,
@@ -62,13 +62,13 @@ describe('GET /finance/overlapping-entries', () => {
   test('finds the weekly entry that covers a new daily entry', async ({ business }) => {
     const entry = await createTestEntry(business, { period: 'week' });
 
-    expect(await listOverlaps(business, { category: 'till' })).toEqual([entry]);
+    expect(await fetchOverlaps(business, { category: 'till' })).toEqual([entry]);
   });
 
   test('finds the daily entry within a new weekly entry', async ({ business }) => {
     const entry = await createTestEntry(business);
 
-    const overlaps = await listOverlaps(business, { period: 'week', periodStart: '2026-03-04' });
+    const overlaps = await fetchOverlaps(business, { period: 'week', periodStart: '2026-03-04' });
 
     expect(overlaps).toEqual([entry]);
   });
@@ -78,14 +78,14 @@ describe('GET /finance/overlapping-entries', () => {
     async (overrides, { business }) => {
       await createTestEntry(business, { period: 'week' });
 
-      expect(await listOverlaps(business, overrides)).toEqual([]);
+      expect(await fetchOverlaps(business, overrides)).toEqual([]);
     },
   );
 
   test('ignores the entry that is being edited', async ({ business }) => {
     const { id } = await createTestEntry(business, { period: 'week' });
 
-    expect(await listOverlaps(business, { excludeId: id })).toEqual([]);
+    expect(await fetchOverlaps(business, { excludeId: id })).toEqual([]);
   });
 });
 

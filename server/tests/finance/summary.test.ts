@@ -2,7 +2,9 @@ import { describe, expect } from 'vitest';
 
 import { test } from '../support/apiTest.ts';
 import { createTestBusiness } from '../support/builders.ts';
-import { createClosedShift, createOpenShift, createTestEntry, MARCH } from '../support/finance.ts';
+import { createTestEntry, MARCH } from '../support/finance.ts';
+import { createClosedShift, createOpenShift } from '../support/shifts.ts';
+import { archiveStore } from '../support/stores.ts';
 
 const APRIL = { from: '2026-04-01', to: '2026-04-30' };
 const TENTH_OF_MARCH = { from: '2026-03-10', to: '2026-03-10' };
@@ -26,7 +28,7 @@ describe('totals', () => {
     });
   });
 
-  test('come with wages as a share of sales', async ({ business }) => {
+  test('include wages as a share of sales', async ({ business }) => {
     await createTestEntry(business, { amount: '1000' });
     await createClosedShift(business, { minutes: 450 });
 
@@ -62,7 +64,9 @@ describe('a weekly entry', () => {
     expect((await fetchSummary(business, APRIL)).totals.sales).toBe('571.42');
   });
 
-  test('is excluded from a day view, which says so', async ({ business }) => {
+  test('is excluded from a day view, and counted in excludedWeeklyEntryCount', async ({
+    business,
+  }) => {
     await createTestEntry(business, { period: 'week', periodStart: '2026-03-03' });
     await createTestEntry(business, { period: 'week', periodStart: '2026-03-04' });
 
@@ -165,7 +169,7 @@ describe('wages', () => {
     expect((await fetchSummary(business)).totals.wages).toBe('0.00');
   });
 
-  test('exclude an open shift, and say so', async ({ business }) => {
+  test('exclude an open shift, which excludedOpenShiftCount counts', async ({ business }) => {
     await createOpenShift(business);
 
     expect(await fetchSummary(business)).toMatchObject({
@@ -174,7 +178,7 @@ describe('wages', () => {
     });
   });
 
-  test('include a shift that needs attention, and say so', async ({ business }) => {
+  test('include a stale shift, which needsAttentionShiftCount counts', async ({ business }) => {
     await createClosedShift(business, { minutes: 1200, closedStale: true });
 
     expect(await fetchSummary(business)).toMatchObject({
@@ -193,8 +197,8 @@ describe('wages', () => {
 
 test('lists an archived store only if it has activity', async ({ business, store, otherStore }) => {
   await createTestEntry(business);
-  await business.owner.patch(`/stores/${store.id}`, { archived: true });
-  await business.owner.patch(`/stores/${otherStore.id}`, { archived: true });
+  await archiveStore(business.owner, store);
+  await archiveStore(business.owner, otherStore);
 
   expect((await fetchSummary(business)).stores).toMatchObject([{ storeName: 'High Street' }]);
 });

@@ -6,7 +6,8 @@ import { formatMoney, Money, sumAmounts } from '../../src/domain/money.ts';
 import { addToDate } from '../../src/domain/storeTime.ts';
 import { DEFAULT_TEST_TIME, test as apiTest } from '../support/apiTest.ts';
 import { createTestBusiness } from '../support/builders.ts';
-import { createClosedShift, createTestEntry } from '../support/finance.ts';
+import { createTestEntry } from '../support/finance.ts';
+import { createClosedShift } from '../support/shifts.ts';
 
 const SAMPLE_OPTIONS = { seed: 1, numRuns: 60, unbiased: true };
 

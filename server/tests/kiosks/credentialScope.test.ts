@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { test } from './fixtures.ts';
 import { routes } from '../../src/routes.ts';
 import { createApiClient } from '../support/builders.ts';
-import { openLiveSocket } from '../support/live.ts';
+import { authenticateSocket } from '../support/live.ts';
 
 describe('a kiosk credential', () => {
   test('is required by only the station and exit routes', () => {
@@ -35,9 +35,7 @@ describe('a kiosk credential', () => {
   });
 
   test('is refused on /live', async ({ server, kiosk }) => {
-    const socket = await openLiveSocket(server);
-
-    socket.sendMessage({ type: 'authenticate', accessToken: kiosk.credential });
+    const socket = await authenticateSocket(server, kiosk.credential);
 
     expect(await socket.waitForClose()).toEqual({ closeCode: 4401, messageCount: 0 });
   });

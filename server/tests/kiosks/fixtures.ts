@@ -1,16 +1,6 @@
-import { expect } from 'vitest';
-
 import { test as apiTest } from '../support/apiTest.ts';
-import { createApiClient, TEST_PASSWORD } from '../support/builders.ts';
-
-/** Starts a second auth session for `member`, as on another device. */
-export async function signInOnNewDevice(server, { email }) {
-  const { body } = await createApiClient(server).post('/auth/login', {
-    email,
-    password: TEST_PASSWORD,
-  });
-  return createApiClient(server, () => body.accessToken);
-}
+import { signInOnNewDevice } from '../support/auth.ts';
+import { createApiClient, createRecord } from '../support/builders.ts';
 
 export async function fetchKioskToken(kiosk) {
   return (await kiosk.get('/kiosk/station')).body.token;
@@ -21,9 +11,11 @@ export const test = apiTest.extend({
   createKiosk: ({ server }, use) =>
     use(async (member, store) => {
       const device = await signInOnNewDevice(server, member);
-      const response = await device.post('/kiosks', { storeId: store.id, name: 'Till tablet' });
-      expect(response.status, response.text).toBe(201);
-      return { ...response.body, ...createApiClient(server, () => response.body.credential) };
+      const kiosk = await createRecord(device, '/kiosks', {
+        storeId: store.id,
+        name: 'Till tablet',
+      });
+      return { ...kiosk, ...createApiClient(server, () => kiosk.credential) };
     }),
   kiosk: async ({ createKiosk, manager, store }, use) => use(await createKiosk(manager, store)),
 });

@@ -1,6 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { signInOnNewDevice, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
+import { signInOnNewDevice } from '../support/auth.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
+import { archiveStore } from '../support/stores.ts';
 
 function postKiosk(member, store, name = 'Till tablet') {
   return member.post('/kiosks', { storeId: store.id, name });
@@ -42,9 +45,9 @@ describe('POST /kiosks', () => {
   });
 
   test('creates one kiosk for concurrent requests from a device', async ({ manager, store }) => {
-    const responses = await Promise.all(Array.from({ length: 4 }, () => postKiosk(manager, store)));
+    const responses = await runConcurrently(4, () => postKiosk(manager, store));
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 401, 401, 401]);
+    expect(getSortedStatuses(responses)).toEqual([201, 401, 401, 401]);
   });
 
   test('keeps the auth session when the request is refused', async ({ manager, otherStore }) => {
@@ -65,7 +68,7 @@ describe('POST /kiosks', () => {
   });
 
   test('returns STORE_ARCHIVED for an archived store', async ({ owner, store }) => {
-    await owner.patch(`/stores/${store.id}`, { archived: true });
+    await archiveStore(owner, store);
 
     expect((await postKiosk(owner, store)).body.code).toBe('STORE_ARCHIVED');
   });

@@ -1,14 +1,8 @@
 import { expect } from 'vitest';
 
 import { test } from '../support/apiTest.ts';
-import { openLiveSocket, subscribeMember } from '../support/live.ts';
+import { authenticateSocket, openLiveSocket, subscribeMember } from '../support/live.ts';
 import { deactivateMember } from '../support/revocation.ts';
-
-async function authenticateSocket(server, accessToken) {
-  const socket = await openLiveSocket(server);
-  socket.sendMessage({ type: 'authenticate', accessToken });
-  return socket;
-}
 
 test('answers a ping', async ({ server, employee }) => {
   const socket = await subscribeMember(server, employee);

@@ -4,6 +4,7 @@ import { test } from '../support/apiTest.ts';
 import { createApiClient, createTestMember } from '../support/builders.ts';
 import { startServerProcess } from '../support/childProcess.ts';
 import { fetchClockToken, scanCurrentCode } from '../support/clock.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { openLiveSocket, subscribeMember } from '../support/live.ts';
 import { deactivateMember, demoteMember, removeStoreAssignments } from '../support/revocation.ts';
 
@@ -157,9 +158,7 @@ describe('dispatch', () => {
     owner,
     store,
   }) => {
-    const members = await Promise.all(
-      Array.from({ length: 20 }, () => createTestMember(organisation)),
-    );
+    const members = await runConcurrently(20, () => createTestMember(organisation));
     const token = await fetchClockToken(owner, store);
     const socket = await subscribeMember(server, owner);
 

@@ -11,6 +11,7 @@ import {
   requestReset,
   setPassword,
 } from '../support/auth.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { deactivateMember } from '../support/revocation.ts';
 
 const OUTAGE_ERROR = new Error('SMTP connection refused');
@@ -117,9 +118,7 @@ test('sends each mail once when two workers run', async ({ server, organisation 
   const secondWorker = startMailWorker(server);
   onTestFinished(() => secondWorker.stop());
 
-  const members = await Promise.all(
-    Array.from({ length: 20 }, () => queueInvitation(organisation)),
-  );
+  const members = await runConcurrently(20, () => queueInvitation(organisation));
 
   for (const { email } of members) {
     await waitForQueueState(server, email, { status: 'sent' });

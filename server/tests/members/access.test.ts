@@ -1,10 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { acceptInvitation, editMember, fetchMember, inviteTestMember } from './support.ts';
 import { receiveMail, test } from '../support/apiTest.ts';
 import { refreshTokens, signIn } from '../support/auth.ts';
 import { createTestMember } from '../support/builders.ts';
 import { fetchClockToken, scanCurrentCode } from '../support/clock.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
+import { acceptInvitation, editMember, fetchMember, inviteTestMember } from '../support/members.ts';
 
 const MEMBER_ROUTES = [
   ['get', '/members/:id'],
@@ -158,15 +159,15 @@ describe.for([
     organisation,
     owner,
   }) => {
-    const otherOwners = await Promise.all(
-      Array.from({ length: 5 }, () => createTestMember(organisation, { role: 'owner' })),
+    const otherOwners = await runConcurrently(5, () =>
+      createTestMember(organisation, { role: 'owner' }),
     );
 
     const responses = await Promise.all(
       [owner, ...otherOwners].map((member) => editMember(member, member, changes)),
     );
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 200, 409]);
+    expect(getSortedStatuses(responses)).toEqual([200, 200, 200, 200, 200, 409]);
   });
 });
 

@@ -1,16 +1,12 @@
 import { describe, expect } from 'vitest';
 
-import {
-  acceptInvitation,
-  buildInvitation,
-  editMember,
-  fetchMember,
-  inviteTestMember,
-} from './support.ts';
+import { MS_PER_DAY } from '../../src/domain/timeUnits.ts';
 import { receiveMail, test } from '../support/apiTest.ts';
-import { fetchProfile, generateEmail } from '../support/auth.ts';
+import { buildInvitation, fetchProfile } from '../support/auth.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
+import { acceptInvitation, editMember, fetchMember, inviteTestMember } from '../support/members.ts';
 
-const WEEK_MS = 7 * 24 * 3_600_000;
+const INVITATION_LIFETIME_MS = 7 * MS_PER_DAY;
 const RECIPIENT_REJECTION = { command: 'RCPT TO', responseCode: 550 };
 
 function waitForMailProblem(owner, member, mailProblem) {
@@ -94,11 +90,9 @@ describe('POST /members', () => {
   test('stores one of 10 concurrent invitations of an address', async ({ owner }) => {
     const invitation = buildInvitation();
 
-    const responses = await Promise.all(
-      Array.from({ length: 10 }, () => owner.post('/members', invitation)),
-    );
+    const responses = await runConcurrently(10, () => owner.post('/members', invitation));
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(9).fill(409)]);
+    expect(getSortedStatuses(responses)).toEqual([201, ...Array(9).fill(409)]);
   });
 
   test('assigns a repeated store once', async ({ owner, store }) => {
@@ -132,8 +126,8 @@ describe('invitation status', () => {
   });
 
   test.for([
-    ['pending', WEEK_MS - 1],
-    ['expired', WEEK_MS],
+    ['pending', INVITATION_LIFETIME_MS - 1],
+    ['expired', INVITATION_LIFETIME_MS],
   ])('is %s after %i ms', async ([expectedStatus, elapsedMs], { business, owner, timeSource }) => {
     const member = await inviteTestMember(business);
 
@@ -166,7 +160,7 @@ describe('invitation status', () => {
 describe('POST /members/:id/resend-invitation', () => {
   test('replaces an expired link with a valid one', async ({ server, business }) => {
     const member = await inviteTestMember(business);
-    server.timeSource.advanceClock(WEEK_MS);
+    server.timeSource.advanceClock(INVITATION_LIFETIME_MS);
 
     await business.owner.post(`/members/${member.id}/resend-invitation`);
 
@@ -195,62 +189,5 @@ describe('POST /members/:id/resend-invitation', () => {
     const response = await owner.post(`/members/${member.id}/resend-invitation`);
 
     expect(response.body.code).toBe('MEMBER_DEACTIVATED');
-  });
-});
-
-describe('PATCH /members/:id with email', () => {
-  test('invites the corrected address', async ({ server, business, owner }) => {
-    const member = await inviteTestMember(business);
-
-    await editMember(owner, member, { email: 'corrected@example.com' });
-
-    await acceptInvitation(server, await receiveMail(server, 'corrected@example.com'));
-    expect(await fetchMember(owner, member)).toMatchObject({
-      email: 'corrected@example.com',
-      status: 'active',
-    });
-  });
-
-  test("cancels the mistyped address's link", async ({ server, business, owner }) => {
-    const member = await inviteTestMember(business);
-
-    await editMember(owner, member, { email: generateEmail() });
-
-    expect((await acceptInvitation(server, member)).body.code).toBe('INVALID_LINK');
-  });
-
-  test("leaves the mistyped address's account unchanged", async ({ business, otherBusiness }) => {
-    const { email } = otherBusiness.owner;
-    const member = await inviteTestMember(business, { email });
-
-    await editMember(business.owner, member, { email: generateEmail() });
-
-    expect((await otherBusiness.owner.get('/me')).body.member.email).toBe(email);
-  });
-
-  test("refuses another member's address", async ({ business, owner, employee }) => {
-    const member = await inviteTestMember(business);
-
-    const response = await editMember(owner, member, { email: employee.email });
-
-    expect(response.body.code).toBe('DUPLICATE_MEMBER');
-  });
-
-  test('refuses a new address for a member who has accepted', async ({ owner, employee }) => {
-    const response = await editMember(owner, employee, { email: 'other@example.com' });
-
-    expect(response.body).toMatchObject({
-      code: 'INVITATION_ALREADY_ACCEPTED',
-      errors: [{ path: 'email' }],
-    });
-  });
-
-  test('accepts the unchanged address of a member who has accepted', async ({
-    owner,
-    employee,
-  }) => {
-    const response = await editMember(owner, employee, { email: employee.email });
-
-    expect(response.status).toBe(200);
   });
 });

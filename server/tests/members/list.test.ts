@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { buildInvitation, editMember } from './support.ts';
 import { test } from '../support/apiTest.ts';
+import { buildInvitation } from '../support/auth.ts';
 import { createTestMember } from '../support/builders.ts';
 import { scanCurrentCode } from '../support/clock.ts';
+import { editMember } from '../support/members.ts';
 
 async function fetchNames(owner, query?) {
   const response = await owner.get('/members', query);

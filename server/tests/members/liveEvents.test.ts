@@ -1,8 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { buildInvitation, editMember } from './support.ts';
 import { test } from '../support/apiTest.ts';
+import { buildInvitation } from '../support/auth.ts';
 import { subscribeMember } from '../support/live.ts';
+import { editMember } from '../support/members.ts';
 
 describe('member.changed', () => {
   test.for(['owner', 'employee'])(

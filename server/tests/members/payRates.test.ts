@@ -1,29 +1,22 @@
 import { describe, expect } from 'vitest';
 
-import { editMember, fetchMember } from './support.ts';
 import { test as apiTest } from '../support/apiTest.ts';
 import { createTestMember, createTestShift, createTestStore } from '../support/builders.ts';
 import { fetchClockToken } from '../support/clock.ts';
+import { fetchWages } from '../support/finance.ts';
+import { changeRate, editMember, fetchMember } from '../support/members.ts';
+import { buildDayTimes, createClosedShift } from '../support/shifts.ts';
 
 /** `member` has a rate of 12.00, and worked 8 hours on 10 March and on 20 March. */
 const test = apiTest.extend({
   member: async ({ organisation, store }, use) => {
     const member = await createTestMember(organisation, { hourlyRate: '12.00' });
     for (const date of ['2026-03-10', '2026-03-20']) {
-      const times = { clockIn: `${date}T09:00Z`, clockOut: `${date}T17:00Z` };
-      await createTestShift(organisation, { member, store, ...times });
+      await createTestShift(organisation, { member, store, ...buildDayTimes(date) });
     }
     await use(member);
   },
 });
-
-async function changeRate(owner, member, hourlyRate, rateEffectiveFrom?) {
-  return (await editMember(owner, member, { hourlyRate, rateEffectiveFrom })).body;
-}
-
-async function fetchWages(owner, range = { from: '2026-03-01', to: '2026-03-31' }) {
-  return (await owner.get('/finance/summary', range)).body.totals.wages;
-}
 
 describe('a rate change for a member with shifts', () => {
   test('applies from today by default', async ({ owner, member }) => {
@@ -84,10 +77,8 @@ describe('a rate change for a member with shifts', () => {
     expect(payRates).toEqual([{ effectiveFrom: null, hourlyRate: '12.00', current: true }]);
   });
 
-  test("leaves other members' wages unchanged", async ({ business, member }) => {
-    const { organisation, owner, employee, store } = business;
-    const times = { clockIn: '2026-03-10T09:00Z', clockOut: '2026-03-10T17:00Z' };
-    await createTestShift(organisation, { member: employee, store, ...times });
+  test("leaves other members' wages unchanged", async ({ business, owner, member }) => {
+    await createClosedShift(business, { minutes: 480 });
 
     await changeRate(owner, member, '0', '2026-03-01');
 

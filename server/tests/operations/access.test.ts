@@ -126,7 +126,7 @@ test('the access table has one row for each operation in openapi.json', () => {
   expect(Object.keys(EXPECTED_STATUSES).sort()).toEqual(operationIds.sort());
 });
 
-describe.each(operations)('$operationId', (operation) => {
+describe.for(operations)('$operationId', (operation) => {
   test('answers each caller with the status in the access table', async ({ server }) => {
     const statuses = [];
     for (const buildCaller of Object.values(CALLER_BUILDERS)) {

@@ -37,7 +37,7 @@ const EXTREME_DATES = [
   '2026-03-29T01:30',
   '9999-12-31T23:59:59-23:59',
 ];
-const ODD_TEXTS = [
+const EDGE_CASE_STRINGS = [
   '',
   ' ',
   '\0',
@@ -54,8 +54,8 @@ const ODD_TEXTS = [
   'bnVsbA',
 ];
 
-const oddValueArbitrary = fc.oneof(
-  ...[WRONG_TYPES, EXTREME_NUMBERS, EXTREME_DATES, ODD_TEXTS].map((values) =>
+const edgeCaseArbitrary = fc.oneof(
+  ...[WRONG_TYPES, EXTREME_NUMBERS, EXTREME_DATES, EDGE_CASE_STRINGS].map((values) =>
     fc.constantFrom(...values),
   ),
   fc.string({ unit: 'binary' }),
@@ -77,7 +77,7 @@ async function calculateChecksums(server) {
   );
 }
 
-describe.each(operations.filter((operation) => listInputPaths(operation).length > 0))(
+describe.for(operations.filter((operation) => listInputPaths(operation).length > 0))(
   '$operationId',
   (operation) => {
     const inputPaths = listInputPaths(operation);
@@ -88,7 +88,7 @@ describe.each(operations.filter((operation) => listInputPaths(operation).length 
     }
 
     test(
-      'accepts an odd value, or refuses it with a 4xx and stores nothing',
+      'accepts an edge-case value, or refuses it with a 4xx and stores nothing',
       { timeout: TEST_TIMEOUT_MS },
       async ({ server }) => {
         let call = await prepareCall(server);
@@ -96,7 +96,7 @@ describe.each(operations.filter((operation) => listInputPaths(operation).length 
 
         const property = fc.asyncProperty(
           fc.constantFrom(...inputPaths),
-          oddValueArbitrary,
+          edgeCaseArbitrary,
           async (path, value) => {
             const response = await callOperation(
               call.business.owner,

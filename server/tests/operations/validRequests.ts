@@ -1,7 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import { queueInvitation, generateEmail, receiveInvitation } from '../support/auth.ts';
-import { createTestMember, createTestShift, TEST_PASSWORD } from '../support/builders.ts';
+import {
+  buildInvitation,
+  NEW_PASSWORD,
+  queueInvitation,
+  receiveInvitation,
+} from '../support/auth.ts';
+import {
+  createRecord,
+  createTestMember,
+  createTestShift,
+  TEST_PASSWORD,
+} from '../support/builders.ts';
 import { fetchClockToken } from '../support/clock.ts';
 import {
   buildSubmission,
@@ -9,19 +17,14 @@ import {
   createTestDelivery,
   ESPRESSO_BEANS,
 } from '../support/deliveries.ts';
+import { buildEntry, createTestEntry } from '../support/finance.ts';
+import { buildDayTimes } from '../support/shifts.ts';
 
 const RANGE = { from: '2026-10-01', to: '2026-11-30' };
 const PAST_RANGE = { from: '2026-09-01', to: '2026-09-30' };
-const SHIFT_TIMES = { clockIn: '2026-11-01T09:00:00Z', clockOut: '2026-11-01T17:00:00Z' };
-const OTHER_SHIFT_TIMES = { clockIn: '2026-10-30T09:00:00Z', clockOut: '2026-10-30T17:00:00Z' };
-const ENTRY = { kind: 'sale', period: 'day', periodStart: '2026-11-01', category: 'Till' };
+const SHIFT_TIMES = buildDayTimes('2026-11-01');
+const OTHER_SHIFT_TIMES = buildDayTimes('2026-10-30');
 const reason = 'Forgot to scan';
-
-async function createRecord(member, path, body) {
-  const response = await member.post(path, body);
-  if (response.status !== 201) throw new Error(`POST ${path} failed: ${response.text}`);
-  return response.body;
-}
 
 /** Each stores one record at the business's `store`, as or for its `employee` where that applies. */
 export const RECORD_BUILDERS = {
@@ -36,7 +39,7 @@ export const RECORD_BUILDERS = {
       reason,
       ...OTHER_SHIFT_TIMES,
     }),
-  financeEntry: ({ owner, store }) => createRecord(owner, '/finance/entries', buildEntry(store)),
+  financeEntry: (business) => createTestEntry(business, { periodStart: '2026-11-01' }),
   payPeriod: ({ owner }) => createRecord(owner, '/pay-periods', PAST_RANGE),
   invitedMember: ({ organisation }) => queueInvitation(organisation),
   kiosk: async ({ organisation, store }) =>
@@ -45,10 +48,6 @@ export const RECORD_BUILDERS = {
       name: 'Till tablet',
     }),
 };
-
-function buildEntry(store) {
-  return { ...ENTRY, id: randomUUID(), storeId: store.id, amount: '100.00' };
-}
 
 function targetNewRecord(recordName, body?) {
   return async (business) => ({
@@ -75,9 +74,9 @@ const REQUEST_BUILDERS = {
     body: { token: (await receiveInvitation(organisation)).token },
   }),
   setPassword: async ({ organisation }) => ({
-    body: { token: (await receiveInvitation(organisation)).token, password: 'new-password' },
+    body: { token: (await receiveInvitation(organisation)).token, password: NEW_PASSWORD },
   }),
-  changePassword: () => ({ body: { currentPassword: TEST_PASSWORD, newPassword: 'new-password' } }),
+  changePassword: () => ({ body: { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD } }),
   setAccountLanguage: () => ({ body: { language: 'es' } }),
   switchOrganisation: ({ organisation }) => ({ body: { orgId: organisation.id } }),
   editOrganisation: () => ({ body: { name: 'Corner Shops' } }),
@@ -86,15 +85,7 @@ const REQUEST_BUILDERS = {
   getStore: targetStore(),
   editStore: targetStore({ name: 'Main Street' }),
 
-  inviteMember: ({ store }) => ({
-    body: {
-      email: generateEmail(),
-      displayName: 'Sam',
-      role: 'employee',
-      storeIds: [store.id],
-      hourlyRate: '12.00',
-    },
-  }),
+  inviteMember: ({ store }) => ({ body: buildInvitation({ storeIds: [store.id] }) }),
   getMember: targetEmployee(),
   editMember: targetEmployee({ hourlyRate: '13.00' }),
   signOutMember: targetEmployee(),
@@ -142,7 +133,9 @@ const REQUEST_BUILDERS = {
   getFinanceEntry: targetNewRecord('financeEntry'),
   editFinanceEntry: targetNewRecord('financeEntry', { amount: '90.00' }),
   deleteFinanceEntry: targetNewRecord('financeEntry'),
-  listOverlappingFinanceEntries: () => ({ query: { ...ENTRY, period: 'week' } }),
+  listOverlappingFinanceEntries: () => ({
+    query: { kind: 'sale', period: 'week', periodStart: '2026-11-01', category: 'Till' },
+  }),
   listFinanceCategories: () => ({ query: { kind: 'sale' } }),
 
   getAttendanceReport: () => ({ query: RANGE }),

@@ -2,8 +2,9 @@ import { describe, expect } from 'vitest';
 
 import { OCTOBER, OCTOBER_TIMES, test as periodTest } from './fixtures.ts';
 import { insertCorrectionRequest } from '../../src/modules/correctionRequests/repository.ts';
-import { buildDayTimes } from '../shifts/fixtures.ts';
 import { scanCurrentCode } from '../support/clock.ts';
+import { changeRate } from '../support/members.ts';
+import { buildDayTimes } from '../support/shifts.ts';
 
 const reason = 'Wrong time';
 const CLOSED_PROBLEM = { code: 'PAY_PERIOD_CLOSED', details: OCTOBER };
@@ -107,16 +108,12 @@ describe('shifts of a closed pay period', () => {
 });
 
 describe('a backdated pay rate', () => {
-  function changeRate(owner, member, rateEffectiveFrom) {
-    return owner.patch(`/members/${member.id}`, { hourlyRate: '13.00', rateEffectiveFrom });
-  }
-
   test.for(['2026-09-01', '2026-10-15'])(
     'is refused from %s, which covers a shift of a closed period',
     async (date, { owner, employee }) => {
-      const response = await changeRate(owner, employee, date);
+      const problem = await changeRate(owner, employee, '13.00', date);
 
-      expect(response.body).toMatchObject({
+      expect(problem).toMatchObject({
         ...CLOSED_PROBLEM,
         errors: [{ path: 'rateEffectiveFrom' }],
       });
@@ -129,7 +126,7 @@ describe('a backdated pay rate', () => {
     insertShift,
   }) => {
     await insertShift();
-    await changeRate(owner, employee, '2026-11-01');
+    await changeRate(owner, employee, '13.00', '2026-11-01');
     await owner.post('/pay-periods', { from: '2026-11-01', to: '2026-11-01' });
 
     const response = await owner.delete(`/members/${employee.id}/pay-rates/2026-11-01`);
@@ -144,8 +141,8 @@ describe('a backdated pay rate', () => {
   }) => {
     await insertShift();
 
-    const response = await changeRate(owner, employee, '2026-10-16');
+    const member = await changeRate(owner, employee, '13.00', '2026-10-16');
 
-    expect(response.status).toBe(200);
+    expect(member.hourlyRate).toBe('13.00');
   });
 });

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 import { createTestMember, createTestStore } from '../support/builders.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 
 const reason = 'Missed overtime';
 
@@ -47,10 +48,10 @@ describe('POST /pay-periods', () => {
     });
   });
 
-  test('stores one of several parallel closings', async ({ owner }) => {
-    const responses = await Promise.all([1, 2, 3].map(() => owner.post('/pay-periods', OCTOBER)));
+  test('stores one of several concurrent closings', async ({ owner }) => {
+    const responses = await runConcurrently(3, () => owner.post('/pay-periods', OCTOBER));
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
   });
 
   test('ignores unresolved items outside the range', async ({

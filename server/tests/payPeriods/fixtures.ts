@@ -1,5 +1,5 @@
 import { test as requestTest } from '../correctionRequests/fixtures.ts';
-import { buildDayTimes } from '../shifts/fixtures.ts';
+import { buildDayTimes } from '../support/shifts.ts';
 
 export const OCTOBER = { from: '2026-10-01', to: '2026-10-31' };
 export const OCTOBER_TIMES = buildDayTimes('2026-10-15');

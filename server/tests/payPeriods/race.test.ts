@@ -1,22 +1,10 @@
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 import { runAsCaller } from '../../src/modules/auth/callerService.ts';
 import { createCorrectionRequest } from '../../src/modules/correctionRequests/writeService.ts';
 import { closePayPeriod } from '../../src/modules/payPeriods/service.ts';
-
-function waitForLockingQuery(server) {
-  return vi.waitUntil(
-    async () => {
-      const [rows] = await server.pool.query(
-        `SELECT id FROM information_schema.processlist
-         WHERE db = DATABASE() AND info LIKE 'SELECT org_id FROM organisations%'`,
-      );
-      return rows.length > 0;
-    },
-    { timeout: 10_000 },
-  );
-}
+import { waitForBlockedStatement } from '../support/concurrency.ts';
 
 /** Runs `callService` as `member`, and commits only once `sendRequest` is waiting for its lock. */
 async function raceWithTransaction(server, member, callService, sendRequest) {
@@ -24,7 +12,7 @@ async function raceWithTransaction(server, member, callService, sendRequest) {
   await runAsCaller(server, await member.getAccessToken(), async (context) => {
     await callService(context);
     pendingResponse = sendRequest();
-    await Promise.race([pendingResponse, waitForLockingQuery(server)]);
+    await waitForBlockedStatement(server, 'SELECT org_id FROM organisations%');
   });
   return pendingResponse;
 }

@@ -1,12 +1,12 @@
 import { expect } from 'vitest';
 
 import { createDatabase } from '../../src/db/database.ts';
+import { MS_PER_DAY } from '../../src/domain/timeUnits.ts';
 import { startPurgeWorker } from '../../src/purge/worker.ts';
 import { test as apiTest } from '../support/apiTest.ts';
 import { refreshTokens, requestLinkMail, signIn } from '../support/auth.ts';
 import { scanCurrentCode } from '../support/clock.ts';
 
-const DAY_MS = 86_400_000;
 const PURGED_TABLE_NAMES = [
   'auth_sessions',
   'refresh_tokens',
@@ -20,7 +20,7 @@ const PURGED_TABLE_NAMES = [
 
 const test = apiTest.extend({
   /** A server with rows in each purged table. The rate limiter uses the system clock. */
-  usedServer: async ({ server, business: { employee, manager, store } }, use) => {
+  populatedServer: async ({ server, business: { employee, manager, store } }, use) => {
     server.timeSource.setTime(Math.max(Date.now(), server.timeSource.getCurrentTime()));
     await scanCurrentCode(employee, manager, store);
     await requestLinkMail(server, employee.email);
@@ -45,26 +45,26 @@ function runPurge(server) {
   return startPurgeWorker(server).stop();
 }
 
-test('keeps rows that have not expired', async ({ usedServer }) => {
-  await runPurge(usedServer);
+test('keeps rows that have not expired', async ({ populatedServer }) => {
+  await runPurge(populatedServer);
 
-  expect(await listNonEmptyTables(usedServer, PURGED_TABLE_NAMES)).toEqual(PURGED_TABLE_NAMES);
+  expect(await listNonEmptyTables(populatedServer, PURGED_TABLE_NAMES)).toEqual(PURGED_TABLE_NAMES);
 });
 
-test('deletes expired rows and keeps shifts', async ({ usedServer }) => {
-  usedServer.timeSource.advanceClock(91 * DAY_MS);
+test('deletes expired rows and keeps shifts', async ({ populatedServer }) => {
+  populatedServer.timeSource.advanceClock(91 * MS_PER_DAY);
 
-  await runPurge(usedServer);
+  await runPurge(populatedServer);
 
-  expect(await listNonEmptyTables(usedServer, [...PURGED_TABLE_NAMES, 'base_shifts'])).toEqual([
-    'base_shifts',
-  ]);
+  expect(await listNonEmptyTables(populatedServer, [...PURGED_TABLE_NAMES, 'base_shifts'])).toEqual(
+    ['base_shifts'],
+  );
 });
 
 test('keeps a refresh token that can still be repeated', async ({ server, employee }) => {
-  server.timeSource.advanceClock(89 * DAY_MS);
+  server.timeSource.advanceClock(89 * MS_PER_DAY);
   await refreshTokens(server, employee.refreshToken);
-  server.timeSource.advanceClock(89 * DAY_MS);
+  server.timeSource.advanceClock(89 * MS_PER_DAY);
 
   await runPurge(server);
 

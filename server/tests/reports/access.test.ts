@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { createOneLineDelivery, fetchCsvRecords } from './fixtures.ts';
 import { test } from '../support/apiTest.ts';
 import { createTestMember } from '../support/builders.ts';
-import { createClosedShift } from '../support/finance.ts';
+import { createOneLineDelivery } from '../support/deliveries.ts';
+import { fetchCsvRecords } from '../support/reports.ts';
+import { createClosedShift } from '../support/shifts.ts';
 
 const YEAR = { from: '2026-01-01', to: '2026-12-31' };
 const MANAGER_PATHS = ['/reports/attendance', '/reports/deliveries'];
@@ -13,7 +14,7 @@ async function createRecords(business, store) {
   await createOneLineDelivery(business, { storeId: store.id });
 }
 
-describe.each([...MANAGER_PATHS, '/reports/payroll'])('%s', (path) => {
+describe.for([...MANAGER_PATHS, '/reports/payroll'])('%s', (path) => {
   test('refuses an employee', async ({ employee }) => {
     expect((await employee.get(path, YEAR)).status).toBe(403);
   });
@@ -35,7 +36,7 @@ describe.each([...MANAGER_PATHS, '/reports/payroll'])('%s', (path) => {
   });
 });
 
-describe.each(MANAGER_PATHS)('%s for a manager', (path) => {
+describe.for(MANAGER_PATHS)('%s for a manager', (path) => {
   test('refuses a store that they do not manage', async ({ manager, otherStore }) => {
     expect((await manager.get(path, { ...YEAR, store: otherStore.id })).status).toBe(403);
   });

@@ -1,8 +1,10 @@
 import { expect } from 'vitest';
 
-import { fetchCsvRecords } from './fixtures.ts';
 import { test } from '../support/apiTest.ts';
-import { createClosedShift, createOpenShift, MARCH } from '../support/finance.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { MARCH } from '../support/finance.ts';
+import { fetchCsvRecords } from '../support/reports.ts';
+import { createClosedShift, createOpenShift } from '../support/shifts.ts';
 
 const PATH = '/reports/attendance';
 
@@ -86,9 +88,7 @@ test('names the file after the range and the store', async ({ owner, store }) =>
 });
 
 test('exports each shift once across batches, whatever the limit', async ({ business, owner }) => {
-  await Promise.all(
-    Array.from({ length: 1010 }, (_, minutes) => createClosedShift(business, { minutes })),
-  );
+  await runConcurrently(1010, (minutes) => createClosedShift(business, { minutes }));
 
   const records = await fetchCsvRecords(owner, PATH, { ...MARCH, limit: 1 });
 

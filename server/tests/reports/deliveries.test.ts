@@ -1,9 +1,14 @@
 import { expect } from 'vitest';
 
-import { createOneLineDelivery, fetchCsvRecords } from './fixtures.ts';
 import { test } from '../support/apiTest.ts';
 import { createTestStore } from '../support/builders.ts';
-import { buildDistinctLines, createTestDelivery } from '../support/deliveries.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import {
+  buildDistinctLines,
+  createOneLineDelivery,
+  createTestDelivery,
+} from '../support/deliveries.ts';
+import { fetchCsvRecords } from '../support/reports.ts';
 
 const PATH = '/reports/deliveries';
 const NOVEMBER = { from: '2026-11-01', to: '2026-11-30' };
@@ -86,9 +91,7 @@ test.for([
   'exports $deliveryCount deliveries of $lineCount lines once across batches',
   async ({ deliveryCount, lineCount, expectedCount }, { employee, owner, store }) => {
     const lines = buildDistinctLines(lineCount);
-    await Promise.all(
-      Array.from({ length: deliveryCount }, () => createTestDelivery(employee, store, { lines })),
-    );
+    await runConcurrently(deliveryCount, () => createTestDelivery(employee, store, { lines }));
 
     const records = await fetchCsvRecords(owner, PATH, NOVEMBER);
 

@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
 
-import { fetchCsvRecords } from './fixtures.ts';
 import { test } from '../support/apiTest.ts';
-import { createClosedShift, MARCH } from '../support/finance.ts';
+import { MARCH } from '../support/finance.ts';
+import { fetchCsvRecords } from '../support/reports.ts';
+import { createClosedShift } from '../support/shifts.ts';
 
 const PATH = '/reports/payroll';
 

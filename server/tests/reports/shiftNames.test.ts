@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { addShiftNames, loadNameIndex } from '../../src/modules/reports/shiftNameService.ts';
 import { test } from '../support/apiTest.ts';
 import { createTestStore } from '../support/builders.ts';
-import { createClosedShift } from '../support/finance.ts';
+import { createClosedShift } from '../support/shifts.ts';
 
 test('names a store that was added after the export started', async ({
   business,

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
-import { buildDayTimes, listShiftIds, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
+import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
 
 const date = '2026-11-01';
 
@@ -50,10 +51,7 @@ describe('POST /shifts/:id/confirm', () => {
     expect(response.body.code).toBe('FORBIDDEN');
   });
 
-  test("is announced by canConfirm for an employee's closed shift", async ({
-    manager,
-    insertShift,
-  }) => {
+  test("has canConfirm true for an employee's closed shift", async ({ manager, insertShift }) => {
     const { id } = await insertShift();
 
     const response = await manager.get(`/shifts/${id}`);
@@ -103,7 +101,7 @@ describe('POST /shifts/confirm-day', () => {
     const response = await manager.post('/shifts/confirm-day', { date, storeId: store.id });
 
     expect(response.body).toEqual({ confirmedCount: 1 });
-    expect(await listShiftIds(owner, { status: 'confirmed' })).toEqual([id]);
+    expect(await fetchShiftIds(owner, { status: 'confirmed' })).toEqual([id]);
   });
 
   test('confirms only the given work date', async ({ owner, insertShift }) => {
@@ -143,7 +141,11 @@ describe('POST /shifts/confirm-day', () => {
     expect(response.body.code).toBe('FORBIDDEN');
   });
 
-  test('counts a shift once across parallel requests', async ({ owner, manager, insertShift }) => {
+  test('counts a shift once across concurrent requests', async ({
+    owner,
+    manager,
+    insertShift,
+  }) => {
     await insertShift();
 
     const responses = await Promise.all(
@@ -163,6 +165,6 @@ describe('POST /stores/:id/attendance/confirm', () => {
 
     await manager.post(`/stores/${store.id}/attendance/confirm`);
 
-    expect(await listShiftIds(manager, { status: 'closed' })).toEqual([earlierShift.id]);
+    expect(await fetchShiftIds(manager, { status: 'closed' })).toEqual([earlierShift.id]);
   });
 });

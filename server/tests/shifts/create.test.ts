@@ -1,6 +1,8 @@
 import { describe, expect } from 'vitest';
 
-import { listShiftIds, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
+import { fetchShiftIds } from '../support/shifts.ts';
+import { archiveStore } from '../support/stores.ts';
 
 describe('POST /shifts', () => {
   test('stores a closed manual shift', async ({ postShift }) => {
@@ -69,7 +71,7 @@ describe('POST /shifts', () => {
   });
 
   test('refuses an archived store', async ({ postShift, owner, store }) => {
-    await owner.patch(`/stores/${store.id}`, { archived: true });
+    await archiveStore(owner, store);
 
     const response = await postShift();
 
@@ -99,7 +101,7 @@ describe('POST /shifts with dryRun', () => {
   test('stores no shift', async ({ postShift, owner }) => {
     await postShift({ dryRun: true });
 
-    expect(await listShiftIds(owner)).toEqual([]);
+    expect(await fetchShiftIds(owner)).toEqual([]);
   });
 
   test('returns the error of the real request', async ({ postShift, insertShift }) => {

@@ -1,14 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { buildDayTimes, listShiftIds, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
 import { scanCurrentCode } from '../support/clock.ts';
+import { fetchWages } from '../support/finance.ts';
+import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
 
 const reason = 'Wrong time';
-
-async function fetchWages(owner, date) {
-  const response = await owner.get('/finance/summary', { from: date, to: date });
-  return response.body.totals.wages;
-}
 
 describe('PATCH /shifts/:id', () => {
   test('changes only the given fields', async ({ owner, insertShift }) => {
@@ -72,7 +69,7 @@ describe('PATCH /shifts/:id', () => {
 
     await owner.patch(`/shifts/${id}`, { ...buildDayTimes('2026-10-20'), reason });
 
-    expect(await fetchWages(owner, '2026-10-20')).toBe('104.00');
+    expect(await fetchWages(owner, { from: '2026-10-20', to: '2026-10-20' })).toBe('104.00');
   });
 
   test("keeps the work date after the store's zone has changed", async ({
@@ -180,7 +177,7 @@ describe('POST /shifts/:id/void', () => {
 
     await owner.post(`/shifts/${id}/void`, { reason });
 
-    expect(await listShiftIds(owner)).toEqual([]);
+    expect(await fetchShiftIds(owner)).toEqual([]);
   });
 
   test('removes the shift from the wages', async ({ owner, insertShift }) => {
@@ -188,7 +185,7 @@ describe('POST /shifts/:id/void', () => {
 
     await owner.post(`/shifts/${id}/void`, { reason });
 
-    expect(await fetchWages(owner, '2026-11-01')).toBe('0.00');
+    expect(await fetchWages(owner, { from: '2026-11-01', to: '2026-11-01' })).toBe('0.00');
   });
 
   test('lets the member of a voided open shift clock in', async ({ business, insertShift }) => {

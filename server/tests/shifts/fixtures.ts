@@ -1,4 +1,3 @@
-import { findLiveEventsAfter } from '../../src/live/repository.ts';
 import { test as apiTest } from '../support/apiTest.ts';
 import { createTestShift } from '../support/builders.ts';
 
@@ -28,17 +27,3 @@ export const test = apiTest.extend({
       }),
     ),
 });
-
-/** Returns the times of a shift from 09:00 to 17:00 UTC on `date`. */
-export function buildDayTimes(date) {
-  return { clockIn: `${date}T09:00Z`, clockOut: `${date}T17:00Z` };
-}
-
-export async function listShiftIds(member, query?) {
-  const response = await member.get('/shifts', query);
-  return response.body.items.map(({ id }) => id);
-}
-
-export function listLiveEvents(organisation) {
-  return organisation.runInScope((db) => findLiveEventsAfter(db, 0));
-}

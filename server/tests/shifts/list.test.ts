@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
-import { buildDayTimes, listShiftIds, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
+import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
 
 describe('GET /shifts filters', () => {
   test('matches work dates from `from` to `to` inclusive, newest first', async ({
@@ -23,28 +24,28 @@ describe('GET /shifts filters', () => {
   }) => {
     await insertShift({ clockIn: '2026-03-31T22:00+01:00', clockOut: '2026-04-01T06:00+01:00' });
 
-    expect(await listShiftIds(owner, { from: '2026-04-01', to: '2026-04-30' })).toEqual([]);
+    expect(await fetchShiftIds(owner, { from: '2026-04-01', to: '2026-04-30' })).toEqual([]);
   });
 
   test('matches the member', async ({ owner, manager, insertShift }) => {
     await insertShift();
     const { id } = await insertShift({ member: manager });
 
-    expect(await listShiftIds(owner, { member: manager.id })).toEqual([id]);
+    expect(await fetchShiftIds(owner, { member: manager.id })).toEqual([id]);
   });
 
   test('matches the store', async ({ owner, otherStore, insertShift }) => {
     await insertShift();
     const { id } = await insertShift({ member: owner, store: otherStore });
 
-    expect(await listShiftIds(owner, { store: otherStore.id })).toEqual([id]);
+    expect(await fetchShiftIds(owner, { store: otherStore.id })).toEqual([id]);
   });
 
   test('lists void shifts for status=void', async ({ owner, insertShift }) => {
     await insertShift();
     const { id } = await insertShift({ status: 'void' });
 
-    expect(await listShiftIds(owner, { status: 'void' })).toEqual([id]);
+    expect(await fetchShiftIds(owner, { status: 'void' })).toEqual([id]);
   });
 
   test.for([
@@ -60,7 +61,7 @@ describe('GET /shifts filters', () => {
       const response = await owner.get('/shifts', { needsAttention });
 
       expect(response.body.items).toMatchObject([{ needsAttention }]);
-      expect(await listShiftIds(owner, { needsAttention: !needsAttention })).toEqual([]);
+      expect(await fetchShiftIds(owner, { needsAttention: !needsAttention })).toEqual([]);
     },
   );
 
@@ -68,7 +69,9 @@ describe('GET /shifts filters', () => {
     await insertShift({ closedStale: true });
     const { id } = await insertShift({ member: owner, store: otherStore, clockOut: null });
 
-    expect(await listShiftIds(owner, { needsAttention: true, store: otherStore.id })).toEqual([id]);
+    expect(await fetchShiftIds(owner, { needsAttention: true, store: otherStore.id })).toEqual([
+      id,
+    ]);
   });
 });
 
@@ -102,7 +105,7 @@ describe('GET /shifts visibility', () => {
     const { id } = await insertShift();
     await insertShift({ member: manager });
 
-    expect(await listShiftIds(employee)).toEqual([id]);
+    expect(await fetchShiftIds(employee)).toEqual([id]);
   });
 
   test("hides a colleague's shifts from an employee who filters by member", async ({
@@ -112,7 +115,7 @@ describe('GET /shifts visibility', () => {
   }) => {
     await insertShift({ member: manager });
 
-    expect(await listShiftIds(employee, { member: manager.id })).toEqual([]);
+    expect(await fetchShiftIds(employee, { member: manager.id })).toEqual([]);
   });
 
   test('shows a manager only their own shifts at an unmanaged store', async ({
@@ -123,15 +126,15 @@ describe('GET /shifts visibility', () => {
     await insertShift({ store: otherStore });
     const { id } = await insertShift({ member: manager, store: otherStore });
 
-    expect(await listShiftIds(manager)).toEqual([id]);
-    expect(await listShiftIds(manager, { store: otherStore.id })).toEqual([id]);
+    expect(await fetchShiftIds(manager)).toEqual([id]);
+    expect(await fetchShiftIds(manager, { store: otherStore.id })).toEqual([id]);
   });
 
   test('shows a manager a shift that ended at their store', async ({ business, insertShift }) => {
     const { manager, store, otherStore } = business;
     const { id } = await insertShift({ store: otherStore, clockOutStoreId: store.id });
 
-    expect(await listShiftIds(manager)).toEqual([id]);
+    expect(await fetchShiftIds(manager)).toEqual([id]);
   });
 
   test("hides the shifts from another organisation's owner", async ({
@@ -141,6 +144,6 @@ describe('GET /shifts visibility', () => {
   }) => {
     await insertShift();
 
-    expect(await listShiftIds(otherBusiness.owner, { store: store.id })).toEqual([]);
+    expect(await fetchShiftIds(otherBusiness.owner, { store: store.id })).toEqual([]);
   });
 });

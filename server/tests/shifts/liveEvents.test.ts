@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
-import { listLiveEvents, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
+import { listLiveEvents } from '../support/live.ts';
 
 describe('shift.changed', () => {
   test('is published for both stores of a moved shift', async ({ business, insertShift }) => {

@@ -1,7 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { listShiftIds, test } from './fixtures.ts';
+import { test } from './fixtures.ts';
 import { fetchClockToken } from '../support/clock.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
+import { fetchShiftIds } from '../support/shifts.ts';
 
 describe('overlap of a manual shift', () => {
   test('names the overlapped shift', async ({ insertShift, postShift, otherStore }) => {
@@ -92,15 +94,13 @@ describe('overlap of a manual shift', () => {
     expect(response.status).toBe(201);
   });
 
-  test('stores exactly one of 50 parallel overlapping shifts', async ({ postShift, owner }) => {
-    const responses = await Promise.all(
-      Array.from({ length: 50 }, (_, index) =>
-        postShift({ clockIn: `2026-11-01T09:${10 + index}` }),
-      ),
+  test('stores exactly one of 50 concurrent overlapping shifts', async ({ postShift, owner }) => {
+    const responses = await runConcurrently(50, (index) =>
+      postShift({ clockIn: `2026-11-01T09:${10 + index}` }),
     );
 
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(49).fill(409)]);
-    expect(await listShiftIds(owner)).toHaveLength(1);
+    expect(getSortedStatuses(responses)).toEqual([201, ...Array(49).fill(409)]);
+    expect(await fetchShiftIds(owner)).toHaveLength(1);
   });
 });
 

@@ -6,31 +6,34 @@ import { addToDate, addToInstant } from '../../src/domain/storeTime.ts';
 import { findWorkedTimes } from '../../src/modules/finance/figureRepository.ts';
 import { DEFAULT_TEST_TIME, test as apiTest } from '../support/apiTest.ts';
 import { createTestBusiness } from '../support/builders.ts';
-import { createClosedShift, MARCH } from '../support/finance.ts';
+import { scanCurrentCode } from '../support/clock.ts';
+import { MARCH } from '../support/finance.ts';
+import { buildDayTimes, createClosedShift } from '../support/shifts.ts';
 
 const reason = 'Correction';
 const ALL_DATES = { from: '2026-08-01', to: '2027-01-31' };
-const PAID_SHIFTS = "shifts WHERE status IN ('closed', 'confirmed')";
-
-function buildTimes({ date, minutes }) {
-  const clockIn = new Date(`${date}T09:00:00Z`);
-  return { clockIn, clockOut: addToInstant(clockIn, { minutes }) };
-}
+const TOTALLED_SHIFTS = "shifts WHERE status IN ('closed', 'confirmed')";
 
 const WRITES = {
-  create: ({ owner, member, store, ...step }) =>
-    owner.post('/shifts', { memberId: member.id, storeId: store.id, ...buildTimes(step), reason }),
-  edit: ({ owner, shiftId, store, ...step }) =>
-    owner.patch(`/shifts/${shiftId}`, { storeId: store.id, ...buildTimes(step), reason }),
+  create: ({ owner, member, store, date, minutes }) =>
+    owner.post('/shifts', {
+      memberId: member.id,
+      storeId: store.id,
+      ...buildDayTimes(date, minutes),
+      reason,
+    }),
+  edit: ({ owner, shiftId, store, date, minutes }) =>
+    owner.patch(`/shifts/${shiftId}`, {
+      storeId: store.id,
+      ...buildDayTimes(date, minutes),
+      reason,
+    }),
   void: ({ owner, shiftId }) => owner.post(`/shifts/${shiftId}/void`, { reason }),
   confirm: ({ owner, shiftId }) => owner.post(`/shifts/${shiftId}/confirm`),
   forceOut: ({ owner, openShiftId }) => owner.post(`/shifts/${openShiftId}/force-out`, { reason }),
   changeRate: ({ owner, member, date, hourlyRate }) =>
     owner.patch(`/members/${member.id}`, { hourlyRate, rateEffectiveFrom: date }),
-  async scan({ owner, member, store }) {
-    const { body } = await owner.get(`/clock-sessions/${store.id}/token`);
-    return member.post('/clock/scan', { token: body.token });
-  },
+  scan: ({ owner, member, store }) => scanCurrentCode(member, owner, store),
 };
 
 /** Sends a random sequence of every kind of shift write. Refused writes are part of the sequence. */
@@ -92,7 +95,7 @@ test("the daily rollup equals the shifts' sums", async ({ editedBusiness }) => {
     `SELECT org_id, work_date, store_id, COUNT(*) AS shift_count,
             CAST(SUM(duration_minutes) AS SIGNED) AS duration_minutes,
             SUM(duration_minutes * hourly_rate) AS rate_minutes
-     FROM ${PAID_SHIFTS} GROUP BY org_id, work_date, store_id ORDER BY work_date, store_id`,
+     FROM ${TOTALLED_SHIFTS} GROUP BY org_id, work_date, store_id ORDER BY work_date, store_id`,
   );
   expect(totals).toEqual(expectedTotals);
 });
@@ -110,7 +113,7 @@ test("the worked times of any range equal the shifts' sums", ({ editedBusiness }
       editedBusiness,
       `SELECT member_id AS memberId, store_id AS storeId, hourly_rate AS hourlyRate,
               duration_minutes AS durationMinutes
-       FROM ${PAID_SHIFTS} AND work_date BETWEEN :from AND :to`,
+       FROM ${TOTALLED_SHIFTS} AND work_date BETWEEN :from AND :to`,
       range,
     );
     expect(sumMinutesByKey(workedTimes)).toEqual(sumMinutesByKey(shifts));

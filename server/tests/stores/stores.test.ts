@@ -5,6 +5,8 @@ import { describe, expect } from 'vitest';
 import { test } from '../support/apiTest.ts';
 import { createTestShift } from '../support/builders.ts';
 import { scanCurrentCode } from '../support/clock.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { archiveStore } from '../support/stores.ts';
 
 const NEW_STORE = { name: 'Café Süd 🍊', address: '1 Quay\nBristol', timezone: 'Europe/Berlin' };
 
@@ -25,7 +27,7 @@ describe('POST /stores', () => {
   test('adds one store for concurrent requests with one id', async ({ owner }) => {
     const body = { ...NEW_STORE, id: randomUUID() };
 
-    const responses = await Promise.all([1, 2, 3].map(() => owner.post('/stores', body)));
+    const responses = await runConcurrently(3, () => owner.post('/stores', body));
 
     expect(responses.map((response) => response.body.id)).toEqual([body.id, body.id, body.id]);
   });
@@ -107,7 +109,7 @@ describe('PATCH /stores/:id', () => {
   });
 
   test('stops clock-ins at an archived store', async ({ owner, employee, store }) => {
-    await owner.patch(`/stores/${store.id}`, { archived: true });
+    await archiveStore(owner, store);
 
     const response = await scanCurrentCode(employee, owner, store);
 
@@ -115,7 +117,7 @@ describe('PATCH /stores/:id', () => {
   });
 
   test('allows clock-ins at a restored store', async ({ owner, employee, store }) => {
-    await owner.patch(`/stores/${store.id}`, { archived: true });
+    await archiveStore(owner, store);
     await owner.patch(`/stores/${store.id}`, { archived: false });
 
     const response = await scanCurrentCode(employee, owner, store);

@@ -1,17 +1,21 @@
-import { randomUUID } from 'node:crypto';
-
 import { receiveMail } from './apiTest.ts';
-import { createApiClient, TEST_PASSWORD } from './builders.ts';
+import { createApiClient, generateEmail, TEST_PASSWORD } from './builders.ts';
 import { inviteMember } from '../../src/modules/members/invitationService.ts';
 
 export const NEW_PASSWORD = 'new-password';
 
-export function generateEmail() {
-  return `${randomUUID()}@example.com`;
-}
-
 export function signIn(server, email, password = TEST_PASSWORD) {
   return createApiClient(server).post('/auth/login', { email, password });
+}
+
+/** Returns a client for the auth session that `tokenResponse` started. */
+export function createSessionClient(server, tokenResponse) {
+  return createApiClient(server, () => tokenResponse.body.accessToken);
+}
+
+/** Starts a second auth session for `member`, and returns its client. */
+export async function signInOnNewDevice(server, member) {
+  return createSessionClient(server, await signIn(server, member.email));
 }
 
 export function refreshTokens(server, refreshToken) {
@@ -40,16 +44,19 @@ export async function requestLinkMail(server, email) {
   return receiveMail(server, email);
 }
 
-/** Stores an unaccepted membership, queues its mail, and returns the member's `id` and `email`. */
-export async function queueInvitation(organisation, overrides = {}) {
-  const invitation = {
+export function buildInvitation(overrides = {}) {
+  return {
     email: generateEmail(),
-    displayName: 'Sam Okafor',
+    displayName: 'Tom Okafor',
     role: 'employee',
-    storeIds: [],
-    hourlyRate: '12.50',
+    hourlyRate: '12.00',
     ...overrides,
   };
+}
+
+/** Stores an unaccepted membership, queues its mail, and returns the member's `id` and `email`. */
+export async function queueInvitation(organisation, overrides = {}) {
+  const invitation = buildInvitation(overrides);
   const id = await organisation.runInScope((db, now) => inviteMember({ db, now }, invitation));
   return { id, email: invitation.email };
 }

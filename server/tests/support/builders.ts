@@ -24,6 +24,10 @@ import { getStore, insertStore } from '../../src/modules/stores/repository.ts';
 export const TEST_PASSWORD = 'correct-password';
 const testPasswordHash = await hashPassword(TEST_PASSWORD);
 
+export function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
 /** Sends requests with the bearer token that `getAccessToken` returns, if it is given. */
 export function createApiClient(server, getAccessToken?) {
   async function sendRequest(method, path, { query, body }) {
@@ -40,6 +44,13 @@ export function createApiClient(server, getAccessToken?) {
     patch: (path, body?) => sendRequest('patch', path, { body }),
     delete: (path) => sendRequest('delete', path, {}),
   };
+}
+
+/** Returns the record that the POST creates, and throws if the request is refused. */
+export async function createRecord(member, path, body) {
+  const response = await member.post(path, body);
+  if (response.status !== 201) throw new Error(`POST ${path} failed: ${response.text}`);
+  return response.body;
 }
 
 export async function createTestOrganisation(
@@ -68,7 +79,7 @@ export async function createTestMember(organisation, overrides = {}) {
   const { server } = organisation;
   const { JWT_SECRET } = server.config;
   const member = {
-    email: `${randomUUID()}@example.com`,
+    email: generateEmail(),
     displayName: 'Maya Reyes',
     role: 'employee',
     storeIds: [],

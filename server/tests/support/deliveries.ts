@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect } from 'vitest';
+import { createRecord } from './builders.ts';
 
 export const OAT_MILK = { barcode: '5012345678900', productName: 'Oat milk 1 l', unit: 'pcs' };
 export const ESPRESSO_BEANS = {
@@ -27,10 +27,8 @@ export function submitDelivery(member, store, overrides?) {
   return member.post('/deliveries', buildSubmission(store, overrides));
 }
 
-export async function createTestDelivery(member, store, overrides?) {
-  const response = await submitDelivery(member, store, overrides);
-  expect(response.status, response.text).toBe(201);
-  return response.body;
+export function createTestDelivery(member, store, overrides?) {
+  return createRecord(member, '/deliveries', buildSubmission(store, overrides));
 }
 
 /** Receives each line as sent. An entry of `lines` overrides the line with the same index. */
@@ -56,4 +54,14 @@ export async function fetchDelivery(member, delivery) {
 export async function fetchDeliveryNumbers(member, query?) {
   const response = await member.get('/deliveries', query);
   return response.body.items.map(({ number }) => number);
+}
+
+/** The employee submits 10 of one product. If `qtyReceived` is given, the owner verifies it. */
+export async function createOneLineDelivery(
+  { employee, owner, store },
+  { storeId = store.id, qtyReceived, ...line } = {},
+) {
+  const delivery = await createTestDelivery(employee, { id: storeId }, { lines: [line] });
+  if (qtyReceived) await verifyDelivery(owner, delivery, { lines: [{ qtyReceived }] });
+  return delivery;
 }

@@ -3,6 +3,8 @@ import { on, once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
+import { findLiveEventsAfter } from '../../src/live/repository.ts';
+
 /** Opens `/live` until the test ends. `receiveMessage` returns the server's messages in order. */
 export async function openLiveSocket(server) {
   const socket = new WebSocket(`${server.url}/live`);
@@ -21,10 +23,19 @@ export async function openLiveSocket(server) {
   };
 }
 
+export async function authenticateSocket(server, accessToken) {
+  const socket = await openLiveSocket(server);
+  socket.sendMessage({ type: 'authenticate', accessToken });
+  return socket;
+}
+
 /** Opens `/live` as `member`, and consumes the `ready` message. */
 export async function subscribeMember(server, member) {
-  const socket = await openLiveSocket(server);
-  socket.sendMessage({ type: 'authenticate', accessToken: await member.getAccessToken() });
+  const socket = await authenticateSocket(server, await member.getAccessToken());
   expect(await socket.receiveMessage()).toEqual({ type: 'ready' });
   return socket;
+}
+
+export function listLiveEvents(organisation) {
+  return organisation.runInScope((db) => findLiveEventsAfter(db, 0));
 }

@@ -1,4 +1,4 @@
-/** A time source that stands still until a test moves it. */
+/** A time source whose value is constant until a test sets or advances it. */
 export function createStubTimeSource() {
   let currentTimeMs = 0;
   return {

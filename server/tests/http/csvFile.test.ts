@@ -34,14 +34,14 @@ test('starts with a byte-order mark and ends each record with CRLF', async () =>
   expect(response.text).toBe('\uFEFFName,Amount\r\nCafé Süd 🍊,1.50\r\n');
 });
 
-test.each([
+test.for([
   ['Rolls, 6" soft', '"Rolls, 6"" soft",'],
   ['two\r\nlines', '"two\nlines",'],
   ['=1+1', "'=1+1,"],
   ['+44 20', "'+44 20,"],
   ['-5.00', "'-5.00,"],
   ['@home', "'@home,"],
-])('writes the text %j as one literal cell', async (name, expectedRecord) => {
+])('writes the text %j as one literal cell', async ([name, expectedRecord]) => {
   expect(await formatRecord({ name })).toBe(expectedRecord);
 });
 
@@ -55,14 +55,14 @@ test('writes semicolons and decimal commas on request', async () => {
   expect(await formatRecord({ name: 'St. Ives', amount: '7.33' }, options)).toBe('St. Ives;7,33');
 });
 
-test('announces the number of rows', async () => {
+test('sends the row count in X-Row-Count', async () => {
   expect((await downloadCsv({ rows: [{}, {}] })).headers['x-row-count']).toBe('2');
 });
 
-test.each([
+test.for([
   ['Payroll ../<b>"Deli"</b>\r\n', 'Payroll-b-Deli-b.csv'],
   ['a'.repeat(200), `${'a'.repeat(60)}.csv`],
-])('makes a safe file name of %j', async (title, expectedFileName) => {
+])('makes a safe file name of %j', async ([title, expectedFileName]) => {
   const { headers } = await downloadCsv({ title });
 
   expect(/filename="?([^"]+)/.exec(headers['content-disposition'])[1]).toBe(expectedFileName);
@@ -80,7 +80,7 @@ test('aborts the download when a later batch fails', async () => {
   });
 });
 
-test('aborts the download when it has fewer rows than announced', async () => {
+test('aborts the download when it has fewer rows than rowCount', async () => {
   await expect(downloadCsv({ rows: [{}], rowCount: 2 })).rejects.toMatchObject({
     code: 'ECONNRESET',
   });

@@ -1,16 +1,6 @@
-import { receiveMail } from '../support/apiTest.ts';
-import { generateEmail, setPassword } from '../support/auth.ts';
-import { TEST_PASSWORD } from '../support/builders.ts';
-
-export function buildInvitation(overrides = {}) {
-  return {
-    email: generateEmail(),
-    displayName: 'Tom Okafor',
-    role: 'employee',
-    hourlyRate: '12.00',
-    ...overrides,
-  };
-}
+import { receiveMail } from './apiTest.ts';
+import { buildInvitation, setPassword } from './auth.ts';
+import { TEST_PASSWORD } from './builders.ts';
 
 /** Invites a member as the business's owner, and adds the token of their emailed link. */
 export async function inviteTestMember({ organisation, owner }, overrides = {}) {
@@ -29,4 +19,8 @@ export function editMember(caller, member, changes) {
 
 export async function fetchMember(owner, member) {
   return (await owner.get(`/members/${member.id}`)).body;
+}
+
+export async function changeRate(owner, member, hourlyRate, rateEffectiveFrom?) {
+  return (await editMember(owner, member, { hourlyRate, rateEffectiveFrom })).body;
 }

@@ -1,0 +1,22 @@
+import { expect } from 'vitest';
+
+import { createDatabase } from '../../src/db/database.ts';
+
+export function runConcurrently(callCount, callback) {
+  return Promise.all(Array.from({ length: callCount }, (_, index) => callback(index)));
+}
+
+export function getSortedStatuses(responses) {
+  return responses.map(({ status }) => status).sort();
+}
+
+/** Waits until a statement that matches the LIKE pattern `sqlPattern` is in progress. */
+export function waitForBlockedStatement(server, sqlPattern) {
+  const findStatements = () =>
+    createDatabase(server.pool).queryRows(
+      `SELECT id FROM information_schema.processlist
+       WHERE db = DATABASE() AND id <> CONNECTION_ID() AND info LIKE :sqlPattern`,
+      { sqlPattern },
+    );
+  return expect.poll(findStatements).toHaveLength(1);
+}

@@ -1,0 +1,3 @@
+export function archiveStore(owner, store) {
+  return owner.patch(`/stores/${store.id}`, { archived: true });
+}
