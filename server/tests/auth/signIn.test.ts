@@ -10,7 +10,7 @@ import { hashPassword } from '../../src/modules/auth/passwordHash.ts';
 import { test } from '../support/apiTest.ts';
 import { NEW_PASSWORD, receiveInvitation, signIn } from '../support/auth.ts';
 import { createTestMember, createTestOrganisation, generateEmail } from '../support/builders.ts';
-import { waitForBlockedStatement } from '../support/concurrency.ts';
+import { waitForBlockedStatements } from '../support/concurrency.ts';
 import { deactivateMember } from '../support/revocation.ts';
 
 test('returns an access token with the member, organisation and role', async ({
@@ -115,7 +115,7 @@ test('rejects the old password when a password change commits during the sign-in
     const account = await findAccountByEmail(db, employee.email);
     await updatePasswordHash(db, account.id, await hashPassword(NEW_PASSWORD));
     pendingResponse = signIn(server, employee.email);
-    await waitForBlockedStatement(server, '%FROM accounts %FOR UPDATE');
+    await waitForBlockedStatements(server, '%FROM accounts %FOR UPDATE');
   });
 
   expect((await pendingResponse).body.code).toBe('INVALID_CREDENTIALS');

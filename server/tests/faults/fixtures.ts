@@ -4,7 +4,7 @@ import { onTestFinished } from 'vitest';
 
 import { test as apiTest } from '../support/apiTest.ts';
 import { createApiClient } from '../support/builders.ts';
-import { waitForBlockedStatement } from '../support/concurrency.ts';
+import { waitForBlockedStatements } from '../support/concurrency.ts';
 import { startTcpServer } from '../support/tcpServer.ts';
 
 /** Access tokens must be valid on a server process, which uses the system clock. */
@@ -73,7 +73,7 @@ export async function blockWrites({ server, id }) {
   });
 
   return {
-    waitForBlockedWrite: () => waitForBlockedStatement(server, 'UPDATE%live_event_versions%'),
+    waitForBlockedWrite: () => waitForBlockedStatements(server, 'UPDATE%live_event_versions%'),
     unblockWrites: () => connection.rollback(),
   };
 }

@@ -4,7 +4,7 @@ import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 import { runAsCaller } from '../../src/modules/auth/callerService.ts';
 import { createCorrectionRequest } from '../../src/modules/correctionRequests/writeService.ts';
 import { closePayPeriod } from '../../src/modules/payPeriods/service.ts';
-import { waitForBlockedStatement } from '../support/concurrency.ts';
+import { waitForBlockedStatements } from '../support/concurrency.ts';
 
 /** Runs `callService` as `member`, and commits only once `sendRequest` is waiting for its lock. */
 async function raceWithTransaction(server, member, callService, sendRequest) {
@@ -12,7 +12,7 @@ async function raceWithTransaction(server, member, callService, sendRequest) {
   await runAsCaller(server, await member.getAccessToken(), async (context) => {
     await callService(context);
     pendingResponse = sendRequest();
-    await waitForBlockedStatement(server, 'SELECT org_id FROM organisations%');
+    await waitForBlockedStatements(server, 'SELECT org_id FROM organisations%');
   });
   return pendingResponse;
 }

@@ -1,6 +1,10 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import { test } from './fixtures.ts';
+import { runAsCaller } from '../../src/modules/auth/callerService.ts';
+import { confirmDay } from '../../src/modules/shifts/confirmationService.ts';
+import { createTestMember } from '../support/builders.ts';
+import { waitForBlockedStatements } from '../support/concurrency.ts';
 import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
 
 const date = '2026-11-01';
@@ -153,6 +157,34 @@ describe('POST /shifts/confirm-day', () => {
     );
 
     expect(responses.map(({ body }) => body.confirmedCount).sort()).toEqual([0, 0, 1]);
+  });
+
+  test("needs no deadlock retry when two managers confirm each other's shifts", async ({
+    server,
+    business,
+    insertShift,
+  }) => {
+    const { organisation, manager, store } = business;
+    const otherManager = await createTestMember(organisation, {
+      role: 'manager',
+      storeIds: [store.id],
+    });
+    await insertShift({ member: manager });
+    await insertShift({ member: otherManager });
+    const runConfirmation = vi.fn((context) => confirmDay(context, { date }));
+    let confirmations;
+
+    // Locking the shifts keeps either confirmation from committing before the other has started.
+    await organisation.runInScope(async (db) => {
+      await db.queryRows('SELECT * FROM shifts WHERE org_id = :orgId FOR UPDATE');
+      confirmations = [manager, otherManager].map(async (member) =>
+        runAsCaller(server, await member.getAccessToken(), runConfirmation),
+      );
+      await waitForBlockedStatements(server, '% id IN (%', 2);
+    });
+    await Promise.all(confirmations);
+
+    expect(runConfirmation).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -10,13 +10,13 @@ export function getSortedStatuses(responses) {
   return responses.map(({ status }) => status).sort();
 }
 
-/** Waits until a statement that matches the LIKE pattern `sqlPattern` is in progress. */
-export function waitForBlockedStatement(server, sqlPattern) {
+/** Waits until `statementCount` running statements match the LIKE pattern `sqlPattern`. */
+export function waitForBlockedStatements(server, sqlPattern, statementCount = 1) {
   const findStatements = () =>
     createDatabase(server.pool).queryRows(
       `SELECT id FROM information_schema.processlist
        WHERE db = DATABASE() AND id <> CONNECTION_ID() AND info LIKE :sqlPattern`,
       { sqlPattern },
     );
-  return expect.poll(findStatements).toHaveLength(1);
+  return expect.poll(findStatements).toHaveLength(statementCount);
 }

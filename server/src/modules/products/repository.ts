@@ -42,10 +42,14 @@ export async function upsertProducts(
   now: Date,
 ): Promise<void> {
   if (lines.length === 0) return;
+  // A verification can run concurrently with a submission, so both lock the rows in barcode order.
+  const rows = lines
+    .toSorted((first, second) => first.barcode.localeCompare(second.barcode))
+    .map((line) => [db.orgId, line.barcode, line.productName, line.unit, now]);
   await db.executeWrite(
     `INSERT INTO products (org_id, barcode, name, unit, last_used_at) VALUES :rows
      ON DUPLICATE KEY UPDATE
        name = COALESCE(VALUES(name), name), unit = VALUES(unit), last_used_at = :now`,
-    { now, rows: lines.map((line) => [db.orgId, line.barcode, line.productName, line.unit, now]) },
+    { now, rows },
   );
 }

@@ -29,15 +29,19 @@ export function findClosedShifts(
   });
 }
 
-/** Takes the member locks in id order, and returns `shifts` as the previous holders left them. */
+/**
+ * Takes the member locks in id order, and returns `shifts` as the previous holders left them. The
+ * confirmer is included, because the foreign key of confirmed_by would lock their row out of order.
+ */
 export async function lockShifts(
   db: OrgDatabase,
   shifts: ConfirmationRow[],
+  confirmedBy: string,
 ): Promise<ConfirmationRow[]> {
   if (shifts.length === 0) return [];
   await db.queryRows(
     'SELECT id FROM members WHERE org_id = :orgId AND id IN (:memberIds) ORDER BY id FOR UPDATE',
-    { memberIds: shifts.map(({ memberId }) => memberId) },
+    { memberIds: [confirmedBy, ...shifts.map(({ memberId }) => memberId)] },
   );
   return db.queryRows(`${SELECT_CONFIRMATION_ROWS} AND id IN (:shiftIds)`, {
     shiftIds: shifts.map(({ id }) => id),

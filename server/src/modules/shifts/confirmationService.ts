@@ -23,7 +23,7 @@ async function confirmPermittedShifts(
 ): Promise<ConfirmationResult> {
   const { db, caller, now } = context;
   const isPermitted = (shift: ConfirmationRow): boolean => canConfirmShift(caller, shift);
-  const lockedShifts = await lockShifts(db, shifts.filter(isPermitted));
+  const lockedShifts = await lockShifts(db, shifts.filter(isPermitted), caller.memberId);
   const permittedShifts = lockedShifts.filter(isPermitted);
 
   if (permittedShifts.length > 0) {
