@@ -58,6 +58,7 @@ describe('POST /shifts', () => {
     ['2026-02-30T09:00', '2026-03-01T17:00', 'VALIDATION_FAILED', 'clockIn'],
     ['0026-11-01T09:00', '2026-11-01T17:00', 'VALIDATION_FAILED', 'clockIn'],
     ['2026-11-01T09:00', '17:00', 'VALIDATION_FAILED', 'clockOut'],
+    ['2026-11-01T09:00', `2026-11-01T17:00:00.${'0'.repeat(31)}Z`, 'VALIDATION_FAILED', 'clockOut'],
   ])('refuses %s to %s with %s at %s', async ([clockIn, clockOut, code, path], { postShift }) => {
     const response = await postShift({ clockIn, clockOut });
 

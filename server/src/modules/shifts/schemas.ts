@@ -124,6 +124,7 @@ export const requestTimeSchema = z
     (time) => dateSchema.safeParse(time.split('T')[0]).success,
     'must be in the years 1970 to 2999',
   )
+  .refine((time) => !/\.\d{10}/.test(time), 'must have at most 9 decimal places of a second')
   .meta({
     type: 'string',
     description: 'ISO 8601. Without an offset, the local time at the store',
