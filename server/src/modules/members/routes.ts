@@ -57,7 +57,7 @@ export const memberRoutes = [
     summary: 'Edits, deactivates or reactivates a member; the email only until they have accepted',
     method: 'patch',
     path: '/members/:id',
-    tags: ['Member', 'Shift', 'Delivery'],
+    tags: ['CorrectionRequest', 'Delivery', 'Kiosk', 'Member', 'Shift'],
     roles: ['owner'],
     params: idParamsSchema,
     body: memberChangesSchema,

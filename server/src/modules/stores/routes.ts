@@ -52,7 +52,7 @@ export const storeRoutes = [
     summary: 'Edits, archives or restores a store; stored work dates do not change',
     method: 'patch',
     path: '/stores/:id',
-    tags: ['Store', 'Member', 'Shift', 'Delivery'],
+    tags: ['CorrectionRequest', 'Delivery', 'Kiosk', 'Member', 'Shift', 'Store'],
     roles: ['owner'],
     params: idParamsSchema,
     body: storeChangesSchema,
