@@ -9,7 +9,7 @@ import { startLiveServer } from './live/liveServer.ts';
 import { startMailWorker } from './mail/worker.ts';
 import { startPurgeWorker } from './purge/worker.ts';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Resolves when requests in progress and background tasks have finished. */
   stop(): Promise<void>;

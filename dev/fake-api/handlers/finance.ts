@@ -1,6 +1,6 @@
 import { ApiError } from '../../../server/src/domain/apiError.ts';
 import {
-  chooseBucketSize,
+  selectBucketSize,
   findComparedRanges,
   splitIntoBuckets,
 } from '../../../server/src/domain/dateRange.ts';
@@ -89,7 +89,7 @@ export const financeHandlers: FakeHandlers = {
           };
         }),
       memberWages: buildRangeWages(state, range),
-      chartBucketSize: chooseBucketSize(range),
+      chartBucketSize: selectBucketSize(range),
       chartSeries: splitIntoBuckets(range, state.organisation.weekStartsOn).map((bucket) => ({
         ...bucket,
         ...serializeFigures(buildFigures(state, range, bucket)),

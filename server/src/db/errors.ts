@@ -8,10 +8,6 @@ export function isDeadlockError(error: unknown): boolean {
   return hasErrorCode(error, 'ER_LOCK_DEADLOCK');
 }
 
-export function isDuplicateKeyError(error: unknown): boolean {
-  return hasErrorCode(error, 'ER_DUP_ENTRY');
-}
-
 /** mysql2 marks an error as `fatal` when the connection could not be opened or was lost. */
 export function isConnectionError(error: unknown): boolean {
   const isFatal = error instanceof Error && (error as Partial<QueryError>).fatal === true;

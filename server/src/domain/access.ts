@@ -14,7 +14,7 @@ export interface Caller {
 }
 
 /** The member and the stores that a shift, delivery or live event concerns. */
-export interface RecordScope {
+interface RecordScope {
   memberId: string;
   storeIds: (string | null)[];
 }
@@ -25,6 +25,7 @@ export function canManageStore({ role, storeIds }: StoreAccess, storeId: string)
   return role === 'owner' || (role === 'manager' && storeIds.includes(storeId));
 }
 
+/** Every action that needs a store's manager fails with FORBIDDEN, also on an unreadable record. */
 export function assertCanManageStore(caller: StoreAccess, storeId: string): void {
   if (!canManageStore(caller, storeId)) {
     throw new ApiError('FORBIDDEN', `The caller does not manage store (${storeId})`);

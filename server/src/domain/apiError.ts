@@ -1,6 +1,6 @@
 import type { ErrorCode } from './errorCodes.ts';
 
-export interface FieldError {
+interface FieldError {
   /** Dotted path of the request field, such as `lines.0.qtySent`. */
   path: string;
   message: string;
@@ -34,6 +34,8 @@ export function createFieldError(
   return new ApiError(code, message, { errors: [{ path, message }], details });
 }
 
-export function createNotFoundError(entityName: string, id: string): ApiError {
-  return new ApiError('NOT_FOUND', `${entityName} (${id}) was not found`);
+/** `path` is the body field that holds `id`, if there is one. */
+export function createNotFoundError(entityName: string, id: string, path?: string): ApiError {
+  const message = `${entityName} (${id}) was not found`;
+  return path ? createFieldError('NOT_FOUND', path, message) : new ApiError('NOT_FOUND', message);
 }

@@ -5,7 +5,7 @@ const WINDOW_DURATION_MS = 10_000;
 const HMAC_BYTE_COUNT = 16;
 const CLOCK_TOKEN_PATTERN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.(\d{1,15})\.([\w-]+)$/;
 
-export interface ClockToken {
+interface ClockToken {
   storeId: string;
   window: number;
   hmac: string;

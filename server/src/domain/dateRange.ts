@@ -71,14 +71,14 @@ export function findComparedRanges(range: DateRange, today: string): ComparedRan
   if (from >= today) return undefined;
 
   const dayCount = Math.min(countDays({ from, to: today }) - 1, countDays(previous));
-  const takeDays = (start: string): DateRange => ({
+  const buildRangeFrom = (start: string): DateRange => ({
     from: start,
     to: addToDate(start, { days: dayCount - 1 }),
   });
-  return { current: takeDays(from), previous: takeDays(previous.from) };
+  return { current: buildRangeFrom(from), previous: buildRangeFrom(previous.from) };
 }
 
-export function chooseBucketSize(range: DateRange): BucketSize {
+export function selectBucketSize(range: DateRange): BucketSize {
   const dayCount = countDays(range);
   if (dayCount <= MAX_BUCKET_COUNT) return 'day';
   return dayCount <= MAX_BUCKET_COUNT * DAYS_PER_WEEK ? 'week' : 'month';
@@ -90,7 +90,7 @@ export function splitIntoBuckets(range: DateRange, weekStartsOn: number): DateRa
     day: (date: string) => date,
     week: (date: string) => getWeekRange(date, weekStartsOn).to,
     month: (date: string) => getMonthRange(date).to,
-  }[chooseBucketSize(range)];
+  }[selectBucketSize(range)];
 
   const buckets: DateRange[] = [];
   let { from } = range;

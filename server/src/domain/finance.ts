@@ -97,7 +97,7 @@ export function mapFigures<Value>(getValue: (name: FigureName) => Value): Figure
   };
 }
 
-/** Has one decimal and the sign of `part`, so a smaller loss is a rise. Null if `base` is zero. */
+/** Has one decimal and the sign of `part`, so a smaller loss is positive. Null if `base` is zero. */
 export function calculatePercent(part: Decimal, base: Decimal): string | null {
   // Rounding before `toFixed` avoids "-0.0".
   return base.isZero() ? null : part.times(100).div(base.abs()).toDecimalPlaces(1).toFixed(1);

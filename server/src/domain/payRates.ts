@@ -9,7 +9,7 @@ export interface PayRate {
 /** Returns the history oldest first, without the entries that repeat the rate before them. */
 export function normalizePayRates(payRates: PayRate[]): PayRate[] {
   return payRates
-    .toSorted((left, right) => left.effectiveFrom.localeCompare(right.effectiveFrom))
+    .toSorted((first, second) => first.effectiveFrom.localeCompare(second.effectiveFrom))
     .filter(({ hourlyRate }, index, sortedRates) => {
       const previousRate = sortedRates[index - 1];
       return !previousRate || !new Decimal(hourlyRate).equals(previousRate.hourlyRate);

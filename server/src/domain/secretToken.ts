@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-/** Returns 256 random bits, for a refresh token or an email token. */
+/** Returns 256 random bits, for a refresh token, an email token or a kiosk credential. */
 export function generateSecretToken(): string {
   return randomBytes(32).toString('base64url');
 }

@@ -1,6 +1,6 @@
 import { createFieldError } from './apiError.ts';
 
-/** An archived store accepts no new records. Its open shifts and deliveries can be finished. */
+/** An archived store accepts no new shift, delivery or kiosk. Its existing ones can be completed. */
 export function assertStoreNotArchived(store: { id: string; archived: boolean }): void {
   if (store.archived) {
     throw createFieldError('STORE_ARCHIVED', 'storeId', `Store (${store.id}) is archived`);

@@ -10,6 +10,8 @@ export const dateSchema = z.iso
   .date({ abort: true })
   .refine((date) => date >= '1970' && date < '3000', 'must be in the years 1970 to 2999');
 
+export const dateRangeSchema = z.object({ from: dateSchema, to: dateSchema });
+
 /** An instant in a reply: ISO 8601 with the store's offset. */
 export const instantSchema = z.iso.datetime({ offset: true });
 

@@ -24,6 +24,9 @@ export const limitSchema = z.coerce
   .max(MAX_PAGE_SIZE)
   .default(DEFAULT_PAGE_SIZE);
 
+/** A Date in a sort key, which a cursor holds as JSON text. */
+export const cursorInstantSchema = z.iso.datetime().transform((instant) => new Date(instant));
+
 /** A cursor encodes the sort key of the previous page's last row, and parses to that key. */
 export function createCursorSchema<SortKey>(
   sortKeySchema: z.ZodType<SortKey>,

@@ -6,6 +6,7 @@ import type { LiveEvent } from './schemas.ts';
 import { createDatabase } from '../db/database.ts';
 import { runInOrgTransaction } from '../db/transaction.ts';
 import { canReadRecord, type Caller } from '../domain/access.ts';
+import { groupByKey } from '../domain/collections.ts';
 import { findCallers } from '../modules/auth/sessionRepository.ts';
 
 export interface Subscriber {
@@ -53,18 +54,13 @@ export async function dispatchLiveEvents(
   pool: Pool,
   subscribers: Iterable<Subscriber>,
 ): Promise<void> {
-  const subscribersByOrgId = new Map<string, Subscriber[]>();
-  for (const subscriber of subscribers) {
-    const orgSubscribers = subscribersByOrgId.get(subscriber.orgId) ?? [];
-    orgSubscribers.push(subscriber);
-    subscribersByOrgId.set(subscriber.orgId, orgSubscribers);
-  }
+  const subscribersByOrgId = groupByKey([...subscribers], ({ orgId }) => orgId);
   if (subscribersByOrgId.size === 0) return;
 
   const versions = await findLiveEventVersions(createDatabase(pool), [
     ...subscribersByOrgId.keys(),
   ]);
-  // One after another, each organisation would wait its turn for a pool connection again.
+  // Sequential dispatch would queue for a pool connection once per organisation.
   await Promise.all(
     versions.map(async ({ orgId, version }) => {
       const outdatedSubscribers = subscribersByOrgId

@@ -4,7 +4,7 @@ import type { LiveEvent } from './schemas.ts';
 import type { OrgDatabase } from '../db/database.ts';
 
 /** Reaches the owners, the member `memberId`, and the managers of `storeId` and `secondStoreId`. */
-export interface ScopedLiveEvent extends LiveEvent {
+interface ScopedLiveEvent extends LiveEvent {
   memberId: string;
   secondStoreId: string | null;
 }

@@ -2,8 +2,9 @@ import { deleteExpiredBatch } from './repository.ts';
 import { startPeriodicTask, type BackgroundTask } from '../backgroundTask.ts';
 import { createDatabase } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { MS_PER_HOUR } from '../domain/timeUnits.ts';
 
-const PURGE_INTERVAL_MS = 3_600_000;
+const PURGE_INTERVAL_MS = MS_PER_HOUR;
 
 /** Deletes expired credentials, finished mail and old live events. It deletes no business records. */
 export function startPurgeWorker({ pool, timeSource, logger }: Dependencies): BackgroundTask {

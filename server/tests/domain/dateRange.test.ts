@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import {
-  chooseBucketSize,
+  selectBucketSize,
   getPreviousRange,
   getWeekRange,
   getWholeMonths,
@@ -33,7 +33,7 @@ test.for([
   ['2026-04-08', 'week'],
   ['2026-04-09', 'month'],
 ])('charts 1 January to %s by %s', ([to, expectedSize]) => {
-  expect(chooseBucketSize({ from: '2026-01-01', to })).toBe(expectedSize);
+  expect(selectBucketSize({ from: '2026-01-01', to })).toBe(expectedSize);
 });
 
 test('splits a range at the start of each week', () => {

@@ -72,7 +72,7 @@ export async function listMemberships({ db, caller }: CallerContext): Promise<Me
         role,
         current: orgId === db.orgId,
       }))
-      .sort((left, right) => left.organisationName.localeCompare(right.organisationName, 'en')),
+      .sort((first, second) => first.organisationName.localeCompare(second.organisationName, 'en')),
   };
 }
 

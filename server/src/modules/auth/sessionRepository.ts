@@ -19,7 +19,7 @@ export interface RefreshTokenRow extends AuthSession, RefreshToken {
   lastUsedTokenHash: string | null;
 }
 
-export interface CallerRow extends Caller {
+interface CallerRow extends Caller {
   active: boolean;
 }
 

@@ -117,7 +117,7 @@ async function lockPendingRequest(
   const request = await getCorrectionRequest(context.db, requestId);
   const { status } = request;
   if (status !== 'pending') {
-    const message = `Correction request (${requestId}) has status ${status}, not pending`;
+    const message = `status (${status}) of correction request (${requestId}) must be pending`;
     throw new ApiError('CORRECTION_ALREADY_REVIEWED', message, { details: { status } });
   }
   return request;

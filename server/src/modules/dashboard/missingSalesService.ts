@@ -5,12 +5,12 @@ import { DAYS_PER_WEEK } from '../../domain/dateRange.ts';
 import { coversDate, getEarliestWeekStart } from '../../domain/finance.ts';
 import { addToDate, getLocalDate } from '../../domain/storeTime.ts';
 import type { OrgContext } from '../auth/callerService.ts';
-import type { FinanceStoreRow } from '../finance/figureRepository.ts';
+import type { StoreSummaryRow } from '../stores/repository.ts';
 
 /** Skips today, whose sales are not known yet, and the days before a store was added. */
 export async function listMissingSales(
   { db, now }: OrgContext,
-  activeStores: FinanceStoreRow[],
+  activeStores: StoreSummaryRow[],
 ): Promise<MissingSales[]> {
   const storesByToday = groupByKey(activeStores, ({ timezone }) => getLocalDate(now, timezone));
   const missingSales: MissingSales[] = [];

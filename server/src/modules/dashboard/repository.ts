@@ -3,13 +3,6 @@ import type { OrgDatabase } from '../../db/database.ts';
 import type { DateRange } from '../../domain/dateRange.ts';
 import { buildDeliverySelect, type DeliveryRow } from '../deliveries/repository.ts';
 import type { EntryRow } from '../finance/entryRepository.ts';
-import { buildShiftSelect, type ShiftRow } from '../shifts/repository.ts';
-
-export function findOpenShifts(db: OrgDatabase): Promise<ShiftRow[]> {
-  return db.queryRows(
-    `${buildShiftSelect()} AND shift.open_marker = 1 ORDER BY shift.clock_in, shift.id`,
-  );
-}
 
 /** A discrepancy dates from its verification, which can be long after the delivery. */
 export function findDiscrepanciesSince(db: OrgDatabase, since: Date): Promise<DeliveryRow[]> {

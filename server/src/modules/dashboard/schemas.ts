@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '../../http/fieldSchemas.ts';
+import { dateRangeSchema, dateSchema, idSchema } from '../../http/fieldSchemas.ts';
 import { deliverySummarySchema } from '../deliveries/schemas.ts';
-import { dateRangeSchema, figuresSchema, wageShareSchema } from '../finance/summarySchemas.ts';
+import { figuresSchema, wageShareSchema } from '../finance/summarySchemas.ts';
 import { shiftSchema } from '../shifts/schemas.ts';
 
 export const MAX_LISTED_DELIVERY_COUNT = 5;
@@ -54,7 +54,7 @@ export type DashboardStore = z.infer<typeof dashboardStoreSchema>;
 
 export const dashboardSchema = z
   .object({
-    date: dateSchema.describe("Today's date at the oldest active store"),
+    date: dateSchema.describe('The earliest current date among the active stores'),
     week: dateRangeSchema,
     totals: figuresSchema,
     wageSharePercent: wageShareSchema,

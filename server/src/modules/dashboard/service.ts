@@ -1,5 +1,5 @@
 import { listMissingSales } from './missingSalesService.ts';
-import { findDiscrepanciesSince, findOpenShifts, getSetupProgress } from './repository.ts';
+import { findDiscrepanciesSince, getSetupProgress } from './repository.ts';
 import {
   MAX_LISTED_DELIVERY_COUNT,
   MAX_LISTED_SHIFT_COUNT,
@@ -16,12 +16,13 @@ import type { CallerContext } from '../auth/callerService.ts';
 import type { StorePendingCount } from '../deliveries/schemas.ts';
 import { serializeDeliverySummary } from '../deliveries/serializer.ts';
 import { getPendingDeliveryCount, listDeliveries } from '../deliveries/service.ts';
-import type { FinanceStoreRow } from '../finance/figureRepository.ts';
 import { loadFigures, loadFinanceScope, type StoreFigures } from '../finance/figureService.ts';
 import { serializeFigures } from '../finance/serializer.ts';
+import { findOpenShifts } from '../shifts/listRepository.ts';
 import type { Shift } from '../shifts/schemas.ts';
 import { serializeShift } from '../shifts/serializer.ts';
 import { listShifts } from '../shifts/service.ts';
+import type { StoreSummaryRow } from '../stores/repository.ts';
 
 async function listRecentDiscrepancies({ db, caller, now }: CallerContext): Promise<DeliveryGroup> {
   const deliveries = await findDiscrepanciesSince(db, addToInstant(now, { weeks: -1 }));
@@ -34,7 +35,7 @@ async function listRecentDiscrepancies({ db, caller, now }: CallerContext): Prom
 }
 
 function buildStoreList(
-  stores: FinanceStoreRow[],
+  stores: StoreSummaryRow[],
   storeFigures: StoreFigures[],
   openShifts: Shift[],
   pendingCounts: StorePendingCount[],

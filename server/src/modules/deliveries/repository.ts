@@ -60,7 +60,7 @@ export function findDelivery(
   return db.queryFirstRow(`${buildDeliverySelect()} AND delivery.id = :deliveryId`, { deliveryId });
 }
 
-export async function getDelivery(db: OrgDatabase, deliveryId: string): Promise<DeliveryRow> {
+async function getDelivery(db: OrgDatabase, deliveryId: string): Promise<DeliveryRow> {
   const delivery = await findDelivery(db, deliveryId);
   if (!delivery) throw createNotFoundError('Delivery', deliveryId);
   return delivery;

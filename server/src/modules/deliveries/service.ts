@@ -5,6 +5,7 @@ import type { Delivery, DeliveryQuery, DeliverySummary, PendingDeliveryCount } f
 import { serializeDeliveryLine, serializeDeliverySummary } from './serializer.ts';
 import { canReadRecord, type Caller } from '../../domain/access.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+import { groupByKey, sumField } from '../../domain/collections.ts';
 import { canVerifyDelivery } from '../../domain/deliveryVerification.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { insertLiveEvent } from '../../live/repository.ts';
@@ -67,17 +68,16 @@ export async function getPendingDeliveryCount({
   db,
   caller,
 }: CallerContext): Promise<PendingDeliveryCount> {
-  const countsByStoreId = new Map<string, number>();
-  for (const group of await countSubmittedDeliveries(db, caller)) {
-    if (!canVerifyDelivery(caller, group)) continue;
-    const { storeId, deliveryCount } = group;
-    countsByStoreId.set(storeId, (countsByStoreId.get(storeId) ?? 0) + deliveryCount);
-  }
-  const stores = [...countsByStoreId].map(([storeId, deliveryCount]) => ({
-    storeId,
-    deliveryCount,
-  }));
-  return { deliveryCount: stores.reduce((sum, store) => sum + store.deliveryCount, 0), stores };
+  const counts = await countSubmittedDeliveries(db, caller);
+  const verifiableCounts = counts.filter((count) => canVerifyDelivery(caller, count));
+  const stores = Array.from(
+    groupByKey(verifiableCounts, ({ storeId }) => storeId),
+    ([storeId, storeCounts]) => ({
+      storeId,
+      deliveryCount: sumField(storeCounts, 'deliveryCount'),
+    }),
+  );
+  return { deliveryCount: sumField(stores, 'deliveryCount'), stores };
 }
 
 /** Must be the last write of its transaction; see `insertLiveEvent`. */

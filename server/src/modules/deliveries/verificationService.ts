@@ -21,11 +21,21 @@ function hashVerification(verifiedBy: string, { lines, unlistedLines }: Verifica
   return hashContent({ verifiedBy, sortedLines, unlistedLines });
 }
 
-function assertNotVerified({ id, verifiedByName, verifiedAt, timezone }: DeliveryRow): void {
+function assertNotVerified({
+  id,
+  verifiedBy,
+  verifiedByName,
+  verifiedAt,
+  timezone,
+}: DeliveryRow): void {
   if (!verifiedAt || !verifiedByName) return;
-  throw new ApiError('ALREADY_VERIFIED', `Delivery (${id}) was verified by ${verifiedByName}`, {
-    details: { verifiedByName, verifiedAt: formatInstant(verifiedAt, timezone) },
-  });
+  throw new ApiError(
+    'ALREADY_VERIFIED',
+    `Delivery (${id}) was verified by member (${verifiedBy})`,
+    {
+      details: { verifiedByName, verifiedAt: formatInstant(verifiedAt, timezone) },
+    },
+  );
 }
 
 export async function verifyDelivery(

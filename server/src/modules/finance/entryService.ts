@@ -22,7 +22,7 @@ import {
 } from './entrySchemas.ts';
 import { loadFinanceScope, type FinanceScope } from './figureService.ts';
 import { generateId } from '../../db/ids.ts';
-import { ApiError, createFieldError } from '../../domain/apiError.ts';
+import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
 import { groupByKey } from '../../domain/collections.ts';
 import { calculateAmountInRange, getPeriodEnd, isDayView } from '../../domain/finance.ts';
 import { formatMoney, Money } from '../../domain/money.ts';
@@ -52,7 +52,7 @@ function assertValidFields(
   pathPrefix = '',
 ): void {
   if (storeId && !stores.some(({ id }) => id === storeId)) {
-    throw createFieldError('NOT_FOUND', `${pathPrefix}storeId`, `Store (${storeId}) was not found`);
+    throw createNotFoundError('Store', storeId, `${pathPrefix}storeId`);
   }
   if (amount && !Money.mod(amount, minorUnit).isZero()) {
     const message = `must have at most ${minorUnit.decimalPlaces()} decimal places in this currency`;
@@ -66,7 +66,7 @@ function assertStoredAsRequested(storedEntry: EntryRow, entry: EntryFields): voi
   if (hasSameText && new Money(storedEntry.amount).equals(entry.amount)) return;
   throw new ApiError(
     'FINANCE_ENTRY_CONFLICT',
-    `Finance entry (${storedEntry.id}) is already stored with other content`,
+    `Finance entry (${storedEntry.id}) exists with different content`,
     { details: { entryId: storedEntry.id } },
   );
 }

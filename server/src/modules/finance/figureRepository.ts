@@ -4,23 +4,6 @@ import { getWholeMonths, type DateRange } from '../../domain/dateRange.ts';
 import type { WorkedTime } from '../../domain/wages.ts';
 import { TOTALLED_STATUSES } from '../shifts/totalsRepository.ts';
 
-export interface FinanceStoreRow {
-  id: string;
-  name: string;
-  timezone: string;
-  archived: boolean;
-  createdAt: Date;
-}
-
-export interface MemberNameRow {
-  memberId: string;
-  memberName: string;
-}
-
-export interface MemberContactRow extends MemberNameRow {
-  email: string;
-}
-
 export interface DailyShiftTotals {
   workDate: string;
   /** The sum of minutes × rate. */
@@ -41,33 +24,6 @@ function buildRangeCondition({ store }: ShiftFilter): string {
     'org_id = :orgId AND work_date >= :from AND work_date <= :to',
     store && 'store_id = :store',
   ]);
-}
-
-export function findAllStores(db: OrgDatabase): Promise<FinanceStoreRow[]> {
-  return db.queryRows(
-    `SELECT id, name, timezone, archived, created_at AS createdAt FROM stores
-     WHERE org_id = :orgId
-     ORDER BY name, id`,
-  );
-}
-
-/** Includes deactivated members, whose wages stay in the figures. */
-export function findMemberNames(db: OrgDatabase): Promise<MemberNameRow[]> {
-  return db.queryRows(
-    `SELECT id AS memberId, display_name AS memberName FROM members
-     WHERE org_id = :orgId
-     ORDER BY display_name, id`,
-  );
-}
-
-/** Returns the rows of `findMemberNames` with email addresses. */
-export function findMemberContacts(db: OrgDatabase): Promise<MemberContactRow[]> {
-  return db.queryRows(
-    `SELECT STRAIGHT_JOIN members.id AS memberId, display_name AS memberName, email
-     FROM members JOIN accounts ON accounts.id = members.account_id
-     WHERE org_id = :orgId
-     ORDER BY display_name, members.id`,
-  );
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Decimal } from 'decimal.js';
 
 import { findEntryAmounts, type EntryAmountRow } from './amountRepository.ts';
-import { findAllStores, findWorkedTimes, type FinanceStoreRow } from './figureRepository.ts';
+import { findWorkedTimes } from './figureRepository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { groupByKey } from '../../domain/collections.ts';
@@ -10,12 +10,13 @@ import { calculateFigures, isDayView, mapFigures, type Figures } from '../../dom
 import { getMinorUnit, sumAmounts } from '../../domain/money.ts';
 import { allocateWagesToStores, sumWages, type StoreWages } from '../../domain/wages.ts';
 import { getOrganisation } from '../organisations/repository.ts';
+import { findAllStores, type StoreSummaryRow } from '../stores/repository.ts';
 
 /** The stores that a request concerns, and the organisation's settings that figures depend on. */
 export interface FinanceScope {
   /** The store filter, if there is one. */
   store?: string;
-  stores: FinanceStoreRow[];
+  stores: StoreSummaryRow[];
   minorUnit: Decimal;
   weekStartsOn: number;
 }
@@ -25,7 +26,7 @@ export interface MemberStoreWages extends StoreWages {
 }
 
 export interface StoreFigures {
-  store: FinanceStoreRow;
+  store: StoreSummaryRow;
   figures: Figures;
 }
 

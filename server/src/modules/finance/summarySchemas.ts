@@ -2,11 +2,9 @@ import { z } from 'zod';
 
 import { BUCKET_SIZES } from '../../domain/dateRange.ts';
 import { mapFigures } from '../../domain/finance.ts';
-import { dateSchema, idSchema, validateDateRange } from '../../http/fieldSchemas.ts';
+import { dateRangeSchema, idSchema, validateDateRange } from '../../http/fieldSchemas.ts';
 
 const percentSchema = z.string().nullable();
-
-export const dateRangeSchema = z.object({ from: dateSchema, to: dateSchema });
 
 export const rangeQuerySchema = dateRangeSchema
   .extend({ store: idSchema.optional() })

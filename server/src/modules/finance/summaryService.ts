@@ -5,9 +5,7 @@ import { loadComparison } from './comparisonService.ts';
 import {
   countUnresolvedShifts,
   findDailyShiftTotals,
-  findMemberNames,
   type DailyShiftTotals,
-  type MemberNameRow,
 } from './figureRepository.ts';
 import {
   loadFigures,
@@ -18,10 +16,11 @@ import {
 import { serializeFigures, serializeStoreFigures, serializeWages } from './serializer.ts';
 import type { ChartBucket, FinanceSummary, MemberWages, RangeQuery } from './summarySchemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
-import { chooseBucketSize, splitIntoBuckets, type DateRange } from '../../domain/dateRange.ts';
+import { selectBucketSize, splitIntoBuckets, type DateRange } from '../../domain/dateRange.ts';
 import { calculateFigures, calculateWageShare, type EntryAmount } from '../../domain/finance.ts';
 import { allocateByWeight, sumAmounts } from '../../domain/money.ts';
 import type { CallerContext } from '../auth/callerService.ts';
+import { findMemberNames, type MemberNameRow } from '../members/nameRepository.ts';
 
 /** Rounding each bucket's wages would not add up, so the rounded total is shared between them. */
 function buildChartSeries(
@@ -75,7 +74,7 @@ export async function getSummary(
     comparison: await loadComparison(context, scope, query, current.totals),
     stores: current.stores.map(serializeStoreFigures),
     memberWages: buildMemberWages(members, current.wages),
-    chartBucketSize: chooseBucketSize(query),
+    chartBucketSize: selectBucketSize(query),
     chartSeries: buildChartSeries(current, dailyEntries, days, buckets, scope.minorUnit),
     excludedWeeklyEntryCount: current.excludedWeeklyEntryCount,
     excludedOpenShiftCount: shiftCounts.openCount,

@@ -1,7 +1,7 @@
 import { deleteStoreAssignments, insertStoreAssignments } from './repository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
-import { createFieldError } from '../../domain/apiError.ts';
-import { findUnknownStoreId } from '../stores/repository.ts';
+import { createNotFoundError } from '../../domain/apiError.ts';
+import { findAllStores } from '../stores/repository.ts';
 
 /** An archived store can be assigned too, so that a manager can finish its open work. */
 export async function replaceStoreAssignments(
@@ -9,10 +9,9 @@ export async function replaceStoreAssignments(
   memberId: string,
   storeIds: string[],
 ): Promise<void> {
-  const unknownStoreId = await findUnknownStoreId(db, storeIds);
-  if (unknownStoreId) {
-    throw createFieldError('NOT_FOUND', 'storeIds', `Store (${unknownStoreId}) was not found`);
-  }
+  const knownStoreIds = new Set((await findAllStores(db)).map(({ id }) => id));
+  const unknownStoreId = storeIds.find((storeId) => !knownStoreIds.has(storeId));
+  if (unknownStoreId) throw createNotFoundError('Store', unknownStoreId, 'storeIds');
   await deleteStoreAssignments(db, memberId);
   await insertStoreAssignments(db, memberId, [...new Set(storeIds)]);
 }

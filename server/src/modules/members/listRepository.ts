@@ -3,7 +3,6 @@ import type { Member, MemberQuery } from './schemas.ts';
 import { buildNumberedParameters, joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
-import { buildShiftSelect, type ShiftRow } from '../shifts/repository.ts';
 
 export interface MemberListRow extends MemberRow {
   status: Member['status'];
@@ -108,13 +107,6 @@ export function findAssignedStores(db: OrgDatabase, memberIds: string[]): Promis
     `SELECT assignment.member_id AS memberId, stores.id, stores.name
      ${FROM_ASSIGNED_STORES} AND assignment.member_id IN (:memberIds)
      ORDER BY stores.name, stores.id`,
-    { memberIds },
-  );
-}
-
-export function findOpenShifts(db: OrgDatabase, memberIds: string[]): Promise<ShiftRow[]> {
-  return db.queryRows(
-    `${buildShiftSelect()} AND shift.open_marker = 1 AND shift.member_id IN (:memberIds)`,
     { memberIds },
   );
 }

@@ -2,7 +2,6 @@ import {
   countMembers,
   findAssignedStores,
   findMemberPage,
-  findOpenShifts,
   getMemberListRow,
 } from './listRepository.ts';
 import { findPayRates, hasShifts } from './payRateRepository.ts';
@@ -11,6 +10,7 @@ import { serializeMember, type MemberRelations } from './serializer.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { buildPage } from '../../http/pagination.ts';
 import type { CallerContext } from '../auth/callerService.ts';
+import { findOpenShifts } from '../shifts/listRepository.ts';
 
 async function loadRelations(db: OrgDatabase, memberIds: string[]): Promise<MemberRelations> {
   if (memberIds.length === 0) return { stores: [], payRates: [], openShifts: [] };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ALL_ROLES } from '../../domain/access.ts';
 import { LANGUAGES } from '../../domain/language.ts';
 import { MAX_NAME_LENGTH } from '../../domain/limits.ts';
+import { MONEY_SCALE } from '../../domain/money.ts';
 import { createDecimalSchema } from '../../http/decimalSchema.ts';
 import {
   dateSchema,
@@ -87,7 +88,7 @@ const memberFieldsSchema = z.object({
   displayName: nameSchema,
   role: roleSchema,
   storeIds: z.array(idSchema),
-  hourlyRate: createDecimalSchema({ maxDecimalPlaces: 2, min: 0, max: 10_000 }),
+  hourlyRate: createDecimalSchema({ maxDecimalPlaces: MONEY_SCALE, min: 0, max: 10_000 }),
 });
 
 export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });

@@ -4,6 +4,7 @@ import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import type { DateRange } from '../../domain/dateRange.ts';
+import { TOTALLED_STATUSES } from '../shifts/totalsRepository.ts';
 
 export interface PayPeriodRow extends Omit<PayPeriod, 'closedAt' | 'reopenedAt'> {
   closedAt: Date;
@@ -102,19 +103,19 @@ export function findZeroRateMembers(
      FROM shifts shift
      JOIN members ON members.org_id = shift.org_id AND members.id = shift.member_id
      WHERE shift.org_id = :orgId AND shift.work_date BETWEEN :from AND :to
-       AND shift.hourly_rate = 0 AND shift.status IN ('closed', 'confirmed')
+       AND shift.hourly_rate = 0 AND shift.status IN (:totalledStatuses)
      GROUP BY members.id, members.display_name
      ORDER BY members.display_name, members.id
      LIMIT :limit`,
-    query,
+    { ...query, totalledStatuses: TOTALLED_STATUSES },
   );
 }
 
-/** Returns the zones of the active stores, oldest store first, or UTC if there is none. */
-export async function findActiveTimezones(db: OrgDatabase): Promise<[string, ...string[]]> {
-  const stores = await db.queryRows<{ timezone: string }>(
-    'SELECT timezone FROM stores WHERE org_id = :orgId AND NOT archived ORDER BY created_at, id',
+/** A pay period belongs to no store, so its instants use the zone of the oldest active store. */
+export async function getPayPeriodTimezone(db: OrgDatabase): Promise<string> {
+  const store = await db.queryFirstRow<{ timezone: string }>(
+    `SELECT timezone FROM stores WHERE org_id = :orgId AND NOT archived
+     ORDER BY created_at, id LIMIT 1`,
   );
-  const [firstZone = 'UTC', ...otherZones] = new Set(stores.map(({ timezone }) => timezone));
-  return [firstZone, ...otherZones];
+  return store?.timezone ?? 'UTC';
 }

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema, instantSchema, validateDateRange } from '../../http/fieldSchemas.ts';
+import {
+  dateRangeSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  validateDateRange,
+} from '../../http/fieldSchemas.ts';
 import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.ts';
 import { correctionRequestSchema } from '../correctionRequests/schemas.ts';
-import { dateRangeSchema } from '../finance/summarySchemas.ts';
 import { shiftSchema } from '../shifts/schemas.ts';
 
 export const MAX_CHECKLIST_ITEM_COUNT = 200;

@@ -1,8 +1,8 @@
 import {
-  findActiveTimezones,
   findPayPeriodPage,
   findZeroRateMembers,
   getPayPeriod,
+  getPayPeriodTimezone,
   insertPayPeriod,
   markPayPeriodReopened,
   type PayPeriodRow,
@@ -15,15 +15,15 @@ import {
 } from './schemas.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
 import type { DateRange } from '../../domain/dateRange.ts';
-import { formatInstant, getLocalDate } from '../../domain/storeTime.ts';
+import { formatInstant, getOrganisationDate } from '../../domain/storeTime.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { listCorrectionRequests } from '../correctionRequests/service.ts';
 import { lockOrganisation } from '../organisations/repository.ts';
 import { listShifts } from '../shifts/service.ts';
+import { findAllStores } from '../stores/repository.ts';
 
-/** A pay period belongs to no store, so its instants use the zone of the oldest active store. */
-function serializePayPeriod(period: PayPeriodRow, [timezone]: [string, ...string[]]): PayPeriod {
+function serializePayPeriod(period: PayPeriodRow, timezone: string): PayPeriod {
   return {
     ...period,
     closedAt: formatInstant(period.closedAt, timezone),
@@ -35,12 +35,12 @@ export async function listPayPeriods(
   { db }: CallerContext,
   query: PayPeriodQuery,
 ): Promise<Page<PayPeriod>> {
-  const timezones = await findActiveTimezones(db);
+  const timezone = await getPayPeriodTimezone(db);
   return buildPage(
     await findPayPeriodPage(db, query),
     query.limit,
     ({ to, id }) => ({ toDate: to, id }),
-    (period) => serializePayPeriod(period, timezones),
+    (period) => serializePayPeriod(period, timezone),
   );
 }
 
@@ -50,7 +50,7 @@ export async function getPayPeriodChecklist(
 ): Promise<PayPeriodChecklist> {
   const { db, now } = context;
   const query = { ...range, limit: MAX_CHECKLIST_ITEM_COUNT };
-  const timezones = await findActiveTimezones(db);
+  const today = getOrganisationDate(await findAllStores(db), now);
   const closedPeriods = await listPayPeriods(context, { ...query, status: 'closed' });
   const openShifts = await listShifts(context, { ...query, status: 'open' });
   const attentionShifts = await listShifts(context, {
@@ -60,7 +60,7 @@ export async function getPayPeriodChecklist(
   });
   const pendingRequests = await listCorrectionRequests(context, { ...query, status: 'pending' });
   return {
-    hasEnded: timezones.every((timezone) => range.to < getLocalDate(now, timezone)),
+    hasEnded: range.to < today,
     closedPeriods: closedPeriods.items,
     openShifts: openShifts.items,
     attentionShifts: attentionShifts.items,
@@ -102,7 +102,7 @@ export async function closePayPeriod(context: CallerContext, range: DateRange): 
   assertClosable(range, await getPayPeriodChecklist(context, range));
 
   const period = await insertPayPeriod(db, range, caller.memberId, now);
-  return serializePayPeriod(period, await findActiveTimezones(db));
+  return serializePayPeriod(period, await getPayPeriodTimezone(db));
 }
 
 export async function reopenPayPeriod(
@@ -116,5 +116,5 @@ export async function reopenPayPeriod(
   if (!wasClosed) {
     throw new ApiError('PAY_PERIOD_NOT_CLOSED', `Pay period (${periodId}) is already reopened`);
   }
-  return serializePayPeriod(period, await findActiveTimezones(db));
+  return serializePayPeriod(period, await getPayPeriodTimezone(db));
 }

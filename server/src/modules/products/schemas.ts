@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { isProductBarcode, normalizeBarcode } from '../../domain/barcode.ts';
 import { UNITS } from '../../domain/deliveryLines.ts';
 import { nameSchema } from '../../http/fieldSchemas.ts';
-import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.ts';
+import {
+  createCursorSchema,
+  createPageSchema,
+  cursorInstantSchema,
+  limitSchema,
+} from '../../http/pagination.ts';
 
 export const unitSchema = z.enum(UNITS).meta({ id: 'Unit' });
 
@@ -21,7 +26,7 @@ export type Product = z.infer<typeof productSchema>;
 export const productPageSchema = createPageSchema(productSchema).meta({ id: 'ProductPage' });
 
 const productSortKeySchema = z.object({
-  lastUsedAt: z.iso.datetime().transform((instant) => new Date(instant)),
+  lastUsedAt: cursorInstantSchema,
   lastBarcode: nameSchema,
 });
 

@@ -4,13 +4,10 @@ import { groupByKey } from '../../domain/collections.ts';
 import { CsvFile, type CsvColumn } from '../../http/csvFile.ts';
 import { buildPage } from '../../http/pagination.ts';
 import type { CallerContext } from '../auth/callerService.ts';
-import {
-  findMemberContacts,
-  type FinanceStoreRow,
-  type MemberContactRow,
-} from '../finance/figureRepository.ts';
 import { loadFinanceScope, loadWages, type MemberStoreWages } from '../finance/figureService.ts';
 import { serializeWages } from '../finance/serializer.ts';
+import { findMemberContacts, type MemberContactRow } from '../members/nameRepository.ts';
+import type { StoreSummaryRow } from '../stores/repository.ts';
 
 interface PayrollRecord {
   member: PayrollMember;
@@ -40,7 +37,7 @@ const COLUMNS: CsvColumn<PayrollRecord>[] = [
 function serializePayrollMember(
   member: MemberContactRow,
   wages: MemberStoreWages[],
-  stores: FinanceStoreRow[],
+  stores: StoreSummaryRow[],
 ): PayrollMember {
   const wagesByStoreId = groupByKey(wages, ({ storeId }) => storeId);
   return {

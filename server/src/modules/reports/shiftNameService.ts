@@ -1,14 +1,11 @@
 import type { OrgDatabase } from '../../db/database.ts';
-import {
-  findAllStores,
-  findMemberNames,
-  type FinanceStoreRow,
-} from '../finance/figureRepository.ts';
+import { findMemberNames } from '../members/nameRepository.ts';
 import { getShift, type ShiftRow, type StoredShift } from '../shifts/repository.ts';
+import { findAllStores, type StoreSummaryRow } from '../stores/repository.ts';
 
 interface NameIndex {
   memberNamesById: Map<string, string>;
-  storesById: Map<string, FinanceStoreRow>;
+  storesById: Map<string, StoreSummaryRow>;
 }
 
 export async function loadNameIndex(db: OrgDatabase): Promise<NameIndex> {

@@ -43,7 +43,7 @@ export async function confirmShift(context: CallerContext, shiftId: string): Pro
   if (shift.status !== 'confirmed') {
     throw new ApiError(
       findConfirmationErrorCode(caller, shift) ?? 'SHIFT_NOT_CLOSED',
-      `Member (${caller.memberId}) may not confirm shift (${shiftId}) with status ${shift.status}`,
+      `Member (${caller.memberId}) may not confirm shift (${shiftId}) with status (${shift.status})`,
     );
   }
   return serializeShift(shift, context);

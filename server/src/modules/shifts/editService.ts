@@ -127,7 +127,10 @@ export async function forceClockOut(
 ): Promise<Shift> {
   const shift = await lockEditableShift(context.db, shiftId);
   if (shift.status !== 'open') {
-    throw new ApiError('SHIFT_NOT_OPEN', `Shift (${shiftId}) has status ${shift.status}, not open`);
+    throw new ApiError(
+      'SHIFT_NOT_OPEN',
+      `status (${shift.status}) of shift (${shiftId}) must be open`,
+    );
   }
 
   const fields = body.clockOut

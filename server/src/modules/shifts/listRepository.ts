@@ -4,6 +4,7 @@ import { buildNumberedParameters, joinConditions, joinQueries } from '../../db/c
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
 import { STALE_SHIFT_AGE_MS } from '../../domain/shiftTimes.ts';
+import { addToInstant } from '../../domain/storeTime.ts';
 
 const NEWEST_FIRST = 'ORDER BY shift.work_date DESC, shift.clock_in DESC, shift.id DESC';
 
@@ -112,7 +113,7 @@ function buildPageQueries(
     parameters: {
       ...parameters,
       ...alternatives.parameters,
-      staleBefore: new Date(now.getTime() - STALE_SHIFT_AGE_MS),
+      staleBefore: addToInstant(now, -STALE_SHIFT_AGE_MS),
       rowCount: limit + 1,
     },
   };
@@ -157,6 +158,16 @@ export function findAttendanceShifts(
        AND :storeId IN (store_id, clock_out_store_id)`,
   ];
   return db.queryRows(`${buildUnionSelect(idQueries)} ${NEWEST_FIRST}`, { storeId, dayStart });
+}
+
+/** Returns the open shifts of `memberIds`, or of all members, earliest first. */
+export function findOpenShifts(db: OrgDatabase, memberIds?: string[]): Promise<ShiftRow[]> {
+  const filteredSelect = joinConditions([
+    buildShiftSelect(),
+    'shift.open_marker = 1',
+    memberIds && 'shift.member_id IN (:memberIds)',
+  ]);
+  return db.queryRows(`${filteredSelect} ORDER BY shift.clock_in, shift.id`, { memberIds });
 }
 
 export function findWorkDays(

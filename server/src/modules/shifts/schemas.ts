@@ -7,9 +7,14 @@ import {
   noteSchema,
   validateDateRange,
 } from '../../http/fieldSchemas.ts';
-import { createCursorSchema, createPageSchema, limitSchema } from '../../http/pagination.ts';
+import {
+  createCursorSchema,
+  createPageSchema,
+  cursorInstantSchema,
+  limitSchema,
+} from '../../http/pagination.ts';
 
-export const shiftStatusSchema = z
+const shiftStatusSchema = z
   .enum(['open', 'closed', 'confirmed', 'void'])
   .meta({ id: 'ShiftStatus' });
 
@@ -72,7 +77,7 @@ export const shiftPageSchema = createPageSchema(shiftSchema).meta({ id: 'ShiftPa
 
 const shiftSortKeySchema = z.object({
   workDate: dateSchema,
-  clockIn: z.iso.datetime().transform((instant) => new Date(instant)),
+  clockIn: cursorInstantSchema,
   id: idSchema,
 });
 
@@ -149,7 +154,7 @@ export const auditedWriteSchema = z
   })
   .refine(({ reason, dryRun }) => dryRun || reason !== '', {
     path: ['reason'],
-    message: 'must not be empty unless dryRun is true',
+    error: 'must not be empty unless dryRun is true',
   });
 
 export const newShiftBodySchema = auditedWriteSchema

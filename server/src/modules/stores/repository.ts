@@ -7,6 +7,14 @@ import { createNotFoundError } from '../../domain/apiError.ts';
 
 export type StoreRow = Omit<Store, 'utcOffsetMinutes'>;
 
+export interface StoreSummaryRow {
+  id: string;
+  name: string;
+  timezone: string;
+  archived: boolean;
+  createdAt: Date;
+}
+
 const STORE_CODE_BYTE_COUNT = 8;
 
 const SELECT_STORES = `
@@ -24,14 +32,13 @@ export async function getStore(db: OrgDatabase, storeId: string): Promise<StoreR
   return store;
 }
 
-/** Returns the first of `storeIds` that is not a store of the organisation. */
-export async function findUnknownStoreId(
-  db: OrgDatabase,
-  storeIds: string[],
-): Promise<string | undefined> {
-  const stores = await db.queryRows<{ id: string }>('SELECT id FROM stores WHERE org_id = :orgId');
-  const knownIds = new Set(stores.map(({ id }) => id));
-  return storeIds.find((storeId) => !knownIds.has(storeId));
+/** Returns the stores by name, archived ones included. */
+export function findAllStores(db: OrgDatabase): Promise<StoreSummaryRow[]> {
+  return db.queryRows(
+    `SELECT id, name, timezone, archived, created_at AS createdAt FROM stores
+     WHERE org_id = :orgId
+     ORDER BY name, id`,
+  );
 }
 
 /** Returns up to `limit + 1` rows in name order. */

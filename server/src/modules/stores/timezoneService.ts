@@ -22,7 +22,7 @@ export function listTimezones(now: Date): TimezoneList {
     utcOffsetMinutes: getUtcOffsetMinutes(now, zone.name),
   }));
   return {
-    timezones: timezones.sort((left, right) => left.utcOffsetMinutes - right.utcOffsetMinutes),
+    timezones: timezones.sort((first, second) => first.utcOffsetMinutes - second.utcOffsetMinutes),
   };
 }
 
