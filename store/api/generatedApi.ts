@@ -440,7 +440,13 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.memberChanges,
         }),
-        invalidatesTags: ["Member", "Shift", "Delivery"],
+        invalidatesTags: [
+          "CorrectionRequest",
+          "Delivery",
+          "Kiosk",
+          "Member",
+          "Shift",
+        ],
       }),
       deletePayRate: build.mutation<
         DeletePayRateApiResponse,
@@ -737,7 +743,14 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.storeChanges,
         }),
-        invalidatesTags: ["Store", "Member", "Shift", "Delivery"],
+        invalidatesTags: [
+          "CorrectionRequest",
+          "Delivery",
+          "Kiosk",
+          "Member",
+          "Shift",
+          "Store",
+        ],
       }),
       listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>(
         {
@@ -1466,7 +1479,7 @@ export type SetupProgress = {
   hasFinanceEntry: boolean;
 };
 export type Dashboard = {
-  /** Today's date at the oldest active store */
+  /** The earliest current date among the active stores */
   date: string;
   week: {
     from: string;
