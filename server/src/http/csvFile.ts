@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 
+import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import { z } from 'zod';
 
@@ -12,9 +13,6 @@ const MAX_FILE_NAME_LENGTH = 60;
 const ROWS_PER_CHUNK = 100;
 
 const DELIMITERS = { comma: ',', semicolon: ';' };
-const BYTE_ORDER_MARK = '\uFEFF';
-/** Matches most cells, which need no escaping in any dialect. */
-const PLAIN_TEXT_PATTERN = /^(?:\w[\w :-]*)?$/;
 
 export const csvOptionsSchema = z.object({
   format: z.enum(['json', 'csv']).default('json').describe('csv returns all rows as a file'),
@@ -55,18 +53,9 @@ function formatNumber(text: string, { decimalSeparator }: CsvOptions): string {
   return decimalSeparator === 'comma' ? text.replaceAll('.', ',') : text;
 }
 
-/** Quotes as RFC 4180 requires. */
-function formatCell(value: CsvValue, options: CsvOptions, isNumeric = false): string {
-  const rawText = String(value ?? '');
-  if (PLAIN_TEXT_PATTERN.test(rawText)) return rawText;
-
-  const text = isNumeric ? formatNumber(rawText, options) : escapeText(rawText);
-  const needsQuotes = text.includes(DELIMITERS[options.delimiter]) || /["\n]/.test(text);
-  return needsQuotes ? `"${text.replaceAll('"', '""')}"` : text;
-}
-
-function formatRecord(cells: string[], { delimiter }: CsvOptions): string {
-  return `${cells.join(DELIMITERS[delimiter])}\r\n`;
+function formatCell<Row>(column: CsvColumn<Row>, row: Row, options: CsvOptions): string {
+  const text = String(column.getValue(row) ?? '');
+  return column.isNumeric ? formatNumber(text, options) : escapeText(text);
 }
 
 function buildFileName(title: string): string {
@@ -78,13 +67,14 @@ async function* generateChunks<Row>(
   { columns, rowCount, batches }: CsvTable<Row>,
   options: CsvOptions,
 ): AsyncGenerator<string> {
-  const formatRow = (row: Row): string =>
-    formatRecord(
-      columns.map((column) => formatCell(column.getValue(row), options, column.isNumeric)),
-      options,
-    );
-  const headers = columns.map(({ header }) => formatCell(header, options));
-  yield BYTE_ORDER_MARK + formatRecord(headers, options);
+  const dialect = {
+    delimiter: DELIMITERS[options.delimiter],
+    record_delimiter: '\r\n',
+    quoted_match: '\n',
+  };
+  const formatRow = (row: Row): string[] =>
+    columns.map((column) => formatCell(column, row, options));
+  yield stringify([columns.map(({ header }) => header)], { ...dialect, bom: true });
 
   let sentRowCount = 0;
   for await (const rows of batches) {
@@ -92,10 +82,7 @@ async function* generateChunks<Row>(
     for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
       // Other requests, and the query of the next batch, proceed between chunks.
       await setImmediate();
-      yield rows
-        .slice(index, index + ROWS_PER_CHUNK)
-        .map(formatRow)
-        .join('');
+      yield stringify(rows.slice(index, index + ROWS_PER_CHUNK).map(formatRow), dialect);
     }
   }
   if (sentRowCount !== rowCount) {
