@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { Banner } from '@/components/feedback/Banner';

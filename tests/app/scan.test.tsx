@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setAppState } from '../support/appState';
-import { backend, device, pressButton, renderRoute } from '../support/appTest';
+import { backend, device, findButton, pressButton, renderRoute } from '../support/appTest';
 
 describe('Scanner', () => {
   test('updates the status on Employee Home after a clock-in', async () => {
