@@ -31,6 +31,18 @@ describe('Shift list', () => {
 
     expect(await screen.findByText('No shifts match')).toBeVisible();
   });
+
+  test("clears a link's filters from the empty state", async () => {
+    addClosedShift();
+    renderRoute(
+      `/shifts?member=${backend.manager.id}&from=2026-10-01&to=2026-10-31`,
+      backend.owner,
+    );
+
+    await pressButton('Show all shifts');
+
+    expect(await screen.findByText('Maya Reyes')).toBeVisible();
+  });
 });
 
 describe('Shift detail', () => {

@@ -45,7 +45,7 @@ import {
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 import type { FakeState } from '../state.ts';
 
-function storeEntry(state: FakeState, newEntry: NewEntry): FinanceEntry {
+function saveEntry(state: FakeState, newEntry: NewEntry): FinanceEntry {
   const entry = buildFinanceEntry(state, newEntry);
   const storedEntry = state.financeEntries.find(({ id }) => id === entry.id);
   if (!storedEntry) state.financeEntries.unshift(entry);
@@ -118,12 +118,12 @@ export const financeHandlers: FakeHandlers = {
   },
 
   createFinanceEntry({ state, body }): FinanceEntry {
-    return storeEntry(state, parseInput(newEntrySchema, body));
+    return saveEntry(state, parseInput(newEntrySchema, body));
   },
 
   createFinanceEntries({ state, body }): EntryList {
     return {
-      entries: parseInput(entryBatchSchema, body).entries.map((entry) => storeEntry(state, entry)),
+      entries: parseInput(entryBatchSchema, body).entries.map((entry) => saveEntry(state, entry)),
     };
   },
 
