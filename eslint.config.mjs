@@ -13,7 +13,14 @@ const UNSUPPORTED_INTL_SELECTORS = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'android',
+    'ios',
+    'test-results',
+    'store/api/generatedApi.ts',
+  ]),
   expoConfig,
   {
     rules: {
