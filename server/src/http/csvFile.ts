@@ -12,6 +12,7 @@ const MAX_FILE_NAME_LENGTH = 60;
 
 const ROWS_PER_CHUNK = 100;
 
+const FORMULA_PREFIXES = new Set('=+-@\t\r＝＋－＠');
 const DELIMITERS = { comma: ',', semicolon: ';' };
 
 export const csvOptionsSchema = z.object({
@@ -46,7 +47,8 @@ interface CsvTable<Row> extends CsvRows<Row> {
  * so that a client can count records without parsing them.
  */
 function escapeText(text: string): string {
-  return text.replace(/^[=+\-@\t\r＝＋－＠]/, "'$&").replace(/\r\n?/g, '\n');
+  const inertText = FORMULA_PREFIXES.has(text.charAt(0)) ? `'${text}` : text;
+  return inertText.includes('\r') ? inertText.replace(/\r\n?/g, '\n') : inertText;
 }
 
 function formatNumber(text: string, { decimalSeparator }: CsvOptions): string {
