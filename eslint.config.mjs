@@ -32,8 +32,8 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['internal', 'parent', 'sibling']],
-          pathGroups: [{ pattern: '@/**', group: 'internal', position: 'before' }],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',

@@ -1,9 +1,10 @@
-import { DEV_PORTS } from './ports.ts';
-import { getLanApiUrl, PREVIEW_URL, runDevProcesses } from './processes.ts';
-import { seedDatabase } from './seed/seedDatabase.ts';
 import { runCommand } from '../server/src/cli/runCommand.ts';
 import { migrateDatabase } from '../server/src/db/migrations.ts';
 import { connectPool, getDatabaseName, openScriptConnection } from '../server/src/db/pool.ts';
+
+import { DEV_PORTS } from './ports.ts';
+import { getLanApiUrl, PREVIEW_URL, runDevProcesses } from './processes.ts';
+import { seedDatabase } from './seed/seedDatabase.ts';
 
 /** The environment and server/.env override these. */
 const DEVELOPMENT_DEFAULTS = {

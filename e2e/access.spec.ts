@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { getVisibleText, openTab, pressButton } from './support/actions.ts';
-import { test } from './support/fixtures.ts';
 import { createTestMember } from '../server/tests/support/builders.ts';
 import { createClosedShift } from '../server/tests/support/shifts.ts';
+
+import { getVisibleText, openTab, pressButton } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 const YESTERDAY = { date: '2026-11-05' };
 

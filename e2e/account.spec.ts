@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
+
 import { fillField, getVisibleText, pressButton, signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
 
 test('a member resets a forgotten password through the emailed link', async ({
   openApp,

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { createTestShift, TEST_PASSWORD } from '../server/tests/support/builders.ts';
+
 import {
   decodeQrCode,
   getVisibleText,
@@ -9,7 +11,6 @@ import {
   signIn,
 } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { createTestShift, TEST_PASSWORD } from '../server/tests/support/builders.ts';
 
 test('Acceptance check 2: Clock in', async ({ openApp, business: { manager, employee } }) => {
   const attendancePage = await openApp(manager);

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { createTestShift } from '../server/tests/support/builders.ts';
+
 import { getVisibleText, pickDateTime, pressButton, scanCode } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { createTestShift } from '../server/tests/support/builders.ts';
 
 test("a correction request goes from the employee's history to the owner's approval", async ({
   openApp,

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
+import { createTestBusiness } from '../server/tests/support/builders.ts';
+
 import { fillField, getVisibleText, openTab, pressButton, scanCode } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { createTestBusiness } from '../server/tests/support/builders.ts';
 
 const OAT_MILK = { barcode: '5012345678900', productName: 'Oat milk 1 l' };
 

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { fillField, getVisibleText, openTab, pressButton } from './support/actions.ts';
-import { test } from './support/fixtures.ts';
 import { createTestEntry } from '../server/tests/support/finance.ts';
 import { createClosedShift } from '../server/tests/support/shifts.ts';
+
+import { fillField, getVisibleText, openTab, pressButton } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 const YESTERDAY = '2026-11-05';
 

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
+
 import {
   decodeQrCode,
   fillField,
@@ -10,7 +12,6 @@ import {
   signIn,
 } from './support/actions.ts';
 import { test as baseTest } from './support/fixtures.ts';
-import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
 

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { createClosedShift, createOpenShift } from '../server/tests/support/shifts.ts';
+
 import { pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { createClosedShift, createOpenShift } from '../server/tests/support/shifts.ts';
 
 /** Lets each POST to `urlPattern` reach the server, and drops its reply. */
 function dropReplies(page, urlPattern) {

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { createTestShift } from '../server/tests/support/builders.ts';
+
 import { fillField, getVisibleText, pressButton } from './support/actions.ts';
 import { exportCsv } from './support/downloads.ts';
 import { test } from './support/fixtures.ts';
-import { createTestShift } from '../server/tests/support/builders.ts';
 
 const LAST_WEEK = { from: '2026-10-26', to: '2026-11-01' };
 

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
+
 import {
   decodeQrCode,
   fillField,
@@ -10,7 +12,6 @@ import {
   signIn,
 } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { TEST_PASSWORD } from '../server/tests/support/builders.ts';
 
 test('the app contacts no host but its own API', async ({ openApp, server, business }) => {
   const page = await openApp();

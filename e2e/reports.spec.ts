@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { createTestShift, createTestStore } from '../server/tests/support/builders.ts';
+
 import { getVisibleText, openTab, pressButton } from './support/actions.ts';
 import { exportCsv } from './support/downloads.ts';
 import { test } from './support/fixtures.ts';
-import { createTestShift, createTestStore } from '../server/tests/support/builders.ts';
 
 function createThursdayShift({ organisation, employee }, store) {
   return createTestShift(organisation, {

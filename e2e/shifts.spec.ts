@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { createTestShift } from '../server/tests/support/builders.ts';
+
 import { getVisibleText, pickDateTime, pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { createTestShift } from '../server/tests/support/builders.ts';
 
 function createEmployeeShift({ organisation, store, employee }, clockIn, clockOut?) {
   return createTestShift(organisation, { member: employee, store, clockIn, clockOut });

@@ -2,6 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
+import { createOrganisation } from '../server/src/modules/organisations/service.ts';
+import {
+  createTestMember,
+  createTestOrganisation,
+  TEST_PASSWORD,
+} from '../server/tests/support/builders.ts';
+
 import {
   decodeQrCode,
   fillField,
@@ -11,12 +18,6 @@ import {
   signIn,
 } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
-import { createOrganisation } from '../server/src/modules/organisations/service.ts';
-import {
-  createTestMember,
-  createTestOrganisation,
-  TEST_PASSWORD,
-} from '../server/tests/support/builders.ts';
 
 const NEW_PASSWORD = 'a new password';
 

@@ -7,13 +7,14 @@ import { clampDate } from '@/utils/calendarRanges';
 import { ENTRY_KINDS } from '@/utils/financeEntries';
 import { t } from '@/utils/locale';
 
-import { EntryKindTile } from './EntryKindTile';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Card } from '../cards/Card';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from '../sheets/Sheet';
+
+import { EntryKindTile } from './EntryKindTile';
 
 interface AddEntryButtonProps {
   /** Supplies the store and date with which the form starts. */

@@ -15,7 +15,6 @@ import {
 import { t } from '@/utils/locale';
 import { formatMoney, getCurrencySign } from '@/utils/numberFormat';
 
-import { CategoryField } from './CategoryField';
 import { Banner } from '../feedback/Banner';
 import { StatusChip } from '../feedback/StatusChip';
 import { DateTimeField } from '../inputs/DateTimeField';
@@ -24,6 +23,8 @@ import { FormActions } from '../inputs/FormActions';
 import { TextField } from '../inputs/TextField';
 import { Screen } from '../layout/Screen';
 import { Section } from '../lists/Section';
+
+import { CategoryField } from './CategoryField';
 
 const MAX_STORED_SALE_COUNT = 200;
 

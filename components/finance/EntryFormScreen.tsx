@@ -18,15 +18,16 @@ import { t, type MessageKey } from '@/utils/locale';
 import { navigateBack } from '@/utils/navigation';
 import { formatMoney } from '@/utils/numberFormat';
 
-import { AmountField } from './AmountField';
-import { CategoryField } from './CategoryField';
-import { PeriodFields } from './PeriodFields';
 import { SegmentedControl } from '../buttons/SegmentedControl';
 import { Banner } from '../feedback/Banner';
 import { FieldGroup } from '../inputs/FieldGroup';
 import { FormActions } from '../inputs/FormActions';
 import { Screen } from '../layout/Screen';
 import { StoreField } from '../stores/StoreField';
+
+import { AmountField } from './AmountField';
+import { CategoryField } from './CategoryField';
+import { PeriodFields } from './PeriodFields';
 
 type EntryValues = Required<FinanceEntryChanges>;
 

@@ -10,9 +10,10 @@ import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
 import { joinDetails } from '@/utils/text';
 
-import { EntryKindTile } from './EntryKindTile';
 import { ListRow } from '../lists/ListRow';
 import { AppText } from '../text/AppText';
+
+import { EntryKindTile } from './EntryKindTile';
 
 interface EntryRowProps {
   entry: ListedFinanceEntry;

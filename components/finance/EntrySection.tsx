@@ -6,12 +6,13 @@ import type { FinanceEntryPage } from '@/types/api';
 import type { QueryState } from '@/types/query';
 import { t } from '@/utils/locale';
 
-import { EntryRow } from './EntryRow';
-import { NoEntriesState } from './NoEntriesState';
 import { Button } from '../buttons/Button';
 import { ErrorState } from '../feedback/ErrorState';
 import { ListSkeleton } from '../feedback/Skeleton';
 import { Section } from '../lists/Section';
+
+import { EntryRow } from './EntryRow';
+import { NoEntriesState } from './NoEntriesState';
 
 interface EntrySectionProps {
   query: QueryState<FinanceEntryPage>;

@@ -11,9 +11,10 @@ import { t } from '@/utils/locale';
 import { formatCompactMoney, formatMoney } from '@/utils/numberFormat';
 import { joinDetails } from '@/utils/text';
 
-import type { ChartColumn } from './buildChartColumns';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../text/AppText';
+
+import type { ChartColumn } from './buildChartColumns';
 
 export const CHART_SERIES = [
   { name: 'cashFlow', color: 'chartAccent', lossColor: 'chartAccent' },

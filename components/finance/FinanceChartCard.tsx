@@ -11,10 +11,11 @@ import type { DateRange } from '@/types/dates';
 import { t } from '@/utils/locale';
 import { formatMoney } from '@/utils/numberFormat';
 
-import { buildChartColumns } from './buildChartColumns';
-import { CHART_SERIES, FinanceChart } from './FinanceChart';
 import { Card } from '../cards/Card';
 import { AppText } from '../text/AppText';
+
+import { buildChartColumns } from './buildChartColumns';
+import { CHART_SERIES, FinanceChart } from './FinanceChart';
 
 interface FinanceChartCardProps {
   summary: FinanceSummary;

@@ -18,12 +18,13 @@ import { t } from '@/utils/locale';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
 import { NO_VALUE } from '@/utils/text';
 
-import { describeChange } from './describeChange';
-import { FormulaSheet } from './FormulaSheet';
 import { GradientCard } from '../cards/GradientCard';
 import type { Stat } from '../cards/StatRow';
 import { Icon } from '../icons/Icon';
 import { AppText } from '../text/AppText';
+
+import { describeChange } from './describeChange';
+import { FormulaSheet } from './FormulaSheet';
 
 interface FinanceSummaryCardProps {
   /** Undefined until it has loaded. The card stays, so that the range can be changed meanwhile. */

@@ -7,7 +7,6 @@ import { formatDateRange } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 import { formatMoney, formatPercent } from '@/utils/numberFormat';
 
-import { describeChange } from './describeChange';
 import { Card } from '../cards/Card';
 import { StatusChip } from '../feedback/StatusChip';
 import { IconTile } from '../icons/IconTile';
@@ -15,6 +14,8 @@ import { ListRow } from '../lists/ListRow';
 import { Section } from '../lists/Section';
 import { Sheet } from '../sheets/Sheet';
 import { AppText } from '../text/AppText';
+
+import { describeChange } from './describeChange';
 
 const FIGURE_ROWS = [
   { name: 'sales', icon: 'plus', tone: 'neutral' },

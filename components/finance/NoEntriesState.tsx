@@ -4,8 +4,9 @@ import type { FinanceFilter } from '@/hooks/finance/useFinanceFilter';
 import type { FinanceEntryKind } from '@/types/api';
 import { t } from '@/utils/locale';
 
-import { AddEntryButton } from './AddEntryButton';
 import { EmptyState } from '../feedback/EmptyState';
+
+import { AddEntryButton } from './AddEntryButton';
 
 interface NoEntriesStateProps {
   filter: FinanceFilter;

@@ -8,9 +8,10 @@ import { sumValues } from '@/utils/collections';
 import { formatDuration } from '@/utils/dateFormat';
 import { t } from '@/utils/locale';
 
-import { WageRow } from './WageRow';
 import { Button } from '../buttons/Button';
 import { Section } from '../lists/Section';
+
+import { WageRow } from './WageRow';
 
 interface WageSectionProps {
   memberWages: MemberWages[];

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { ExpandableSection } from '@/components/lists/ExpandableSection';
 import { t } from '@/utils/locale';
 
-import type { AttentionItem } from './buildAttentionItems';
 import type { StatusAppearance } from '../feedback/StatusChip';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 import { Section } from '../lists/Section';
+
+import type { AttentionItem } from './buildAttentionItems';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -4,12 +4,13 @@ import { useServerTimeMs } from '@/hooks/useTime';
 import type { CorrectionRequest, Dashboard } from '@/types/api';
 import { t } from '@/utils/locale';
 
+import { Section } from '../lists/Section';
+
 import { AttentionSection } from './AttentionSection';
 import { buildAttentionItems } from './buildAttentionItems';
 import { DashboardStoreRow } from './DashboardStoreRow';
 import { SetupChecklist } from './SetupChecklist';
 import { WeekProfitCard } from './WeekProfitCard';
-import { Section } from '../lists/Section';
 
 interface DashboardContentProps {
   dashboard: Dashboard;

@@ -1,7 +1,8 @@
-import type { FakeMember, FakeState } from './state.ts';
 import type { Caller } from '../../server/src/domain/access.ts';
 import { createNotFoundError } from '../../server/src/domain/apiError.ts';
 import type { LiveEvent } from '../../server/src/live/schemas.ts';
+
+import type { FakeMember, FakeState } from './state.ts';
 
 export interface FakeCaller extends Caller {
   member: FakeMember;

@@ -6,17 +6,18 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 import cors from 'cors';
 import express, { type Request, type Response } from 'express';
 
+import { ApiError } from '../../server/src/domain/apiError.ts';
+import type { ErrorCode } from '../../server/src/domain/errorCodes.ts';
+import { CsvFile } from '../../server/src/http/csvFile.ts';
+import { buildProblem } from '../../server/src/http/problem.ts';
+import { systemTimeSource, type TimeSource } from '../../server/src/timeSource.ts';
+
 import type { FakeHandlers, FakeRequest } from './handler.ts';
 import { fakeHandlers } from './handlers/index.ts';
 import { attachLiveEndpoint, type LiveEndpoint } from './liveEndpoint.ts';
 import { operations, type Operation } from './operations.ts';
 import { createFakeState, type FakeState } from './state.ts';
 import { resolveCaller } from './tokens.ts';
-import { ApiError } from '../../server/src/domain/apiError.ts';
-import type { ErrorCode } from '../../server/src/domain/errorCodes.ts';
-import { CsvFile } from '../../server/src/http/csvFile.ts';
-import { buildProblem } from '../../server/src/http/problem.ts';
-import { systemTimeSource, type TimeSource } from '../../server/src/timeSource.ts';
 
 type Fault = ApiError['extensions'] & {
   delayMs?: number;

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { jwtDecode } from 'jwt-decode';
 
-import type { FakeCaller } from './handler.ts';
-import type { FakeMember, FakeState } from './state.ts';
 import { ApiError } from '../../server/src/domain/apiError.ts';
 import type { AuthTokens } from '../../server/src/modules/auth/schemas.ts';
+
+import type { FakeCaller } from './handler.ts';
+import type { FakeMember, FakeState } from './state.ts';
 
 function assertActive(member: FakeMember): void {
   if (!member.active)

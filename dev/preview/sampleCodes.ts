@@ -5,6 +5,7 @@ import type { AuthTokens, StationState, Store } from '@/types/api';
 import { encodeStoreLabel } from '@/utils/scannedCodes';
 
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+
 import { getApiUrl } from './previewSettings';
 
 const SAMPLE_BARCODES = {

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import type { SeedMember } from './businesses.ts';
 import type { OrgContext } from '../../server/src/modules/auth/callerService.ts';
+
+import type { SeedMember } from './businesses.ts';
 
 export interface SeededMember extends SeedMember {
   id: string;

@@ -1,3 +1,8 @@
+import { createDatabase } from '../../server/src/db/database.ts';
+import { generateId } from '../../server/src/db/ids.ts';
+import { runInOrgTransaction } from '../../server/src/db/transaction.ts';
+import type { Dependencies } from '../../server/src/dependencies.ts';
+
 import { MAIN_BUSINESS, SECOND_BUSINESS } from './businesses.ts';
 import { seedDeliveries } from './seedDeliveries.ts';
 import { seedFinance } from './seedFinance.ts';
@@ -7,10 +12,6 @@ import { seedPayPeriods } from './seedPayPeriods.ts';
 import { seedShiftChanges } from './seedShiftChanges.ts';
 import { seedShifts } from './seedShifts.ts';
 import { seedTeam } from './seedTeam.ts';
-import { createDatabase } from '../../server/src/db/database.ts';
-import { generateId } from '../../server/src/db/ids.ts';
-import { runInOrgTransaction } from '../../server/src/db/transaction.ts';
-import type { Dependencies } from '../../server/src/dependencies.ts';
 
 /**
  * Adds the demo businesses with their history up to `now`. Returns false and changes nothing if the

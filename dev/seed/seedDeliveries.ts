@@ -1,6 +1,3 @@
-import { SEED_TIMEZONE } from './businesses.ts';
-import { SAMPLE_PRODUCTS, SEED_PRODUCTS, type SeedProduct } from './products.ts';
-import { HISTORY_DAY_COUNT, pickInteger, type SeedContext } from './seedContext.ts';
 import { generateId } from '../../server/src/db/ids.ts';
 import { canManageStore } from '../../server/src/domain/access.ts';
 import { hashContent } from '../../server/src/domain/contentHash.ts';
@@ -22,6 +19,10 @@ import {
 } from '../../server/src/modules/deliveries/repository.ts';
 import type { Delivery } from '../../server/src/modules/deliveries/schemas.ts';
 import { saveProducts } from '../../server/src/modules/products/service.ts';
+
+import { SEED_TIMEZONE } from './businesses.ts';
+import { SAMPLE_PRODUCTS, SEED_PRODUCTS, type SeedProduct } from './products.ts';
+import { HISTORY_DAY_COUNT, pickInteger, type SeedContext } from './seedContext.ts';
 
 const NOTES = [
   'Chilled items are already in the fridge.',

@@ -1,5 +1,3 @@
-import { SEED_TIMEZONE } from './businesses.ts';
-import { HISTORY_DAY_COUNT, pickInteger, type SeedContext } from './seedContext.ts';
 import { generateId } from '../../server/src/db/ids.ts';
 import { formatMoney, Money, sumAmounts } from '../../server/src/domain/money.ts';
 import { addToDate, addToInstant, getLocalDate } from '../../server/src/domain/storeTime.ts';
@@ -8,6 +6,9 @@ import {
   type StoredEntryFields,
 } from '../../server/src/modules/finance/entryRepository.ts';
 import type { EntryFields } from '../../server/src/modules/finance/entrySchemas.ts';
+
+import { SEED_TIMEZONE } from './businesses.ts';
+import { HISTORY_DAY_COUNT, pickInteger, type SeedContext } from './seedContext.ts';
 
 /** Percentages of an average day's sales, from Sunday. */
 const WEEKDAY_PERCENTS = [80, 88, 84, 96, 104, 118, 130];

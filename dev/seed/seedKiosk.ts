@@ -1,8 +1,9 @@
-import { HISTORY_DAY_COUNT, type SeedContext } from './seedContext.ts';
 import { generateKioskCredential } from '../../server/src/domain/kioskCredential.ts';
 import { hashToken } from '../../server/src/domain/secretToken.ts';
 import { addToInstant } from '../../server/src/domain/storeTime.ts';
 import { insertKiosk, updateKioskLastSeen } from '../../server/src/modules/kiosks/repository.ts';
+
+import { HISTORY_DAY_COUNT, type SeedContext } from './seedContext.ts';
 
 /** Adds a kiosk at the first manager's store. No device holds its credential, so it goes offline. */
 export async function seedKiosk({ db, now, members }: SeedContext): Promise<void> {

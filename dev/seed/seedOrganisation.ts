@@ -16,6 +16,7 @@ import {
 import { insertOrganisation } from '../../server/src/modules/organisations/repository.ts';
 import { insertStore } from '../../server/src/modules/stores/repository.ts';
 import { TEST_PASSWORD } from '../testLogins.ts';
+
 import { SEED_TIMEZONE, type SeedBusiness, type SeedMember } from './businesses.ts';
 import { HISTORY_DAY_COUNT, type SeedContext, type SeededMember } from './seedContext.ts';
 

@@ -1,9 +1,10 @@
-import { SEED_TIMEZONE } from './businesses.ts';
-import type { SeedContext } from './seedContext.ts';
 import { getWeekRange } from '../../server/src/domain/dateRange.ts';
 import { addToDate, getLocalDate } from '../../server/src/domain/storeTime.ts';
 import { getOrganisation } from '../../server/src/modules/organisations/repository.ts';
 import { insertPayPeriod } from '../../server/src/modules/payPeriods/repository.ts';
+
+import { SEED_TIMEZONE } from './businesses.ts';
+import type { SeedContext } from './seedContext.ts';
 
 /** Leaves the shifts of the last two weeks editable. */
 const CLOSED_WEEK_AGE_DAYS = 21;

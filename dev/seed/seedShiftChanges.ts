@@ -1,4 +1,3 @@
-import type { SeedContext } from './seedContext.ts';
 import {
   calculateDurationMinutes,
   STALE_SHIFT_AGE_MS,
@@ -18,6 +17,8 @@ import {
 } from '../../server/src/modules/shifts/repository.ts';
 import { serializeShiftState } from '../../server/src/modules/shifts/serializer.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
+
+import type { SeedContext } from './seedContext.ts';
 
 /** Minutes after the clock-out. Both precede the confirmation, which an edit would withdraw. */
 const REQUEST_DELAY_MINUTES = 40;

@@ -7,6 +7,7 @@ import {
 } from '../../server/src/domain/storeTime.ts';
 import { insertShift, type NewShift } from '../../server/src/modules/shifts/repository.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
+
 import { SEED_TIMEZONE } from './businesses.ts';
 import {
   HISTORY_DAY_COUNT,

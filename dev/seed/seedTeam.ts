@@ -1,8 +1,9 @@
-import { SEED_TIMEZONE } from './businesses.ts';
-import type { SeedContext } from './seedContext.ts';
 import { addToInstant, getLocalDate } from '../../server/src/domain/storeTime.ts';
 import { inviteMember } from '../../server/src/modules/members/invitationService.ts';
 import { changePayRate } from '../../server/src/modules/members/payRateService.ts';
+
+import { SEED_TIMEZONE } from './businesses.ts';
+import type { SeedContext } from './seedContext.ts';
 
 const RATE_CHANGE = { email: 'linh@example.com', hourlyRate: '13.80', ageDays: 21 };
 

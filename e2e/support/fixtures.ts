@@ -1,9 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { startMailInbox } from './mailInbox.ts';
 import { createSmtpMailer } from '../../server/src/mail/mailer.ts';
 import { createTestBusiness } from '../../server/tests/support/builders.ts';
 import { startTestServer } from '../../server/tests/support/testServer.ts';
+
+import { startMailInbox } from './mailInbox.ts';
 
 /** A Friday, when Europe/London is at UTC+0. The browser keeps the real time, as a wrong phone clock. */
 export const START_TIME = '2026-11-06T12:43:00Z';

@@ -11,9 +11,10 @@ import { categorySchema, getAmountRules } from '@/utils/financeEntries';
 import { t } from '@/utils/locale';
 import { navigateBack } from '@/utils/navigation';
 
-import { useOverlapWarning } from './useOverlapWarning';
 import { useForm, type Form } from '../useForm';
 import { useProfile } from '../useProfile';
+
+import { useOverlapWarning } from './useOverlapWarning';
 
 type AmountFieldName = `amount${number}`;
 type DailySalesValues = Record<'periodStart' | 'category' | AmountFieldName, string>;

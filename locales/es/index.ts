@@ -1,4 +1,5 @@
 import type { Messages } from '../en';
+
 import { account } from './account';
 import { auth } from './auth';
 import { clock } from './clock';

@@ -7,8 +7,9 @@ import {
 
 import { getApiFailure } from '@/utils/apiFailure';
 
-import { api } from './generatedApi';
 import type { RootState } from '../rootReducer';
+
+import { api } from './generatedApi';
 
 type PatchArguments = Parameters<typeof api.util.patchQueryData>;
 

@@ -6,6 +6,7 @@ import {
 import { getActiveLocale } from '@/utils/locale';
 
 import type { AppThunk } from '../rootReducer';
+
 import {
   api,
   type AttendanceReport,

@@ -1,8 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { signedIn, signedOut } from './authSlice';
 import { api, type Profile, type Store } from '../api/generatedApi';
 import { storesApi } from '../api/storesApi';
+
+import { signedIn, signedOut } from './authSlice';
 
 /** The last known copy of the data that every screen needs. It lets the app open offline. */
 interface OfflineCacheState {

@@ -1,8 +1,9 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 
+import { api, type Product } from '../api/generatedApi';
+
 import { signedIn, signedOut } from './authSlice';
 import { lineSaved } from './draftsSlice';
-import { api, type Product } from '../api/generatedApi';
 
 const MAX_PRODUCT_COUNT = 2000;
 

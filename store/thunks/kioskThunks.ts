@@ -6,6 +6,7 @@ import type { CreatedKiosk, CreateKioskApiArg } from '../api/generatedApi';
 import type { AppThunk, RootState } from '../rootReducer';
 import { kioskModeEntered, signedOut } from '../slices/authSlice';
 import type { StoreServices } from '../storeServices';
+
 import { clearApiCache, clearAuthSession } from './authThunks';
 
 // Both requests bypass RTK Query, which aborts its mutations when the device's credential ends.

@@ -14,6 +14,7 @@ import { TEST_PASSWORD } from '../../testLogins.ts';
 import type { FakeHandlers } from '../handler.ts';
 import type { FakeMember, FakeState } from '../state.ts';
 import { issueTokens } from '../tokens.ts';
+
 import { findOpenShift } from './shifts.ts';
 
 /** The fake sends no mail. It accepts a member's email address as the token of their link. */

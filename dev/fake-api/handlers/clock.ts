@@ -20,6 +20,7 @@ import type { Shift } from '../../../server/src/modules/shifts/schemas.ts';
 import type { Store } from '../../../server/src/modules/stores/schemas.ts';
 import { buildShift } from '../fixtures/shifts.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
+
 import { findOpenShift } from './shifts.ts';
 
 const LAST_SCAN_DISPLAY_MS = 60_000;

@@ -20,6 +20,7 @@ import { SEED_TIMEZONE } from '../../seed/businesses.ts';
 import { buildCorrectionRequest } from '../fixtures/correctionRequests.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 import type { FakeState } from '../state.ts';
+
 import { buildValidShift, saveShift } from './shiftEditing.ts';
 
 function listReadableCorrections({ state, getCaller }: FakeRequest): CorrectionRequestDetail[] {

@@ -7,6 +7,7 @@ import type { Delivery } from '../../../server/src/modules/deliveries/schemas.ts
 import { productQuerySchema, type Product } from '../../../server/src/modules/products/schemas.ts';
 import { buildDelivery } from '../fixtures/deliveries.ts';
 import { getRecord, type FakeHandlers } from '../handler.ts';
+
 import { getDeliveryDetail } from './deliveries.ts';
 
 export const deliverySubmissionHandlers: FakeHandlers = {

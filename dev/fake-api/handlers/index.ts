@@ -1,4 +1,5 @@
 import type { FakeHandlers } from '../handler.ts';
+
 import { accountHandlers } from './account.ts';
 import { authHandlers } from './auth.ts';
 import { clockHandlers } from './clock.ts';

@@ -15,6 +15,7 @@ import {
 } from '../../../server/src/modules/kiosks/schemas.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 import type { FakeState } from '../state.ts';
+
 import { buildStationState } from './clock.ts';
 
 /** The fake uses a kiosk's id as its credential. */

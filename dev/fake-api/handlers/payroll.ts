@@ -23,6 +23,7 @@ import { reasonBodySchema } from '../../../server/src/modules/shifts/schemas.ts'
 import { SEED_TIMEZONE } from '../../seed/businesses.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
 import type { FakeMember } from '../state.ts';
+
 import { buildCsvFile } from './reports.ts';
 import { filterShifts } from './shifts.ts';
 

@@ -10,6 +10,7 @@ import {
 import type { Shift } from '../../../server/src/modules/shifts/schemas.ts';
 import { sumDurationMinutes } from '../fixtures/shifts.ts';
 import type { FakeHandlers, FakeRequest } from '../handler.ts';
+
 import { filterDeliveries } from './deliveries.ts';
 import { filterShifts } from './shifts.ts';
 

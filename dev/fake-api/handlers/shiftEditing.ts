@@ -16,6 +16,7 @@ import {
 } from '../../../server/src/modules/shifts/schemas.ts';
 import { buildShift } from '../fixtures/shifts.ts';
 import { getRecord, type FakeHandlers, type FakeRequest } from '../handler.ts';
+
 import { getRequestedShift } from './shifts.ts';
 
 type ShiftInput = Pick<Shift, 'id' | 'memberId' | 'storeId' | 'clockIn' | 'clockOut'>;

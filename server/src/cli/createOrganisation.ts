@@ -3,11 +3,12 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { parseDatabaseUrl } from '../config.ts';
-import { runCommand } from './runCommand.ts';
 import { connectPool } from '../db/pool.ts';
 import { emailSchema, nameSchema } from '../http/fieldSchemas.ts';
 import { currencySchema } from '../modules/organisations/schemas.ts';
 import { createOrganisation, type NewOrganisation } from '../modules/organisations/service.ts';
+
+import { runCommand } from './runCommand.ts';
 
 const USAGE =
   'Usage: npm run create-organisation -- --name NAME --currency GBP --owner-email EMAIL --owner-name NAME';

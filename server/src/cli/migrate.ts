@@ -1,6 +1,7 @@
 import { parseDatabaseUrl } from '../config.ts';
-import { runCommand } from './runCommand.ts';
 import { migrateDatabase } from '../db/migrations.ts';
+
+import { runCommand } from './runCommand.ts';
 
 await runCommand(async () => {
   const migrationNames = await migrateDatabase(parseDatabaseUrl(process.env));

@@ -2,8 +2,6 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies.ts';
-import { CsvFile } from './csvFile.ts';
-import { parseInput } from './problem.ts';
 import { ALL_ROLES, type Role } from '../domain/access.ts';
 import { ApiError } from '../domain/apiError.ts';
 import {
@@ -12,6 +10,9 @@ import {
   type CallerContext,
 } from '../modules/auth/callerService.ts';
 import { runAsKiosk, type KioskContext } from '../modules/kiosks/credentialService.ts';
+
+import { CsvFile } from './csvFile.ts';
+import { parseInput } from './problem.ts';
 
 /** What openapi.json says about an operation. */
 interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> {

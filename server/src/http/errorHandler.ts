@@ -1,9 +1,10 @@
 import type { NextFunction, Request, Response } from 'express';
 
-import { buildProblem } from './problem.ts';
 import { isConnectionError } from '../db/errors.ts';
 import { ApiError } from '../domain/apiError.ts';
 import { MAX_REQUEST_BYTES } from '../domain/limits.ts';
+
+import { buildProblem } from './problem.ts';
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;

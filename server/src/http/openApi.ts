@@ -6,6 +6,7 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 
 import { liveEventSchema } from '../live/schemas.ts';
+
 import { ROW_COUNT_HEADER } from './csvFile.ts';
 import { getSuccessStatus, type Route } from './defineRoute.ts';
 import { problemSchema } from './problem.ts';

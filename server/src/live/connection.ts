@@ -1,6 +1,9 @@
 import type { WebSocket } from 'ws';
 
 import type { Dependencies } from '../dependencies.ts';
+import { ApiError } from '../domain/apiError.ts';
+import { runAsCaller } from '../modules/auth/callerService.ts';
+
 import type { Subscriber } from './dispatcher.ts';
 import { getLiveEventVersion } from './repository.ts';
 import {
@@ -9,8 +12,6 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from './schemas.ts';
-import { ApiError } from '../domain/apiError.ts';
-import { runAsCaller } from '../modules/auth/callerService.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;

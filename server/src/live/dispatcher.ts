@@ -1,13 +1,14 @@
 import type { Pool } from 'mysql2/promise';
 
-import { findLiveEventVersions } from './pollRepository.ts';
-import { findLiveEventsAfter, type LiveEventRow } from './repository.ts';
-import type { LiveEvent } from './schemas.ts';
 import { createDatabase } from '../db/database.ts';
 import { runInOrgTransaction } from '../db/transaction.ts';
 import { canReadRecord, type Caller } from '../domain/access.ts';
 import { groupByKey } from '../domain/collections.ts';
 import { findCallers } from '../modules/auth/sessionRepository.ts';
+
+import { findLiveEventVersions } from './pollRepository.ts';
+import { findLiveEventsAfter, type LiveEventRow } from './repository.ts';
+import type { LiveEvent } from './schemas.ts';
 
 export interface Subscriber {
   orgId: string;

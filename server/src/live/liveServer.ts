@@ -4,6 +4,7 @@ import { WebSocketServer } from 'ws';
 
 import { startPeriodicTask, type BackgroundTask } from '../backgroundTask.ts';
 import type { Dependencies } from '../dependencies.ts';
+
 import { handleConnection } from './connection.ts';
 import { dispatchLiveEvents, type Subscriber } from './dispatcher.ts';
 import { CLOSE_CODES } from './schemas.ts';

@@ -1,7 +1,8 @@
 import { raw } from 'mysql2';
 
-import type { LiveEvent } from './schemas.ts';
 import type { OrgDatabase } from '../db/database.ts';
+
+import type { LiveEvent } from './schemas.ts';
 
 /** Reaches the owners, the member `memberId`, and the managers of `storeId` and `secondStoreId`. */
 interface ScopedLiveEvent extends LiveEvent {

@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import Handlebars from 'handlebars';
 
-import type { MailMessage } from './mailer.ts';
-import { TEXTS_BY_LANGUAGE } from './messageTexts.ts';
 import type { Language } from '../domain/language.ts';
 import type { Membership } from '../modules/auth/membershipRepository.ts';
+
+import type { MailMessage } from './mailer.ts';
+import { TEXTS_BY_LANGUAGE } from './messageTexts.ts';
 
 interface LinkMessageOptions {
   to: string;

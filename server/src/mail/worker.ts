@@ -1,14 +1,15 @@
 import { startPeriodicTask, type BackgroundTask } from '../backgroundTask.ts';
-import { buildLinkMessage } from './linkMessage.ts';
 import { createDatabase } from '../db/database.ts';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { isRecipientRejected } from './mailer.ts';
-import { lockDueMail, updateMailAttemptState, type QueuedMail } from './repository.ts';
 import { generateSecretToken, hashToken } from '../domain/secretToken.ts';
 import { addToInstant } from '../domain/storeTime.ts';
 import { replaceEmailToken } from '../modules/auth/emailTokenRepository.ts';
 import { findActiveMembership } from '../modules/auth/membershipRepository.ts';
+
+import { buildLinkMessage } from './linkMessage.ts';
+import { isRecipientRejected } from './mailer.ts';
+import { lockDueMail, updateMailAttemptState, type QueuedMail } from './repository.ts';
 
 const POLL_INTERVAL_MS = 250;
 const LINK_LIFETIMES = { invitation: { days: 7 }, reset: { hours: 1 } };

@@ -1,8 +1,9 @@
-import { deleteExpiredBatch } from './repository.ts';
 import { startPeriodicTask, type BackgroundTask } from '../backgroundTask.ts';
 import { createDatabase } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { MS_PER_HOUR } from '../domain/timeUnits.ts';
+
+import { deleteExpiredBatch } from './repository.ts';
 
 const PURGE_INTERVAL_MS = MS_PER_HOUR;
 

@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { getSortedStatuses } from '../support/concurrency.ts';
 import { listLiveEvents } from '../support/live.ts';
 import { buildDayTimes } from '../support/shifts.ts';
+
+import { test } from './fixtures.ts';
 
 describe('POST /correction-requests', () => {
   test('stores a pending request for a missed shift', async ({ postRequest }) => {

@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { getSortedStatuses } from '../support/concurrency.ts';
 import { listLiveEvents } from '../support/live.ts';
 import { fetchShiftIds } from '../support/shifts.ts';
+
+import { test } from './fixtures.ts';
 
 const note = 'The shop closed at five';
 

@@ -1,6 +1,5 @@
 import { expect } from 'vitest';
 
-import { blockWrites, connectMember, startDatabaseProxy, test as faultTest } from './fixtures.ts';
 import { refreshTokens, signIn } from '../support/auth.ts';
 import { startServerProcess } from '../support/childProcess.ts';
 import {
@@ -9,6 +8,8 @@ import {
   fetchDeliveryNumbers,
 } from '../support/deliveries.ts';
 import { subscribeMember } from '../support/live.ts';
+
+import { blockWrites, connectMember, startDatabaseProxy, test as faultTest } from './fixtures.ts';
 
 const test = faultTest.extend({
   startProxiedServer: ({ server }, use) =>

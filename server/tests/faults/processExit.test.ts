@@ -1,9 +1,10 @@
 import { expect } from 'vitest';
 
-import { blockWrites, connectMember, test } from './fixtures.ts';
 import { startServerProcess } from '../support/childProcess.ts';
 import { buildSubmission, fetchDeliveryNumbers, submitDelivery } from '../support/deliveries.ts';
 import { openLiveSocket } from '../support/live.ts';
+
+import { blockWrites, connectMember, test } from './fixtures.ts';
 
 test('SIGKILL before a commit stores nothing', async ({
   server,

@@ -1,9 +1,10 @@
 import { expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { signIn } from '../support/auth.ts';
 import { startServerProcess } from '../support/childProcess.ts';
 import { runConcurrently } from '../support/concurrency.ts';
+
+import { test } from './fixtures.ts';
 
 test('failed sign-ins on one process count on another', async ({ server, employee }) => {
   const secondProcess = await startServerProcess(server);

@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { routes } from '../../src/routes.ts';
 import { createApiClient } from '../support/builders.ts';
 import { authenticateSocket } from '../support/live.ts';
+
+import { test } from './fixtures.ts';
 
 describe('a kiosk credential', () => {
   test('is required by only the station and exit routes', () => {

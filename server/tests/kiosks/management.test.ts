@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { signInOnNewDevice } from '../support/auth.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { archiveStore } from '../support/stores.ts';
+
+import { test } from './fixtures.ts';
 
 function postKiosk(member, store, name = 'Till tablet') {
   return member.post('/kiosks', { storeId: store.id, name });

@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 
-import { fetchKioskToken, test } from './fixtures.ts';
 import { fetchClockToken, scanCurrentCode } from '../support/clock.ts';
+
+import { fetchKioskToken, test } from './fixtures.ts';
 
 async function scanKioskCode(member, kiosk) {
   return member.post('/clock/scan', { token: await fetchKioskToken(kiosk) });

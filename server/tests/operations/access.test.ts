@@ -1,10 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { callOperation, operations } from './operations.ts';
-import { buildValidRequest, RECORD_BUILDERS } from './validRequests.ts';
 import { test } from '../support/apiTest.ts';
 import { createApiClient, createTestBusiness, createTestMember } from '../support/builders.ts';
 import { deactivateMember } from '../support/revocation.ts';
+
+import { callOperation, operations } from './operations.ts';
+import { buildValidRequest, RECORD_BUILDERS } from './validRequests.ts';
 
 /** The columns of the access table. Each request concerns the business's `store` and `employee`. */
 const CALLER_BUILDERS = {

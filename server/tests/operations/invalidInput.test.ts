@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 
-import { callOperation, listInputPaths, operations } from './operations.ts';
-import { buildValidRequest } from './validRequests.ts';
 import { createDatabase } from '../../src/db/database.ts';
 import { test } from '../support/apiTest.ts';
 import { createTestBusiness } from '../support/builders.ts';
+
+import { callOperation, listInputPaths, operations } from './operations.ts';
+import { buildValidRequest } from './validRequests.ts';
 
 const SEED = 20_261_102;
 const RUNS_PER_INPUT = 10;

@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
 
+import { test } from '../support/apiTest.ts';
+
 import { callOperation, operations } from './operations.ts';
 import { buildValidRequest } from './validRequests.ts';
-import { test } from '../support/apiTest.ts';
 
 async function callWithOverrides(business, operationId, { query, body }) {
   const operation = operations.find((candidate) => candidate.operationId === operationId);

@@ -1,10 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { OCTOBER, OCTOBER_TIMES, test as periodTest } from './fixtures.ts';
 import { insertCorrectionRequest } from '../../src/modules/correctionRequests/repository.ts';
 import { scanCurrentCode } from '../support/clock.ts';
 import { changeRate } from '../support/members.ts';
 import { buildDayTimes } from '../support/shifts.ts';
+
+import { OCTOBER, OCTOBER_TIMES, test as periodTest } from './fixtures.ts';
 
 const reason = 'Wrong time';
 const CLOSED_PROBLEM = { code: 'PAY_PERIOD_CLOSED', details: OCTOBER };

@@ -1,8 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 import { createTestMember, createTestStore } from '../support/builders.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
+
+import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 
 const reason = 'Missed overtime';
 

@@ -1,10 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 import { runAsCaller } from '../../src/modules/auth/callerService.ts';
 import { createCorrectionRequest } from '../../src/modules/correctionRequests/writeService.ts';
 import { closePayPeriod } from '../../src/modules/payPeriods/service.ts';
 import { waitForBlockedStatements } from '../support/concurrency.ts';
+
+import { OCTOBER, OCTOBER_TIMES, test } from './fixtures.ts';
 
 /** Runs `callService` as `member`, and commits only once `sendRequest` is waiting for its lock. */
 async function raceWithTransaction(server, member, callService, sendRequest) {

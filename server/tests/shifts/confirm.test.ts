@@ -1,11 +1,12 @@
 import { describe, expect, vi } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { runAsCaller } from '../../src/modules/auth/callerService.ts';
 import { confirmDay } from '../../src/modules/shifts/confirmationService.ts';
 import { createTestMember } from '../support/builders.ts';
 import { waitForBlockedStatements } from '../support/concurrency.ts';
 import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
+
+import { test } from './fixtures.ts';
 
 const date = '2026-11-01';
 

@@ -1,8 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { fetchShiftIds } from '../support/shifts.ts';
 import { archiveStore } from '../support/stores.ts';
+
+import { test } from './fixtures.ts';
 
 describe('POST /shifts', () => {
   test('stores a closed manual shift', async ({ postShift }) => {

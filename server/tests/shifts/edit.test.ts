@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { scanCurrentCode } from '../support/clock.ts';
 import { fetchWages } from '../support/finance.ts';
 import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
+
+import { test } from './fixtures.ts';
 
 const reason = 'Wrong time';
 

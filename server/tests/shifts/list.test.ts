@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { buildDayTimes, fetchShiftIds } from '../support/shifts.ts';
+
+import { test } from './fixtures.ts';
 
 describe('GET /shifts filters', () => {
   test('matches work dates from `from` to `to` inclusive, newest first', async ({

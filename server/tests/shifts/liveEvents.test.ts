@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { listLiveEvents } from '../support/live.ts';
+
+import { test } from './fixtures.ts';
 
 describe('shift.changed', () => {
   test('is published for both stores of a moved shift', async ({ business, insertShift }) => {

@@ -1,9 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './fixtures.ts';
 import { fetchClockToken } from '../support/clock.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { fetchShiftIds } from '../support/shifts.ts';
+
+import { test } from './fixtures.ts';
 
 describe('overlap of a manual shift', () => {
   test('names the overlapped shift', async ({ insertShift, postShift, otherStore }) => {

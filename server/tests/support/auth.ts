@@ -1,6 +1,7 @@
+import { inviteMember } from '../../src/modules/members/invitationService.ts';
+
 import { receiveMail } from './apiTest.ts';
 import { createApiClient, generateEmail, TEST_PASSWORD } from './builders.ts';
-import { inviteMember } from '../../src/modules/members/invitationService.ts';
 
 export const NEW_PASSWORD = 'new-password';
 

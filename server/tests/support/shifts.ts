@@ -1,5 +1,6 @@
-import { createTestShift } from './builders.ts';
 import { addToInstant } from '../../src/domain/storeTime.ts';
+
+import { createTestShift } from './builders.ts';
 
 /** Returns the times of a shift that starts at 09:00 UTC on `date`, and by default ends at 17:00. */
 export function buildDayTimes(date, minutes = 480) {

@@ -1,8 +1,9 @@
-import { createTestDatabase } from './testDatabase.ts';
 import { parseConfig } from '../../src/config.ts';
 import { connectPool } from '../../src/db/pool.ts';
 import { createLogger } from '../../src/logger.ts';
 import { startServer } from '../../src/server.ts';
+
+import { createTestDatabase } from './testDatabase.ts';
 
 /** Starts the real server on a free port, with a database of its own. */
 export async function startTestServer({

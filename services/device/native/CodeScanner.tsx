@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 
 import type { CodeScannerProps } from '../types';
+
 import { useCodeOutput } from './codeOutput';
 
 /** The decoder can fail on a single frame. This many failures in a row mean that it is broken. */

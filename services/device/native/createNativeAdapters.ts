@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 
 import type { DeviceAdapters } from '../types';
+
 import { getCameraPermission, requestCameraPermission } from './cameraPermission';
 import { CodeScanner } from './CodeScanner';
 import { observeConnectivity } from './connectivity';

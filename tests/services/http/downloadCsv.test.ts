@@ -11,7 +11,7 @@ function startDownload() {
   const onProgress = jest.fn();
   let request;
   let resolveResponse;
-  const adapter = (config) =>
+  const sendRequest = (config) =>
     new Promise((resolve, reject) => {
       request = config;
       resolveResponse = resolve;
@@ -20,7 +20,7 @@ function startDownload() {
     });
 
   const result = downloadCsv(
-    axios.create({ adapter, timeout: TIMEOUT_MS }),
+    axios.create({ adapter: sendRequest, timeout: TIMEOUT_MS }),
     { url: '/reports/attendance', params: {} },
     { signal: controller.signal, onProgress },
   );

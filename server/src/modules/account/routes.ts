@@ -1,3 +1,7 @@
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineAccountRoute, defineRoute } from '../../http/defineRoute.ts';
+import { authTokensSchema } from '../auth/schemas.ts';
+
 import {
   accountLanguageBodySchema,
   changePasswordBodySchema,
@@ -10,9 +14,6 @@ import {
   setAccountLanguage,
   switchOrganisation,
 } from './service.ts';
-import { ALL_ROLES } from '../../domain/access.ts';
-import { defineAccountRoute, defineRoute } from '../../http/defineRoute.ts';
-import { authTokensSchema } from '../auth/schemas.ts';
 
 export const accountRoutes = [
   defineAccountRoute({

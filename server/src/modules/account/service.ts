@@ -1,9 +1,3 @@
-import {
-  deleteOtherAuthSessions,
-  lockSessionAccount,
-  updateAccountLanguage,
-} from './repository.ts';
-import type { ChangePasswordBody, MembershipList } from './schemas.ts';
 import type { Database } from '../../db/database.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
@@ -16,6 +10,13 @@ import { findActiveMemberships, type Membership } from '../auth/membershipReposi
 import { hashPassword, verifyPassword } from '../auth/passwordHash.ts';
 import type { AuthTokens } from '../auth/schemas.ts';
 import { startAuthSession } from '../auth/sessionService.ts';
+
+import {
+  deleteOtherAuthSessions,
+  lockSessionAccount,
+  updateAccountLanguage,
+} from './repository.ts';
+import type { ChangePasswordBody, MembershipList } from './schemas.ts';
 
 function replacePassword(
   { caller, dependencies }: AccountContext,

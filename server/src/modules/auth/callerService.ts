@@ -1,10 +1,11 @@
-import { verifyAccessToken } from './accessToken.ts';
-import { findCallers } from './sessionRepository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { runInOrgTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../../domain/access.ts';
 import { ApiError } from '../../domain/apiError.ts';
+
+import { verifyAccessToken } from './accessToken.ts';
+import { findCallers } from './sessionRepository.ts';
 
 /** A transaction scoped to one organisation, and the time at which its request arrived. */
 export interface OrgContext {

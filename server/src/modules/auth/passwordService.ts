@@ -1,3 +1,10 @@
+import type { Database } from '../../db/database.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, createFieldError } from '../../domain/apiError.ts';
+import { hashToken } from '../../domain/secretToken.ts';
+import { enqueueMail } from '../../mail/repository.ts';
+
 import { findAccountByEmail, updatePasswordHash } from './accountRepository.ts';
 import {
   clearPasswordAttempts,
@@ -14,12 +21,6 @@ import { hashPassword, verifyPassword } from './passwordHash.ts';
 import type { AuthTokens, EmailLink, SetPasswordBody } from './schemas.ts';
 import { deleteAccountAuthSessions } from './sessionRepository.ts';
 import { signInToLastMembership, startAuthSession } from './sessionService.ts';
-import type { Database } from '../../db/database.ts';
-import { runInTransaction } from '../../db/transaction.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { ApiError, createFieldError } from '../../domain/apiError.ts';
-import { hashToken } from '../../domain/secretToken.ts';
-import { enqueueMail } from '../../mail/repository.ts';
 
 /** Queues a reset link or, for an account without a password, its invitations again. */
 export async function requestPasswordReset(

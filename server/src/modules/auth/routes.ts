@@ -1,3 +1,5 @@
+import { definePublicRoute } from '../../http/defineRoute.ts';
+
 import { inspectEmailLink, requestPasswordReset, setPassword } from './passwordService.ts';
 import {
   authTokensSchema,
@@ -9,7 +11,6 @@ import {
   setPasswordBodySchema,
 } from './schemas.ts';
 import { refreshAuthSession, signIn, signOut } from './sessionService.ts';
-import { definePublicRoute } from '../../http/defineRoute.ts';
 
 export const authRoutes = [
   definePublicRoute({

@@ -1,3 +1,11 @@
+import { createDatabase, type Database } from '../../db/database.ts';
+import { generateId } from '../../db/ids.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../domain/apiError.ts';
+import { generateSecretToken, hashToken } from '../../domain/secretToken.ts';
+import { addToInstant } from '../../domain/storeTime.ts';
+
 import { signAccessToken } from './accessToken.ts';
 import { findAccountByEmail, lockPasswordHash, type Account } from './accountRepository.ts';
 import { limitPasswordAttempts } from './attemptLimits.ts';
@@ -17,13 +25,6 @@ import {
   recordRefreshTokenUse,
   type RefreshTokenRow,
 } from './sessionRepository.ts';
-import { createDatabase, type Database } from '../../db/database.ts';
-import { generateId } from '../../db/ids.ts';
-import { runInTransaction } from '../../db/transaction.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { ApiError } from '../../domain/apiError.ts';
-import { generateSecretToken, hashToken } from '../../domain/secretToken.ts';
-import { addToInstant } from '../../domain/storeTime.ts';
 
 const AUTH_SESSION_IDLE_TIMEOUT = { days: 90 };
 

@@ -1,3 +1,6 @@
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+
 import { submitScan } from './scanService.ts';
 import {
   scanBodySchema,
@@ -6,8 +9,6 @@ import {
   stationStateSchema,
 } from './schemas.ts';
 import { getStationState } from './stationService.ts';
-import { ALL_ROLES } from '../../domain/access.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
 
 export const clockRoutes = [
   defineRoute({

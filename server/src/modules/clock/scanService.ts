@@ -1,6 +1,3 @@
-import { findRepeatedOrLastScan, insertScan } from './scanRepository.ts';
-import type { ScanBody, ScanResult } from './schemas.ts';
-import { findActiveClockSessions } from './sessionRepository.ts';
 import { ApiError } from '../../domain/apiError.ts';
 import { assertNotDoubleScan } from '../../domain/clockScan.ts';
 import { parseClockToken, verifyClockToken } from '../../domain/clockToken.ts';
@@ -22,6 +19,10 @@ import {
 import { serializeShift } from '../shifts/serializer.ts';
 import { publishShiftChanges } from '../shifts/service.ts';
 import { findStore, type StoreRow } from '../stores/repository.ts';
+
+import { findRepeatedOrLastScan, insertScan } from './scanRepository.ts';
+import type { ScanBody, ScanResult } from './schemas.ts';
+import { findActiveClockSessions } from './sessionRepository.ts';
 
 interface VerifiedScan {
   store: StoreRow;

@@ -1,5 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
+import { createClockToken, getMsUntilNextWindow } from '../../domain/clockToken.ts';
+import { addToInstant, formatInstant } from '../../domain/storeTime.ts';
+import type { CallerContext, OrgContext } from '../auth/callerService.ts';
+import { getManagedStore } from '../stores/service.ts';
+
 import { findLastStoreScan } from './scanRepository.ts';
 import type { StationState } from './schemas.ts';
 import {
@@ -8,10 +13,6 @@ import {
   insertClockSession,
   type ClockSession,
 } from './sessionRepository.ts';
-import { createClockToken, getMsUntilNextWindow } from '../../domain/clockToken.ts';
-import { addToInstant, formatInstant } from '../../domain/storeTime.ts';
-import type { CallerContext, OrgContext } from '../auth/callerService.ts';
-import { getManagedStore } from '../stores/service.ts';
 
 export const CLOCK_SESSION_IDLE_TIMEOUT_MS = 60_000;
 const LAST_SCAN_DISPLAY_MS = 60_000;

@@ -1,10 +1,11 @@
-import type { CorrectionRequest, CorrectionRequestQuery } from './schemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { parseShiftState } from '../shifts/auditRepository.ts';
 import type { ShiftState } from '../shifts/schemas.ts';
+
+import type { CorrectionRequest, CorrectionRequestQuery } from './schemas.ts';
 
 export interface NewCorrectionRequest extends Pick<
   CorrectionRequest,

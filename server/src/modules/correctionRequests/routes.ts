@@ -1,3 +1,7 @@
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import {
   correctionRequestBodySchema,
   correctionRequestDetailSchema,
@@ -12,9 +16,6 @@ import {
   reviewCorrectionRequest,
   withdrawCorrectionRequest,
 } from './writeService.ts';
-import { ALL_ROLES } from '../../domain/access.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const correctionRequestRoutes = [
   defineRoute({

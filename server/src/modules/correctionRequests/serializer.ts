@@ -1,7 +1,8 @@
-import type { CorrectionRequestRow } from './repository.ts';
-import type { CorrectionRequest } from './schemas.ts';
 import { calculateDurationMinutes } from '../../domain/shiftTimes.ts';
 import { formatInstant } from '../../domain/storeTime.ts';
+
+import type { CorrectionRequestRow } from './repository.ts';
+import type { CorrectionRequest } from './schemas.ts';
 
 export function serializeCorrectionRequest(row: CorrectionRequestRow): CorrectionRequest {
   const { timezone, clockIn, clockOut, createdAt, reviewedAt, ...request } = row;

@@ -1,3 +1,15 @@
+import type { OrgDatabase } from '../../db/database.ts';
+import { canReadRecord } from '../../domain/access.ts';
+import { createNotFoundError } from '../../domain/apiError.ts';
+import { formatMoney, getMinorUnit } from '../../domain/money.ts';
+import { calculateWages } from '../../domain/wages.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { getHourlyRate } from '../members/payRateRepository.ts';
+import { getOrganisation } from '../organisations/repository.ts';
+import { getShift, type ShiftRow } from '../shifts/repository.ts';
+import { serializeShiftState } from '../shifts/serializer.ts';
+
 import {
   findCorrectionRequestPage,
   findReviewedShiftState,
@@ -11,17 +23,6 @@ import type {
   WageChange,
 } from './schemas.ts';
 import { serializeCorrectionRequest } from './serializer.ts';
-import type { OrgDatabase } from '../../db/database.ts';
-import { canReadRecord } from '../../domain/access.ts';
-import { createNotFoundError } from '../../domain/apiError.ts';
-import { formatMoney, getMinorUnit } from '../../domain/money.ts';
-import { calculateWages } from '../../domain/wages.ts';
-import { buildPage, type Page } from '../../http/pagination.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { getHourlyRate } from '../members/payRateRepository.ts';
-import { getOrganisation } from '../organisations/repository.ts';
-import { getShift, type ShiftRow } from '../shifts/repository.ts';
-import { serializeShiftState } from '../shifts/serializer.ts';
 
 /** Owners read all requests. Everyone else, managers included, reads only their own. */
 export async function listCorrectionRequests(

@@ -1,3 +1,19 @@
+import { runAndRollBack } from '../../db/savepoint.ts';
+import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
+import { isWithinMinute } from '../../domain/shiftTimes.ts';
+import { insertLiveEvent } from '../../live/repository.ts';
+import type { CallerContext, OrgContext } from '../auth/callerService.ts';
+import { lockMember } from '../members/repository.ts';
+import { createShift, editShift } from '../shifts/editService.ts';
+import { getShift } from '../shifts/repository.ts';
+import type { Shift } from '../shifts/schemas.ts';
+import { serializeShiftState } from '../shifts/serializer.ts';
+import {
+  assertShiftEditable,
+  validateShift,
+  type ValidatedShift,
+} from '../shifts/validationService.ts';
+
 import {
   deleteCorrectionRequest,
   findConflictingRequest,
@@ -15,21 +31,6 @@ import type {
 } from './schemas.ts';
 import { serializeCorrectionRequest } from './serializer.ts';
 import { getCorrectionRequestDetail, getReadableRequest } from './service.ts';
-import { runAndRollBack } from '../../db/savepoint.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
-import { isWithinMinute } from '../../domain/shiftTimes.ts';
-import { insertLiveEvent } from '../../live/repository.ts';
-import type { CallerContext, OrgContext } from '../auth/callerService.ts';
-import { lockMember } from '../members/repository.ts';
-import { createShift, editShift } from '../shifts/editService.ts';
-import { getShift } from '../shifts/repository.ts';
-import type { Shift } from '../shifts/schemas.ts';
-import { serializeShiftState } from '../shifts/serializer.ts';
-import {
-  assertShiftEditable,
-  validateShift,
-  type ValidatedShift,
-} from '../shifts/validationService.ts';
 
 /** The event names no store, so it reaches only the owners and the requester. */
 function publishRequestChange(

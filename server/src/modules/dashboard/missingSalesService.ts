@@ -1,11 +1,12 @@
-import { findSalePeriods } from './repository.ts';
-import type { MissingSales } from './schemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
 import { DAYS_PER_WEEK } from '../../domain/dateRange.ts';
 import { coversDate, getEarliestWeekStart } from '../../domain/finance.ts';
 import { addToDate, getLocalDate } from '../../domain/storeTime.ts';
 import type { OrgContext } from '../auth/callerService.ts';
 import type { StoreSummaryRow } from '../stores/repository.ts';
+
+import { findSalePeriods } from './repository.ts';
+import type { MissingSales } from './schemas.ts';
 
 /** Skips today, whose sales are not known yet, and the days before a store was added. */
 export async function listMissingSales(

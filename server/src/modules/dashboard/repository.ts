@@ -1,8 +1,9 @@
-import type { SetupProgress } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { DateRange } from '../../domain/dateRange.ts';
 import { buildDeliverySelect, type DeliveryRow } from '../deliveries/repository.ts';
 import type { EntryRow } from '../finance/entryRepository.ts';
+
+import type { SetupProgress } from './schemas.ts';
 
 /** A discrepancy dates from its verification, which can be long after the delivery. */
 export function findDiscrepanciesSince(db: OrgDatabase, since: Date): Promise<DeliveryRow[]> {

@@ -1,6 +1,7 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+
 import { dashboardSchema } from './schemas.ts';
 import { getDashboard } from './service.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
 
 export const dashboardRoutes = [
   defineRoute({

@@ -1,12 +1,3 @@
-import { listMissingSales } from './missingSalesService.ts';
-import { findDiscrepanciesSince, getSetupProgress } from './repository.ts';
-import {
-  MAX_LISTED_DELIVERY_COUNT,
-  MAX_LISTED_SHIFT_COUNT,
-  type Dashboard,
-  type DashboardStore,
-  type DeliveryGroup,
-} from './schemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
 import { getWeekRange } from '../../domain/dateRange.ts';
 import { calculateWageShare } from '../../domain/finance.ts';
@@ -23,6 +14,16 @@ import type { Shift } from '../shifts/schemas.ts';
 import { serializeShift } from '../shifts/serializer.ts';
 import { listShifts } from '../shifts/service.ts';
 import type { StoreSummaryRow } from '../stores/repository.ts';
+
+import { listMissingSales } from './missingSalesService.ts';
+import { findDiscrepanciesSince, getSetupProgress } from './repository.ts';
+import {
+  MAX_LISTED_DELIVERY_COUNT,
+  MAX_LISTED_SHIFT_COUNT,
+  type Dashboard,
+  type DashboardStore,
+  type DeliveryGroup,
+} from './schemas.ts';
 
 async function listRecentDiscrepancies({ db, caller, now }: CallerContext): Promise<DeliveryGroup> {
   const deliveries = await findDiscrepanciesSince(db, addToInstant(now, { weeks: -1 }));

@@ -1,7 +1,8 @@
-import type { DeliveryLine } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import type { SentLine } from '../../domain/deliveryLines.ts';
+
+import type { DeliveryLine } from './schemas.ts';
 
 export type DeliveryLineRow = Omit<DeliveryLine, 'qtyDifference' | 'hasDiscrepancy'>;
 

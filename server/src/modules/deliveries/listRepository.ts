@@ -1,8 +1,9 @@
-import { buildDeliverySelect, type DeliveryRow } from './repository.ts';
-import type { DeliveryQuery, StorePendingCount } from './schemas.ts';
 import { buildNumberedParameters, joinConditions, joinQueries } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
+
+import { buildDeliverySelect, type DeliveryRow } from './repository.ts';
+import type { DeliveryQuery, StorePendingCount } from './schemas.ts';
 
 const NEWEST_FIRST = 'ORDER BY delivery.delivery_date DESC, delivery.number DESC';
 

@@ -1,7 +1,8 @@
-import type { DeliverySummary } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import type { VerificationResult } from '../../domain/deliveryVerification.ts';
+
+import type { DeliverySummary } from './schemas.ts';
 
 export interface DeliveryRow extends Omit<
   DeliverySummary,

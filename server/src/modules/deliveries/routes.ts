@@ -1,3 +1,7 @@
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import { submissionBodySchema, verificationBodySchema } from './bodySchemas.ts';
 import {
   deliveryPageSchema,
@@ -8,9 +12,6 @@ import {
 import { getDeliveryDetail, getPendingDeliveryCount, listDeliveries } from './service.ts';
 import { submitDelivery } from './submissionService.ts';
 import { verifyDelivery } from './verificationService.ts';
-import { ALL_ROLES } from '../../domain/access.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const deliveryRoutes = [
   defineRoute({

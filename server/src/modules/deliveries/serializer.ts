@@ -1,8 +1,5 @@
 import { Decimal } from 'decimal.js';
 
-import type { DeliveryLineRow } from './lineRepository.ts';
-import type { DeliveryRow } from './repository.ts';
-import type { DeliveryLine, DeliverySummary } from './schemas.ts';
 import type { Caller } from '../../domain/access.ts';
 import { formatQuantity } from '../../domain/deliveryLines.ts';
 import {
@@ -11,6 +8,10 @@ import {
   hasDiscrepancy,
 } from '../../domain/deliveryVerification.ts';
 import { formatInstant } from '../../domain/storeTime.ts';
+
+import type { DeliveryLineRow } from './lineRepository.ts';
+import type { DeliveryRow } from './repository.ts';
+import type { DeliveryLine, DeliverySummary } from './schemas.ts';
 
 export function serializeDeliverySummary(delivery: DeliveryRow, caller: Caller): DeliverySummary {
   const { timezone } = delivery;

@@ -1,8 +1,3 @@
-import { findDeliveryLines } from './lineRepository.ts';
-import { countSubmittedDeliveries, findDeliveryPage } from './listRepository.ts';
-import { findCorrections, findDelivery, type DeliveryRow } from './repository.ts';
-import type { Delivery, DeliveryQuery, DeliverySummary, PendingDeliveryCount } from './schemas.ts';
-import { serializeDeliveryLine, serializeDeliverySummary } from './serializer.ts';
 import { canReadRecord, type Caller } from '../../domain/access.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { groupByKey, sumField } from '../../domain/collections.ts';
@@ -10,6 +5,12 @@ import { canVerifyDelivery } from '../../domain/deliveryVerification.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { insertLiveEvent } from '../../live/repository.ts';
 import type { CallerContext, OrgContext } from '../auth/callerService.ts';
+
+import { findDeliveryLines } from './lineRepository.ts';
+import { countSubmittedDeliveries, findDeliveryPage } from './listRepository.ts';
+import { findCorrections, findDelivery, type DeliveryRow } from './repository.ts';
+import type { Delivery, DeliveryQuery, DeliverySummary, PendingDeliveryCount } from './schemas.ts';
+import { serializeDeliveryLine, serializeDeliverySummary } from './serializer.ts';
 
 function canReadDelivery(caller: Caller, { createdBy, storeId }: DeliveryRow): boolean {
   return canReadRecord(caller, { memberId: createdBy, storeIds: [storeId] });

@@ -1,8 +1,3 @@
-import type { SubmissionBody } from './bodySchemas.ts';
-import { upsertDeliveryLines } from './lineRepository.ts';
-import { findDelivery, insertDelivery, lockDeliveryCounter } from './repository.ts';
-import type { Delivery } from './schemas.ts';
-import { findReadableDelivery, loadDeliveryDetail, publishDeliveryChange } from './service.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
 import { hashContent } from '../../domain/contentHash.ts';
 import { mergeSentLines } from '../../domain/deliveryLines.ts';
@@ -11,6 +6,12 @@ import { getLocalDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { saveProducts } from '../products/service.ts';
 import { getStore } from '../stores/repository.ts';
+
+import type { SubmissionBody } from './bodySchemas.ts';
+import { upsertDeliveryLines } from './lineRepository.ts';
+import { findDelivery, insertDelivery, lockDeliveryCounter } from './repository.ts';
+import type { Delivery } from './schemas.ts';
+import { findReadableDelivery, loadDeliveryDetail, publishDeliveryChange } from './service.ts';
 
 async function assertCanCorrectDelivery(context: CallerContext, deliveryId: string): Promise<void> {
   if (await findReadableDelivery(context, deliveryId)) return;

@@ -1,8 +1,3 @@
-import type { VerificationBody } from './bodySchemas.ts';
-import { findDeliveryLines, upsertDeliveryLines } from './lineRepository.ts';
-import { lockDelivery, recordVerification, type DeliveryRow } from './repository.ts';
-import type { Delivery } from './schemas.ts';
-import { loadDeliveryDetail, publishDeliveryChange } from './service.ts';
 import { ApiError } from '../../domain/apiError.ts';
 import { hashContent } from '../../domain/contentHash.ts';
 import {
@@ -14,6 +9,12 @@ import {
 import { formatInstant } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { saveProducts } from '../products/service.ts';
+
+import type { VerificationBody } from './bodySchemas.ts';
+import { findDeliveryLines, upsertDeliveryLines } from './lineRepository.ts';
+import { lockDelivery, recordVerification, type DeliveryRow } from './repository.ts';
+import type { Delivery } from './schemas.ts';
+import { loadDeliveryDetail, publishDeliveryChange } from './service.ts';
 
 /** `lines` is matched by id, so its order is not part of the content. */
 function hashVerification(verifiedBy: string, { lines, unlistedLines }: VerificationBody): string {

@@ -1,10 +1,11 @@
-import { loadFigures, type FinanceScope } from './figureService.ts';
-import { serializeComparison } from './serializer.ts';
-import type { FinanceComparison } from './summarySchemas.ts';
 import { findComparedRanges, type DateRange } from '../../domain/dateRange.ts';
 import { isDayView, type Figures } from '../../domain/finance.ts';
 import { getOrganisationDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
+
+import { loadFigures, type FinanceScope } from './figureService.ts';
+import { serializeComparison } from './serializer.ts';
+import type { FinanceComparison } from './summarySchemas.ts';
 
 /** `totals` are those of the whole of `range`, and save a query if it has ended. */
 export async function loadComparison(

@@ -1,8 +1,9 @@
-import type { EntryFields, EntryQuery, FinanceEntry } from './entrySchemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { getEarliestWeekStart } from '../../domain/finance.ts';
+
+import type { EntryFields, EntryQuery, FinanceEntry } from './entrySchemas.ts';
 
 export type EntryRow = Omit<FinanceEntry, 'periodEnd'>;
 export type StoredEntryFields = EntryFields & { id: string };

@@ -1,5 +1,13 @@
 import type { Decimal } from 'decimal.js';
 
+import { generateId } from '../../db/ids.ts';
+import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
+import { groupByKey } from '../../domain/collections.ts';
+import { calculateAmountInRange, getPeriodEnd, isDayView } from '../../domain/finance.ts';
+import { formatMoney, Money } from '../../domain/money.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+
 import {
   deleteEntry,
   findCategories,
@@ -21,13 +29,6 @@ import {
   type OverlapQuery,
 } from './entrySchemas.ts';
 import { loadFinanceScope, type FinanceScope } from './figureService.ts';
-import { generateId } from '../../db/ids.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../domain/apiError.ts';
-import { groupByKey } from '../../domain/collections.ts';
-import { calculateAmountInRange, getPeriodEnd, isDayView } from '../../domain/finance.ts';
-import { formatMoney, Money } from '../../domain/money.ts';
-import { buildPage, type Page } from '../../http/pagination.ts';
-import type { CallerContext } from '../auth/callerService.ts';
 
 const TEXT_FIELD_NAMES = ['storeId', 'kind', 'period', 'periodStart', 'category'] as const;
 

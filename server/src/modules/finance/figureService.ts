@@ -1,7 +1,5 @@
 import type { Decimal } from 'decimal.js';
 
-import { findEntryAmounts, type EntryAmountRow } from './amountRepository.ts';
-import { findWorkedTimes } from './figureRepository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { groupByKey } from '../../domain/collections.ts';
@@ -11,6 +9,9 @@ import { getMinorUnit, sumAmounts } from '../../domain/money.ts';
 import { allocateWagesToStores, sumWages, type StoreWages } from '../../domain/wages.ts';
 import { getOrganisation } from '../organisations/repository.ts';
 import { findAllStores, type StoreSummaryRow } from '../stores/repository.ts';
+
+import { findEntryAmounts, type EntryAmountRow } from './amountRepository.ts';
+import { findWorkedTimes } from './figureRepository.ts';
 
 /** The stores that a request concerns, and the organisation's settings that figures depend on. */
 export interface FinanceScope {

@@ -1,3 +1,6 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import {
   categoryListSchema,
   categoryQuerySchema,
@@ -22,8 +25,6 @@ import {
 } from './entryService.ts';
 import { rangeQuerySchema, summarySchema } from './summarySchemas.ts';
 import { getSummary } from './summaryService.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const financeRoutes = [
   defineRoute({

@@ -1,5 +1,3 @@
-import type { StoreFigures } from './figureService.ts';
-import type { FinanceComparison, StoreFinance, WageDetails } from './summarySchemas.ts';
 import { groupByKey, sumField } from '../../domain/collections.ts';
 import type { ComparedRanges } from '../../domain/dateRange.ts';
 import {
@@ -10,6 +8,9 @@ import {
 } from '../../domain/finance.ts';
 import { formatMoney } from '../../domain/money.ts';
 import { formatHours, sumWages, type StoreWages } from '../../domain/wages.ts';
+
+import type { StoreFigures } from './figureService.ts';
+import type { FinanceComparison, StoreFinance, WageDetails } from './summarySchemas.ts';
 
 export function serializeFigures(figures: Figures): Figures<string> {
   return mapFigures((name) => formatMoney(figures[name]));

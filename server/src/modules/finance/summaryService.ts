@@ -1,5 +1,12 @@
 import type { Decimal } from 'decimal.js';
 
+import { groupByKey } from '../../domain/collections.ts';
+import { selectBucketSize, splitIntoBuckets, type DateRange } from '../../domain/dateRange.ts';
+import { calculateFigures, calculateWageShare, type EntryAmount } from '../../domain/finance.ts';
+import { allocateByWeight, sumAmounts } from '../../domain/money.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { findMemberNames, type MemberNameRow } from '../members/nameRepository.ts';
+
 import { findDailyAmounts } from './amountRepository.ts';
 import { loadComparison } from './comparisonService.ts';
 import {
@@ -15,12 +22,6 @@ import {
 } from './figureService.ts';
 import { serializeFigures, serializeStoreFigures, serializeWages } from './serializer.ts';
 import type { ChartBucket, FinanceSummary, MemberWages, RangeQuery } from './summarySchemas.ts';
-import { groupByKey } from '../../domain/collections.ts';
-import { selectBucketSize, splitIntoBuckets, type DateRange } from '../../domain/dateRange.ts';
-import { calculateFigures, calculateWageShare, type EntryAmount } from '../../domain/finance.ts';
-import { allocateByWeight, sumAmounts } from '../../domain/money.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { findMemberNames, type MemberNameRow } from '../members/nameRepository.ts';
 
 /** Rounding each bucket's wages would not add up, so the rounded total is shared between them. */
 function buildChartSeries(

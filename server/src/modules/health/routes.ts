@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { checkHealth } from './service.ts';
 import { definePublicRoute } from '../../http/defineRoute.ts';
+
+import { checkHealth } from './service.ts';
 
 export const healthRoutes = [
   definePublicRoute({

@@ -1,10 +1,11 @@
-import { findKioskByCredential, updateKioskLastSeen, type KioskRow } from './repository.ts';
 import { runInOrgTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../domain/apiError.ts';
 import { parseKioskOrgId } from '../../domain/kioskCredential.ts';
 import { hashToken } from '../../domain/secretToken.ts';
 import type { OrgContext } from '../auth/callerService.ts';
+
+import { findKioskByCredential, updateKioskLastSeen, type KioskRow } from './repository.ts';
 
 export interface KioskContext extends OrgContext {
   kiosk: KioskRow;

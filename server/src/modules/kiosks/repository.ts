@@ -1,9 +1,10 @@
-import type { Kiosk, KioskBody, KioskQuery } from './schemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import type { Caller } from '../../domain/access.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+
+import type { Kiosk, KioskBody, KioskQuery } from './schemas.ts';
 
 export interface KioskRow extends Omit<Kiosk, 'createdAt' | 'lastSeenAt' | 'online'> {
   createdAt: Date;

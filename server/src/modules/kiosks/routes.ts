@@ -1,3 +1,6 @@
+import { defineKioskRoute, defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import {
   createdKioskSchema,
   kioskBodySchema,
@@ -12,8 +15,6 @@ import {
   listKiosks,
   revokeKiosk,
 } from './service.ts';
-import { defineKioskRoute, defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const kioskRoutes = [
   defineRoute({

@@ -1,13 +1,3 @@
-import type { KioskContext } from './credentialService.ts';
-import {
-  deleteKiosk,
-  findKioskPage,
-  findKiosksByCreator,
-  getKiosk,
-  insertKiosk,
-  type KioskRow,
-} from './repository.ts';
-import type { CreatedKiosk, Kiosk, KioskBody, KioskQuery, KioskStationState } from './schemas.ts';
 import { assertCanManageStore, canManageStore, type Role } from '../../domain/access.ts';
 import { generateKioskCredential } from '../../domain/kioskCredential.ts';
 import { hashToken } from '../../domain/secretToken.ts';
@@ -19,6 +9,17 @@ import { deleteAuthSession } from '../auth/sessionRepository.ts';
 import { CLOCK_SESSION_IDLE_TIMEOUT_MS, refreshStation } from '../clock/stationService.ts';
 import { lockMember } from '../members/repository.ts';
 import { getManagedStore } from '../stores/service.ts';
+
+import type { KioskContext } from './credentialService.ts';
+import {
+  deleteKiosk,
+  findKioskPage,
+  findKiosksByCreator,
+  getKiosk,
+  insertKiosk,
+  type KioskRow,
+} from './repository.ts';
+import type { CreatedKiosk, Kiosk, KioskBody, KioskQuery, KioskStationState } from './schemas.ts';
 
 function serializeKiosk({ timezone, ...kiosk }: KioskRow, now: Date): Kiosk {
   return {

@@ -1,7 +1,8 @@
-import { deleteStoreAssignments, insertStoreAssignments } from './repository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import { findAllStores } from '../stores/repository.ts';
+
+import { deleteStoreAssignments, insertStoreAssignments } from './repository.ts';
 
 /** An archived store can be assigned too, so that a manager can finish its open work. */
 export async function replaceStoreAssignments(

@@ -1,12 +1,13 @@
-import { replaceStoreAssignments } from './assignmentService.ts';
-import { FIRST_RATE_DATE, insertPayRate } from './payRateRepository.ts';
-import { findMemberByAccount, insertMember, updateMember, type MemberRow } from './repository.ts';
-import type { Invitation } from './schemas.ts';
 import { createFieldError } from '../../domain/apiError.ts';
 import { DEFAULT_LANGUAGE, type Language } from '../../domain/language.ts';
 import { cancelLinkMail, enqueueMail } from '../../mail/repository.ts';
 import { upsertAccount } from '../auth/accountRepository.ts';
 import type { OrgContext } from '../auth/callerService.ts';
+
+import { replaceStoreAssignments } from './assignmentService.ts';
+import { FIRST_RATE_DATE, insertPayRate } from './payRateRepository.ts';
+import { findMemberByAccount, insertMember, updateMember, type MemberRow } from './repository.ts';
+import type { Invitation } from './schemas.ts';
 
 /** Returns the id of the account of `email`, which must not be a member of the organisation yet. */
 async function resolveInvitedAccount(

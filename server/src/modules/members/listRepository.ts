@@ -1,8 +1,9 @@
-import { FROM_MEMBERS, MEMBER_COLUMNS, type MemberRow } from './repository.ts';
-import type { Member, MemberQuery } from './schemas.ts';
 import { buildNumberedParameters, joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+
+import { FROM_MEMBERS, MEMBER_COLUMNS, type MemberRow } from './repository.ts';
+import type { Member, MemberQuery } from './schemas.ts';
 
 export interface MemberListRow extends MemberRow {
   status: Member['status'];

@@ -1,3 +1,8 @@
+import type { OrgDatabase } from '../../db/database.ts';
+import { buildPage } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { findOpenShifts } from '../shifts/listRepository.ts';
+
 import {
   countMembers,
   findAssignedStores,
@@ -7,10 +12,6 @@ import {
 import { findPayRates, hasShifts } from './payRateRepository.ts';
 import type { MemberDetail, MemberPage, MemberQuery } from './schemas.ts';
 import { serializeMember, type MemberRelations } from './serializer.ts';
-import type { OrgDatabase } from '../../db/database.ts';
-import { buildPage } from '../../http/pagination.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { findOpenShifts } from '../shifts/listRepository.ts';
 
 async function loadRelations(db: OrgDatabase, memberIds: string[]): Promise<MemberRelations> {
   if (memberIds.length === 0) return { stores: [], payRates: [], openShifts: [] };

@@ -1,3 +1,9 @@
+import type { OrgDatabase } from '../../db/database.ts';
+import { normalizePayRates, type PayRate } from '../../domain/payRates.ts';
+import { getLocalDate } from '../../domain/storeTime.ts';
+import type { OrgContext } from '../auth/callerService.ts';
+import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
+
 import { getMemberListRow } from './listRepository.ts';
 import {
   deletePayRates,
@@ -8,11 +14,6 @@ import {
   insertPayRate,
   updateShiftRates,
 } from './payRateRepository.ts';
-import type { OrgDatabase } from '../../db/database.ts';
-import { normalizePayRates, type PayRate } from '../../domain/payRates.ts';
-import { getLocalDate } from '../../domain/storeTime.ts';
-import type { OrgContext } from '../auth/callerService.ts';
-import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
 
 /** The only write that changes a member's rate history, and with it the rates of their shifts. */
 async function savePayRates(db: OrgDatabase, memberId: string, payRates: PayRate[]): Promise<void> {

@@ -1,3 +1,6 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import { getMemberDetail, listMembers } from './listService.ts';
 import {
   invitationSchema,
@@ -14,8 +17,6 @@ import {
   resendInvitation,
   signOutMember,
 } from './service.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const memberRoutes = [
   defineRoute({

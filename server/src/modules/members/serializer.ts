@@ -1,11 +1,12 @@
-import type { AssignedStore, MemberListRow } from './listRepository.ts';
-import { FIRST_RATE_DATE, type PayRateRow } from './payRateRepository.ts';
-import type { Member } from './schemas.ts';
 import { getPayRateOnDate } from '../../domain/payRates.ts';
 import { getLocalDate } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import type { ShiftRow } from '../shifts/repository.ts';
 import { serializeShift } from '../shifts/serializer.ts';
+
+import type { AssignedStore, MemberListRow } from './listRepository.ts';
+import { FIRST_RATE_DATE, type PayRateRow } from './payRateRepository.ts';
+import type { Member } from './schemas.ts';
 
 /** The related rows of one or more members. */
 export interface MemberRelations {

@@ -1,3 +1,10 @@
+import type { OrgDatabase } from '../../db/database.ts';
+import { createFieldError } from '../../domain/apiError.ts';
+import { insertLiveEvent } from '../../live/repository.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { revokeUnmanagedKiosks } from '../kiosks/service.ts';
+import { lockOrganisation } from '../organisations/repository.ts';
+
 import { replaceStoreAssignments } from './assignmentService.ts';
 import {
   assertNotAccepted,
@@ -16,12 +23,6 @@ import {
   type MemberRow,
 } from './repository.ts';
 import type { Invitation, MemberChanges, MemberDetail } from './schemas.ts';
-import type { OrgDatabase } from '../../db/database.ts';
-import { createFieldError } from '../../domain/apiError.ts';
-import { insertLiveEvent } from '../../live/repository.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { revokeUnmanagedKiosks } from '../kiosks/service.ts';
-import { lockOrganisation } from '../organisations/repository.ts';
 
 /** Returns the changed member. Must be the last step of its transaction; see `insertLiveEvent`. */
 async function publishMemberChange(

@@ -1,6 +1,7 @@
-import type { Organisation, OrganisationChanges } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+
+import type { Organisation, OrganisationChanges } from './schemas.ts';
 
 export async function insertOrganisation(
   db: OrgDatabase,

@@ -1,6 +1,7 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+
 import { organisationChangesSchema, organisationSchema } from './schemas.ts';
 import { editOrganisation } from './service.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
 
 export const organisationRoutes = [
   defineRoute({

@@ -1,11 +1,12 @@
 import type { Pool } from 'mysql2/promise';
 
-import { getOrganisation, insertOrganisation, updateOrganisation } from './repository.ts';
-import type { Organisation, OrganisationChanges } from './schemas.ts';
 import { generateId } from '../../db/ids.ts';
 import { runInOrgTransaction } from '../../db/transaction.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { inviteMember } from '../members/invitationService.ts';
+
+import { getOrganisation, insertOrganisation, updateOrganisation } from './repository.ts';
+import type { Organisation, OrganisationChanges } from './schemas.ts';
 
 export interface NewOrganisation {
   name: string;

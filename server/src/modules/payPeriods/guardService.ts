@@ -1,6 +1,7 @@
-import { findClosedPayPeriod } from './repository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
+
+import { findClosedPayPeriod } from './repository.ts';
 
 /**
  * Throws PAY_PERIOD_CLOSED, for the request field `path` if one is at fault, when `workDate` is in

@@ -1,10 +1,11 @@
-import type { PayPeriod, PayPeriodQuery, ZeroRateMember } from './schemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
 import type { DateRange } from '../../domain/dateRange.ts';
 import { TOTALLED_STATUSES } from '../shifts/totalsRepository.ts';
+
+import type { PayPeriod, PayPeriodQuery, ZeroRateMember } from './schemas.ts';
 
 export interface PayPeriodRow extends Omit<PayPeriod, 'closedAt' | 'reopenedAt'> {
   closedAt: Date;

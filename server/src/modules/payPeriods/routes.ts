@@ -1,3 +1,7 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+import { reasonBodySchema } from '../shifts/schemas.ts';
+
 import {
   payPeriodChecklistSchema,
   payPeriodPageSchema,
@@ -11,9 +15,6 @@ import {
   listPayPeriods,
   reopenPayPeriod,
 } from './service.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
-import { reasonBodySchema } from '../shifts/schemas.ts';
 
 export const payPeriodRoutes = [
   defineRoute({

@@ -1,3 +1,13 @@
+import { ApiError, createFieldError } from '../../domain/apiError.ts';
+import type { DateRange } from '../../domain/dateRange.ts';
+import { formatInstant, getOrganisationDate } from '../../domain/storeTime.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { listCorrectionRequests } from '../correctionRequests/service.ts';
+import { lockOrganisation } from '../organisations/repository.ts';
+import { listShifts } from '../shifts/service.ts';
+import { findAllStores } from '../stores/repository.ts';
+
 import {
   findPayPeriodPage,
   findZeroRateMembers,
@@ -13,15 +23,6 @@ import {
   type PayPeriodChecklist,
   type PayPeriodQuery,
 } from './schemas.ts';
-import { ApiError, createFieldError } from '../../domain/apiError.ts';
-import type { DateRange } from '../../domain/dateRange.ts';
-import { formatInstant, getOrganisationDate } from '../../domain/storeTime.ts';
-import { buildPage, type Page } from '../../http/pagination.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { listCorrectionRequests } from '../correctionRequests/service.ts';
-import { lockOrganisation } from '../organisations/repository.ts';
-import { listShifts } from '../shifts/service.ts';
-import { findAllStores } from '../stores/repository.ts';
 
 function serializePayPeriod(period: PayPeriodRow, timezone: string): PayPeriod {
   return {

@@ -1,7 +1,8 @@
-import type { Product, ProductQuery } from './schemas.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { LineProduct } from '../../domain/deliveryLines.ts';
+
+import type { Product, ProductQuery } from './schemas.ts';
 
 /** Returns up to `limit + 1` rows, most recently used first. */
 export function findProductPage(

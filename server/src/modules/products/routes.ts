@@ -1,7 +1,8 @@
-import { productPageSchema, productQuerySchema } from './schemas.ts';
-import { listProducts } from './service.ts';
 import { ALL_ROLES } from '../../domain/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
+
+import { productPageSchema, productQuerySchema } from './schemas.ts';
+import { listProducts } from './service.ts';
 
 export const productRoutes = [
   defineRoute({

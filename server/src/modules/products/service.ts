@@ -1,8 +1,9 @@
-import { findProductNames, findProductPage, upsertProducts } from './repository.ts';
-import type { Product, ProductQuery } from './schemas.ts';
 import type { LineProduct } from '../../domain/deliveryLines.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import type { OrgContext } from '../auth/callerService.ts';
+
+import { findProductNames, findProductPage, upsertProducts } from './repository.ts';
+import type { Product, ProductQuery } from './schemas.ts';
 
 export async function listProducts(
   { db }: OrgContext,

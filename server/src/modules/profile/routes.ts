@@ -1,7 +1,8 @@
-import { profileSchema } from './schemas.ts';
-import { getProfile } from './service.ts';
 import { ALL_ROLES } from '../../domain/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
+
+import { profileSchema } from './schemas.ts';
+import { getProfile } from './service.ts';
 
 export const profileRoutes = [
   defineRoute({

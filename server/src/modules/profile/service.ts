@@ -1,9 +1,10 @@
-import type { Profile } from './schemas.ts';
 import type { CallerContext } from '../auth/callerService.ts';
 import { getMember } from '../members/repository.ts';
 import { getOrganisation } from '../organisations/repository.ts';
 import { findOpenShift } from '../shifts/repository.ts';
 import { serializeShift } from '../shifts/serializer.ts';
+
+import type { Profile } from './schemas.ts';
 
 export async function getProfile(context: CallerContext): Promise<Profile> {
   const { db, caller, now } = context;

@@ -1,7 +1,3 @@
-import { buildExportTitle, formatFlag, startBatchedExport } from './exportService.ts';
-import { findAttendanceDays } from './repository.ts';
-import type { AttendanceQuery, AttendanceReport } from './schemas.ts';
-import { addShiftNames, loadNameIndex } from './shiftNameService.ts';
 import { sumField } from '../../domain/collections.ts';
 import { formatLocalTime } from '../../domain/storeTime.ts';
 import { formatHours } from '../../domain/wages.ts';
@@ -12,6 +8,11 @@ import type { ShiftRow } from '../shifts/repository.ts';
 import { needsAttention } from '../shifts/serializer.ts';
 import { listShifts } from '../shifts/service.ts';
 import { getManagedStore } from '../stores/service.ts';
+
+import { buildExportTitle, formatFlag, startBatchedExport } from './exportService.ts';
+import { findAttendanceDays } from './repository.ts';
+import type { AttendanceQuery, AttendanceReport } from './schemas.ts';
+import { addShiftNames, loadNameIndex } from './shiftNameService.ts';
 
 const SHIFTS_PER_BATCH = 1000;
 

@@ -1,6 +1,3 @@
-import { buildExportTitle, formatFlag, startBatchedExport } from './exportService.ts';
-import { getDeliveryTotals } from './repository.ts';
-import type { DeliveryReport, DeliveryReportQuery } from './schemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
 import { formatLocalTime } from '../../domain/storeTime.ts';
 import { CsvFile, type CsvColumn, type CsvRows } from '../../http/csvFile.ts';
@@ -12,6 +9,10 @@ import type { DeliveryLine } from '../deliveries/schemas.ts';
 import { serializeDeliveryLine } from '../deliveries/serializer.ts';
 import { listDeliveries } from '../deliveries/service.ts';
 import { getManagedStore } from '../stores/service.ts';
+
+import { buildExportTitle, formatFlag, startBatchedExport } from './exportService.ts';
+import { getDeliveryTotals } from './repository.ts';
+import type { DeliveryReport, DeliveryReportQuery } from './schemas.ts';
 
 interface LineRecord {
   delivery: DeliveryRow;

@@ -1,5 +1,3 @@
-import { buildExportTitle } from './exportService.ts';
-import type { PayrollMember, PayrollQuery, PayrollReport } from './schemas.ts';
 import { groupByKey } from '../../domain/collections.ts';
 import { CsvFile, type CsvColumn } from '../../http/csvFile.ts';
 import { buildPage } from '../../http/pagination.ts';
@@ -8,6 +6,9 @@ import { loadFinanceScope, loadWages, type MemberStoreWages } from '../finance/f
 import { serializeWages } from '../finance/serializer.ts';
 import { findMemberContacts, type MemberContactRow } from '../members/nameRepository.ts';
 import type { StoreSummaryRow } from '../stores/repository.ts';
+
+import { buildExportTitle } from './exportService.ts';
+import type { PayrollMember, PayrollQuery, PayrollReport } from './schemas.ts';
 
 interface PayrollRecord {
   member: PayrollMember;

@@ -1,14 +1,15 @@
+import { buildDisjointConditions, joinConditions } from '../../db/conditions.ts';
+import type { OrgDatabase } from '../../db/database.ts';
+import type { Caller } from '../../domain/access.ts';
+import { buildDeliveryFilter, selectDeliveryView } from '../deliveries/listRepository.ts';
+import { buildShiftFilter } from '../shifts/listRepository.ts';
+
 import type {
   AttendanceDay,
   AttendanceQuery,
   DeliveryReportQuery,
   DeliveryTotals,
 } from './schemas.ts';
-import { buildDisjointConditions, joinConditions } from '../../db/conditions.ts';
-import type { OrgDatabase } from '../../db/database.ts';
-import type { Caller } from '../../domain/access.ts';
-import { buildDeliveryFilter, selectDeliveryView } from '../deliveries/listRepository.ts';
-import { buildShiftFilter } from '../shifts/listRepository.ts';
 
 /** The SQL form of `findConfirmationErrorCode`, for a closed shift. An owner needs no condition. */
 function buildConfirmerCondition({ role, storeIds }: Caller): string | undefined {

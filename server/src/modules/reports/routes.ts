@@ -1,3 +1,5 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+
 import { getAttendanceReport } from './attendanceService.ts';
 import { getDeliveryReport } from './deliveryService.ts';
 import { getPayrollReport } from './payrollService.ts';
@@ -9,7 +11,6 @@ import {
   payrollQuerySchema,
   payrollReportSchema,
 } from './schemas.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
 
 export const reportRoutes = [
   defineRoute({

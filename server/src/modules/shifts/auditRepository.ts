@@ -1,6 +1,7 @@
-import { shiftStateSchema, type ShiftAudit, type ShiftState } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
+
+import { shiftStateSchema, type ShiftAudit, type ShiftState } from './schemas.ts';
 
 type ShiftAuditRow = Omit<ShiftAudit, 'at'> & { at: Date };
 

@@ -1,6 +1,7 @@
-import type { ShiftRow } from './repository.ts';
 import { joinConditions } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
+
+import type { ShiftRow } from './repository.ts';
 
 /** The columns that decide who may confirm a shift and who receives its live event. */
 export type ConfirmationRow = Pick<

@@ -1,3 +1,10 @@
+import { assertCanManageStore } from '../../domain/access.ts';
+import { ApiError } from '../../domain/apiError.ts';
+import { canConfirmShift, findConfirmationErrorCode } from '../../domain/shiftConfirmation.ts';
+import { getStartOfLocalDay } from '../../domain/storeTime.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { getManagedStore } from '../stores/service.ts';
+
 import {
   findClosedShifts,
   lockShifts,
@@ -9,12 +16,6 @@ import { getShift } from './repository.ts';
 import type { ConfirmationResult, DayConfirmationBody, Shift } from './schemas.ts';
 import { serializeShift } from './serializer.ts';
 import { publishShiftChanges } from './service.ts';
-import { assertCanManageStore } from '../../domain/access.ts';
-import { ApiError } from '../../domain/apiError.ts';
-import { canConfirmShift, findConfirmationErrorCode } from '../../domain/shiftConfirmation.ts';
-import { getStartOfLocalDay } from '../../domain/storeTime.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { getManagedStore } from '../stores/service.ts';
 
 /** Confirms those of `shifts` that the caller may confirm, and skips the others. */
 async function confirmPermittedShifts(

@@ -1,3 +1,14 @@
+import type { OrgDatabase } from '../../db/database.ts';
+import { runAndRollBack } from '../../db/savepoint.ts';
+import { ApiError, createFieldError } from '../../domain/apiError.ts';
+import {
+  assertClockOutAfterClockIn,
+  calculateDurationMinutes,
+  isShiftStale,
+} from '../../domain/shiftTimes.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { lockMember } from '../members/repository.ts';
+
 import { insertShiftAudit } from './auditRepository.ts';
 import {
   getShift,
@@ -10,16 +21,6 @@ import type { ForceOutBody, NewShiftBody, Shift, ShiftAudit, ShiftEditBody } fro
 import { serializeShift, serializeShiftState } from './serializer.ts';
 import { publishShiftChanges } from './service.ts';
 import { assertShiftEditable, validateShift } from './validationService.ts';
-import type { OrgDatabase } from '../../db/database.ts';
-import { runAndRollBack } from '../../db/savepoint.ts';
-import { ApiError, createFieldError } from '../../domain/apiError.ts';
-import {
-  assertClockOutAfterClockIn,
-  calculateDurationMinutes,
-  isShiftStale,
-} from '../../domain/shiftTimes.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { lockMember } from '../members/repository.ts';
 
 interface WriteOptions extends Pick<ShiftAudit, 'action' | 'reason'> {
   dryRun?: boolean;

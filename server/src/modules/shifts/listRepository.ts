@@ -1,10 +1,11 @@
-import { buildShiftSelect, SHIFT_COLUMNS, type ShiftRow, type StoredShift } from './repository.ts';
-import type { ShiftQuery, WorkDay, WorkDayQuery } from './schemas.ts';
 import { buildNumberedParameters, joinConditions, joinQueries } from '../../db/conditions.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import type { Caller } from '../../domain/access.ts';
 import { STALE_SHIFT_AGE_MS } from '../../domain/shiftTimes.ts';
 import { addToInstant } from '../../domain/storeTime.ts';
+
+import { buildShiftSelect, SHIFT_COLUMNS, type ShiftRow, type StoredShift } from './repository.ts';
+import type { ShiftQuery, WorkDay, WorkDayQuery } from './schemas.ts';
 
 const NEWEST_FIRST = 'ORDER BY shift.work_date DESC, shift.clock_in DESC, shift.id DESC';
 

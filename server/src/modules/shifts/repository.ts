@@ -1,8 +1,9 @@
-import type { Shift } from './schemas.ts';
-import { updateShiftTotals } from './totalsRepository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+
+import type { Shift } from './schemas.ts';
+import { updateShiftTotals } from './totalsRepository.ts';
 
 /** The stored columns that a write sets. */
 export interface ShiftFields {

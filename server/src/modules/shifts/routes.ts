@@ -1,3 +1,7 @@
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import { confirmAttendance, confirmDay, confirmShift } from './confirmationService.ts';
 import { createShift, editShift, forceClockOut, voidShift } from './editService.ts';
 import {
@@ -16,9 +20,6 @@ import {
   workDayQuerySchema,
 } from './schemas.ts';
 import { getAttendance, getShiftDetail, listOwnWorkDays, listShifts } from './service.ts';
-import { ALL_ROLES } from '../../domain/access.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const shiftRoutes = [
   defineRoute({

@@ -1,9 +1,10 @@
-import type { ShiftRow } from './repository.ts';
-import type { Shift, ShiftState } from './schemas.ts';
 import { canConfirmShift } from '../../domain/shiftConfirmation.ts';
 import { isShiftStale } from '../../domain/shiftTimes.ts';
 import { formatInstant } from '../../domain/storeTime.ts';
 import type { CallerContext } from '../auth/callerService.ts';
+
+import type { ShiftRow } from './repository.ts';
+import type { Shift, ShiftState } from './schemas.ts';
 
 export function needsAttention(shift: ShiftRow, now: Date): boolean {
   return shift.status === 'open' ? isShiftStale(shift.clockIn, now) : shift.closedStale;

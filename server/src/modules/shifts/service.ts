@@ -1,3 +1,11 @@
+import { canReadRecord } from '../../domain/access.ts';
+import { createNotFoundError } from '../../domain/apiError.ts';
+import { formatInstant, getLocalDate, getStartOfLocalDay } from '../../domain/storeTime.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import { insertLiveEvents } from '../../live/repository.ts';
+import type { CallerContext, OrgContext } from '../auth/callerService.ts';
+import { getManagedStore } from '../stores/service.ts';
+
 import { findShiftAudits } from './auditRepository.ts';
 import { findAttendanceShifts, findShiftPage, findWorkDays } from './listRepository.ts';
 import { getShift, type ShiftRow } from './repository.ts';
@@ -10,13 +18,6 @@ import type {
   WorkDayQuery,
 } from './schemas.ts';
 import { serializeShift } from './serializer.ts';
-import { canReadRecord } from '../../domain/access.ts';
-import { createNotFoundError } from '../../domain/apiError.ts';
-import { formatInstant, getLocalDate, getStartOfLocalDay } from '../../domain/storeTime.ts';
-import { buildPage, type Page } from '../../http/pagination.ts';
-import { insertLiveEvents } from '../../live/repository.ts';
-import type { CallerContext, OrgContext } from '../auth/callerService.ts';
-import { getManagedStore } from '../stores/service.ts';
 
 export async function listShifts(context: CallerContext, query: ShiftQuery): Promise<Page<Shift>> {
   return buildPage(

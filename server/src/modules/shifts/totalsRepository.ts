@@ -1,7 +1,8 @@
-import type { ShiftFields } from './repository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { getMonthStart } from '../../domain/dateRange.ts';
 import { formatMoney, Money } from '../../domain/money.ts';
+
+import type { ShiftFields } from './repository.ts';
 
 /** The statuses of the shifts that earn wages, and that the rollups contain. */
 export const TOTALLED_STATUSES: ShiftFields['status'][] = ['closed', 'confirmed'];

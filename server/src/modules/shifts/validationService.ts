@@ -1,4 +1,3 @@
-import { findNextShift, type ShiftFields, type ShiftRow } from './repository.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { ApiError, createFieldError } from '../../domain/apiError.ts';
 import { parseRequestTime } from '../../domain/requestTime.ts';
@@ -14,6 +13,8 @@ import type { OrgContext } from '../auth/callerService.ts';
 import { getHourlyRate } from '../members/payRateRepository.ts';
 import { assertPayPeriodOpen } from '../payPeriods/guardService.ts';
 import { getStore } from '../stores/repository.ts';
+
+import { findNextShift, type ShiftFields, type ShiftRow } from './repository.ts';
 
 /** A time is the text of a request field, or a stored instant that the request leaves unchanged. */
 interface ShiftInput {

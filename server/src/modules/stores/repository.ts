@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Store, StoreChanges, StoreQuery } from './schemas.ts';
 import type { OrgDatabase } from '../../db/database.ts';
 import { generateId } from '../../db/ids.ts';
 import { createNotFoundError } from '../../domain/apiError.ts';
+
+import type { Store, StoreChanges, StoreQuery } from './schemas.ts';
 
 export type StoreRow = Omit<Store, 'utcOffsetMinutes'>;
 

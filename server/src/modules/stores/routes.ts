@@ -1,3 +1,7 @@
+import { ALL_ROLES } from '../../domain/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+
 import {
   newStoreSchema,
   storeChangesSchema,
@@ -8,9 +12,6 @@ import {
 } from './schemas.ts';
 import { createStore, editStore, getStoreDetail, listStores } from './service.ts';
 import { listTimezones } from './timezoneService.ts';
-import { ALL_ROLES } from '../../domain/access.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { idParamsSchema } from '../../http/fieldSchemas.ts';
 
 export const storeRoutes = [
   defineRoute({

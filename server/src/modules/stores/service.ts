@@ -1,3 +1,10 @@
+import { generateId } from '../../db/ids.ts';
+import { assertCanManageStore } from '../../domain/access.ts';
+import { getUtcOffsetMinutes } from '../../domain/storeTime.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import type { CallerContext } from '../auth/callerService.ts';
+import { lockOrganisation } from '../organisations/repository.ts';
+
 import {
   findStore,
   findStorePage,
@@ -8,12 +15,6 @@ import {
 } from './repository.ts';
 import type { NewStore, Store, StoreChanges, StoreQuery } from './schemas.ts';
 import { resolveTimezone } from './timezoneService.ts';
-import { generateId } from '../../db/ids.ts';
-import { assertCanManageStore } from '../../domain/access.ts';
-import { getUtcOffsetMinutes } from '../../domain/storeTime.ts';
-import { buildPage, type Page } from '../../http/pagination.ts';
-import type { CallerContext } from '../auth/callerService.ts';
-import { lockOrganisation } from '../organisations/repository.ts';
 
 function serializeStore(store: StoreRow, now: Date): Store {
   return { ...store, utcOffsetMinutes: getUtcOffsetMinutes(now, store.timezone) };

@@ -1,8 +1,9 @@
 import { getTimeZones, type RawTimeZone } from '@vvo/tzdb';
 
-import type { TimezoneList } from './schemas.ts';
 import { createFieldError } from '../../domain/apiError.ts';
 import { getUtcOffsetMinutes } from '../../domain/storeTime.ts';
+
+import type { TimezoneList } from './schemas.ts';
 
 let cachedZones: RawTimeZone[] | undefined;
 
