@@ -2,7 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['tests/**', 'e2e/**', 'server/tests/**', 'dev/screenshots/**'];
+const TEST_FILES = ['tests/**', 'e2e/**', 'server/tests/**', 'dev/{benchmark,screenshots}/**'];
 const NODE_FILES = ['server/**', 'e2e/**', 'dev/**'];
 const APP_FILES = ['{app,components,constants,context,hooks,locales,services,store,utils}/**'];
 
