@@ -29,17 +29,7 @@ export default function SettingsScreen(): ReactNode {
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('settings.title')} />}
-      footer={
-        <Button
-          label={t('settings.signOut')}
-          icon="logout"
-          variant="secondary"
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <MemberCard member={member}>
         <StatusChip
           tone="neutral"
@@ -65,6 +55,12 @@ export default function SettingsScreen(): ReactNode {
       <AppText variant="caption" color="textMuted" align="center" style={styles.footnote}>
         {t('settings.privacy')}
       </AppText>
+      <Button
+        label={t('settings.signOut')}
+        icon="logout"
+        variant="secondary"
+        onPress={() => setIsConfirmingSignOut(true)}
+      />
       {isConfirmingSignOut && (
         <ConfirmDialog
           title={t('settings.signOutTitle')}
